@@ -8,9 +8,11 @@ export const colors = {
   scrim: 'rgba(0, 0, 0, 0.72)',
   text: '#F8F5F2',
   textSecondary: '#B5ACA7',
+  textDisabled: '#8A827E',
   textOnColor: '#2A1808',
   thumb: '#FFFFFF',
   accent: '#FFB267',
+  selection: '#FFB26799',
   heat: '#FF8A3D',
   success: '#7ED6A0',
   info: '#8CC8FF',
@@ -52,25 +54,35 @@ export const typography = {
   heading: { fontFamily: fonts.bold, fontSize: 19, lineHeight: 26 },
   row: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
   button: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+  input: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 22 },
+  link: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
+  fieldLabel: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
 };
+
+/** Upper limits of the system's text scale. `display` applies from the heading size upwards. */
+export const maxFontScales = { text: 2, display: 1.35 };
 
 export const radii = { card: 24, option: 18, field: 16, tile: 13, round: 999 };
 
-export const spacing = { tiny: 4, small: 8, gap: 12, gutter: 16, card: 16, large: 24 };
+export const spacing = { tiny: 4, small: 8, gap: 12, gutter: 16, card: 16, dialog: 20, large: 24 };
 
 export const sizes = {
   touchTarget: 44,
   button: 54,
+  field: 56,
+  searchField: 48,
   row: 60,
+  iconTile: 38,
+  dialogWidth: 420,
   contentWidth: 560,
   wideContentWidth: 1040,
   wideBreakpoint: 768,
 };
 
-export const opacities = { tint: 0.14, disabled: 0.4, pressed: 0.7 };
+export const opacities = { tint: 0.14, glow: 0.22, disabled: 0.4, pressed: 0.7 };
 
 export const durations = { shortMs: 160, mediumMs: 280 };
 

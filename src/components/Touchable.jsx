@@ -1,0 +1,17 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import { opacities } from '../theme.js';
+
+export default function Touchable({ role = 'button', style, ...pressableProps }) {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacities.pressed },
+});
