@@ -1,0 +1,37 @@
+import { apiClient } from './client.js';
+
+/**
+ * @typedef {import('./schema').Schedule} Schedule
+ * @typedef {import('../helpers/commands.js').Target} Target
+ */
+
+function getSchedulePath({ targetType, targetId }) {
+  return `/schedules/${targetType}/${targetId}`;
+}
+
+/** @returns {Promise<Schedule[]>} The own schedules of the installation and of its zones. */
+export async function fetchSchedules(installationId) {
+  return (await apiClient.get('/schedules', { params: { installationId } })).data;
+}
+
+/**
+ * @param {Target} target
+ * @returns {Promise<Schedule>} The effective schedule; its `targetId` names its source.
+ */
+export async function fetchSchedule(target) {
+  return (await apiClient.get(getSchedulePath(target))).data;
+}
+
+/**
+ * @param {Target} target
+ * @param {import('./schema').SlotMode[]} slots
+ * @returns {Promise<Schedule>}
+ */
+export async function saveSchedule(target, slots) {
+  return (await apiClient.put(getSchedulePath(target), { slots })).data;
+}
+
+/** @param {Target} target */
+export async function deleteSchedule(target) {
+  await apiClient.delete(getSchedulePath(target));
+}
