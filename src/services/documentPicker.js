@@ -1,0 +1,25 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+/**
+ * @typedef {object} PickedDocument
+ * @property {string} name
+ * @property {number | undefined} sizeBytes Some Android document providers report no size.
+ * @property {unknown} formDataValue The value to append to a `FormData` to upload the file.
+ */
+
+/**
+ * Opens the system document picker.
+ *
+ * @param {string[]} mimeTypes
+ * @returns {Promise<PickedDocument | null>} `null` when the user cancels.
+ */
+export async function pickDocument(mimeTypes) {
+  const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });
+  if (canceled) {
+    return null;
+  }
+  const [{ name, size, uri, mimeType }] = assets;
+  // React Native streams the file from `uri`; Android rejects a part that has no `type`.
+  const formDataValue = { uri, name, type: mimeType ?? 'application/octet-stream' };
+  return { name, sizeBytes: size, formDataValue };
+}
