@@ -1,0 +1,50 @@
+"""The ASGI application: `uvicorn tepore.main:app`."""
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from tepore.accounts.router import router as accounts_router
+from tepore.auth.router import router as auth_router
+from tepore.devices.router import router as devices_router
+from tepore.environments.router import router as environments_router
+from tepore.error_handlers import BYTES_PER_MEGABYTE, BodyLimitMiddleware, add_error_handlers
+from tepore.errors import ErrorResponse
+from tepore.health import router as health_router
+from tepore.installations.router import router as installations_router
+from tepore.pairings.router import router as pairings_router
+from tepore.schedules.router import router as schedules_router
+from tepore.settings import settings
+from tepore.statistics.router import router as statistics_router
+from tepore.warranties.router import router as warranties_router
+from tepore.zones.router import router as zones_router
+
+app = FastAPI(
+    title="Tepore",
+    version="1.0.0",
+    responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    generate_unique_id_function=lambda route: route.name,
+    docs_url=None,
+    redoc_url=None,
+)
+
+add_error_handlers(app)
+app.add_middleware(BodyLimitMiddleware, max_body_size=BYTES_PER_MEGABYTE)
+app.add_middleware(
+    CORSMiddleware,
+    allow_origin_regex=settings.cors_origin_regex,
+    allow_methods=["*"],
+    allow_headers=["*"],
+    expose_headers=["Content-Disposition"],
+)
+
+app.include_router(health_router)
+app.include_router(auth_router)
+app.include_router(accounts_router)
+app.include_router(installations_router)
+app.include_router(zones_router)
+app.include_router(pairings_router)
+app.include_router(devices_router)
+app.include_router(schedules_router)
+app.include_router(environments_router)
+app.include_router(statistics_router)
+app.include_router(warranties_router)

@@ -1,0 +1,23 @@
+"""Base classes of everything that crosses the network."""
+
+from pydantic import BaseModel, ConfigDict
+from pydantic.alias_generators import to_camel
+
+
+class ApiModel(BaseModel):
+    """A JSON object with camelCase keys that refuses unknown fields, NaN and infinity."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        extra="forbid",
+        allow_inf_nan=False,
+        # Any length limit also makes Pydantic refuse lone surrogates, which cannot be encoded as UTF-8.
+        str_max_length=4096,
+    )
+
+
+class SocketPayload(ApiModel):
+    """The payload of a socket event. openapi.json includes every subclass."""

@@ -1,0 +1,97 @@
+"""Exact sums of energy and temperature, from raw samples or from the daily rollup."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+from typing import Literal
+
+from sqlalchemy import Subquery, func, literal, select
+from sqlalchemy.orm import Session
+
+from tepore.statistics.models import (
+    CENTIDEGREES_PER_DEGREE,
+    MILLIWATT_HOURS_PER_KWH,
+    DailyEnergy,
+    EnergySample,
+)
+
+
+@dataclass(frozen=True)
+class Total:
+    """Integer sums, so adding totals is exact and weights the temperature by samples."""
+
+    milliwatt_hours: int = 0
+    centidegree_sum: int = 0
+    sample_count: int = 0
+
+    def __add__(self, other: "Total") -> "Total":
+        return Total(
+            self.milliwatt_hours + other.milliwatt_hours,
+            self.centidegree_sum + other.centidegree_sum,
+            self.sample_count + other.sample_count,
+        )
+
+    @property
+    def kwh(self) -> float | None:
+        return self.milliwatt_hours / MILLIWATT_HOURS_PER_KWH if self.sample_count else None
+
+    @property
+    def avg_temp_c(self) -> float | None:
+        if not self.sample_count:
+            return None
+        return round(self.centidegree_sum / self.sample_count) / CENTIDEGREES_PER_DEGREE
+
+
+def select_sample_rows(series_ids: Sequence[int], boundaries: Sequence[datetime]) -> Subquery:
+    """Select the samples within the ascending UTC `boundaries`, each with its bucket index."""
+    # INTERVAL(value, a, b, ...) is MySQL's binary search: the count of arguments <= value.
+    bucket_index = func.interval(func.to_seconds(EnergySample.period_start), *map(func.to_seconds, boundaries[1:]))
+    return (
+        select(
+            EnergySample.series_id,
+            bucket_index.label("bucket_index"),
+            EnergySample.milliwatt_hours,
+            EnergySample.centidegrees.label("centidegree_sum"),
+            literal(1).label("sample_count"),
+        )
+        .where(
+            EnergySample.series_id.in_(series_ids),
+            EnergySample.period_start >= boundaries[0],
+            EnergySample.period_start < boundaries[-1],
+        )
+        .subquery()
+    )
+
+
+def select_daily_rows(series_ids: Sequence[int], boundaries: Sequence[date]) -> Subquery:
+    """Select the same columns as `select_sample_rows` from the rollup, between local dates."""
+    bucket_index = func.interval(func.to_days(DailyEnergy.local_date), *map(func.to_days, boundaries[1:]))
+    return (
+        select(
+            DailyEnergy.series_id,
+            bucket_index.label("bucket_index"),
+            DailyEnergy.milliwatt_hours,
+            DailyEnergy.centidegree_sum,
+            DailyEnergy.sample_count,
+        )
+        .where(
+            DailyEnergy.series_id.in_(series_ids),
+            DailyEnergy.local_date >= boundaries[0],
+            DailyEnergy.local_date < boundaries[-1],
+        )
+        .subquery()
+    )
+
+
+def sum_rows(
+    session: Session, rows: Subquery, group_by: Literal["bucket_index", "series_id"]
+) -> defaultdict[int, Total]:
+    """Sum `rows` for each value of `group_by`. A missing key yields an empty total."""
+    statement = select(
+        rows.c[group_by],
+        func.sum(rows.c.milliwatt_hours),
+        func.sum(rows.c.centidegree_sum),
+        func.sum(rows.c.sample_count),
+    ).group_by(rows.c[group_by])
+    return defaultdict(Total, {key: Total(*map(int, sums)) for key, *sums in session.execute(statement)})
