@@ -1,0 +1,49 @@
+import { waitForUrl } from '../network.js';
+import { spawnServerTool } from './python.js';
+
+const UVICORN_ARGUMENTS = [
+  'tepore.main:app',
+  '--log-level=warning',
+  '--no-access-log',
+  '--ws-per-message-deflate=false',
+  '--ws-max-size=1048576',
+];
+
+/**
+ * Controls one uvicorn process. It can be started again, on the same port, after `stop` or `kill`.
+ *
+ * @param {{port: number, host?: string} & import('./python.js').ServerOptions} options
+ */
+export function createApiProcess({ port, host = '127.0.0.1', ...serverOptions }) {
+  const url = `http://127.0.0.1:${port}`;
+  let subprocess;
+
+  async function start() {
+    const addressArguments = [`--host=${host}`, `--port=${port}`];
+    subprocess = spawnServerTool(
+      'uvicorn',
+      [...UVICORN_ARGUMENTS, ...addressArguments],
+      serverOptions,
+    );
+    await waitForUrl(`${url}/health`, subprocess);
+  }
+
+  async function sendSignal(signal) {
+    subprocess?.kill(signal);
+    await subprocess;
+  }
+
+  return {
+    url,
+    get pid() {
+      return subprocess.pid;
+    },
+    start,
+    stop: () => sendSignal('SIGTERM'),
+    kill: () => sendSignal('SIGKILL'),
+    async restart() {
+      await sendSignal('SIGTERM');
+      await start();
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import cors from 'cors';
+import express from 'express';
+
+import { createAccessPointRouter } from './accessPoint.js';
+import { createControlRouter } from './controlRouter.js';
+
+/**
+ * Creates the simulator's HTTP side: the control page, and the access point of the pairing heater.
+ *
+ * @param {ReturnType<import('./simulator.js').createSimulator>} simulator
+ * @param {{accessPointDelays?: object}} [options]
+ */
+export function createSimulatorApplication(simulator, { accessPointDelays } = {}) {
+  const accessPointRouter = createAccessPointRouter({
+    getIdentity: simulator.getPairingIdentity,
+    register: simulator.completePairing,
+    delays: accessPointDelays,
+  });
+
+  return express()
+    .use(express.json())
+    .use('/access-point', cors(), accessPointRouter)
+    .use(createControlRouter(simulator));
+}
