@@ -1,0 +1,80 @@
+import cloneDeep from 'lodash/cloneDeep.js';
+
+import { findById } from '../../src/helpers/collections.js';
+import { applyCommand } from '../../src/helpers/commands.js';
+import { createFakeHttpAdapter } from './httpAdapter.js';
+import { routeFactories } from './routeFactories.js';
+import { createFakeSocket } from './socket.js';
+
+const TARGET_TYPES = ['device', 'zone', 'installation'];
+
+/**
+ * Creates an in-memory API and socket that store, echo, delay and refuse. They hold no heating
+ * rules. A test reads and replaces the returned object's fields:
+ * - `installations`, `zones`, `devices`, `account` and other `records`: the stored data.
+ * - `requests`, `commands`: what the app has sent.
+ * - `routes`: replace a handler to delay it, or to throw a `Refusal`.
+ * - `onCommand`: `confirmCommand` by default; replace it to delay or refuse commands.
+ * - `isReachable`: false fails every request and connection attempt.
+ */
+export function createFakeBackend(records = {}) {
+  const { socket, emitToApp } = createFakeSocket({
+    isReachable: () => backend.isReachable,
+    onCommand: (command) => {
+      backend.commands.push(command);
+      backend.onCommand(command);
+    },
+  });
+
+  /** Stores `changes` on a device, under the next version, and emits its `state`. */
+  function reportState(deviceId, changes) {
+    const device = findById(backend.devices, deviceId);
+    Object.assign(device, { ...changes, version: device.version + 1 });
+    const { id, currentTempC, lastSeen, ...fields } = device;
+    emitToApp('state', { ...fields, deviceId: id, tempC: currentTempC, ts: lastSeen });
+  }
+
+  function confirmCommand(command) {
+    const targetType = TARGET_TYPES.find((type) => `${type}Id` in command);
+    const record = findById(backend[`${targetType}s`], command[`${targetType}Id`]);
+    Object.assign(record, applyCommand(record, { target: { targetType }, payload: command.set }));
+    if (targetType === 'device') {
+      reportState(record.id, {});
+    }
+    emitToApp('ack', { commandId: command.commandId, ok: true });
+  }
+
+  function refuseCommand({ commandId }, code, params = {}) {
+    emitToApp('ack', { commandId, ok: false, error: { code, message: code, params } });
+  }
+
+  const backend = {
+    account: {
+      id: 'account-1',
+      email: 'name@example.com',
+      locale: 'en',
+      unit: 'C',
+      notificationsEnabled: true,
+      createdAt: '2027-01-04T09:00:00Z',
+    },
+    installations: [],
+    zones: [],
+    devices: [],
+    ...cloneDeep(records),
+    requests: [],
+    commands: [],
+    isReachable: true,
+    onCommand: confirmCommand,
+    socket,
+    emitToApp,
+    reportState,
+    confirmCommand,
+    refuseCommand,
+  };
+  backend.routes = Object.assign(
+    {},
+    ...routeFactories.map((createRoutes) => createRoutes(backend)),
+  );
+  backend.httpAdapter = createFakeHttpAdapter(backend);
+  return backend;
+}

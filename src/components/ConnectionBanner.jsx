@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useConnectionState } from '../hooks/useConnectionState.js';
+import { useDevices } from '../hooks/useDevices.js';
+import { useFormatters } from '../hooks/useFormatters.js';
+import Banner from './Banner.jsx';
+
+function StaleDataBanner({ status, queuedCount, onOpenQueue }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const { dataUpdatedAt } = useDevices();
+  const cause = status === 'offline' ? t('connection.offline') : t('connection.unreachable');
+
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-off-outline"
+      title={
+        dataUpdatedAt > 0
+          ? t('connection.lastUpdated', { cause, time: formatDateTime(dataUpdatedAt) })
+          : cause
+      }
+      message={
+        queuedCount > 0 ? t('connection.queued', { count: queuedCount }) : t('connection.hint')
+      }
+      onPress={queuedCount > 0 ? onOpenQueue : undefined}
+    />
+  );
+}
+
+/** Says when the data on screen is not live, and leads to the queued and failed commands. */
+export default function ConnectionBanner() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status, isStale, queuedCount, failedCount } = useConnectionState();
+  const handleOpenQueue = () => navigation.navigate('PendingCommands');
+
+  return (
+    <>
+      {isStale && (
+        <StaleDataBanner status={status} queuedCount={queuedCount} onOpenQueue={handleOpenQueue} />
+      )}
+      {failedCount > 0 && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t('connection.failed', { count: failedCount })}
+          message={t('connection.failedHint')}
+          onPress={handleOpenQueue}
+        />
+      )}
+    </>
+  );
+}

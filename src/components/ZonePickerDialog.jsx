@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { flattenZoneTree } from '../helpers/zoneTree.js';
+import OptionDialog from './OptionDialog.jsx';
+
+const MIN_SEARCHABLE_ZONE_COUNT = 9;
+
+/** Lists `zones` as a tree. The `noneLabel` option, if given, selects null. */
+export default function ZonePickerDialog({ zones, selectedZoneId, noneLabel, ...dialogProps }) {
+  const { t } = useTranslation();
+  const zoneOptions = flattenZoneTree(zones).map(({ zone, depth }) => ({
+    value: zone.id,
+    label: zone.name,
+    depth,
+  }));
+
+  return (
+    <OptionDialog
+      {...dialogProps}
+      options={noneLabel ? [{ value: null, label: noneLabel }, ...zoneOptions] : zoneOptions}
+      value={selectedZoneId}
+      searchLabel={zones.length >= MIN_SEARCHABLE_ZONE_COUNT ? t('zones.search') : undefined}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { useQueries } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { recordQueries } from './useRecords.js';
+import { useServices } from './useServices.js';
+
+const silentQueries = Object.values(recordQueries).map((query) => ({
+  ...query,
+  notifyOnChangeProps: [],
+}));
+
+/**
+ * Holds the connection open while mounted. It also observes the installation, zone and device
+ * lists, so that they stay current, and available offline, whichever screen is open.
+ */
+export function useLiveConnection() {
+  const { connection } = useServices();
+  useQueries({ queries: silentQueries });
+  useEffect(() => connection.open(), [connection]);
+}

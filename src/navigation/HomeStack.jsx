@@ -1,0 +1,15 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import DashboardScreen from '../screens/dashboard/DashboardScreen.jsx';
+import InstallationsScreen from '../screens/installations/InstallationsScreen.jsx';
+import { stackOptions } from './stackOptions.js';
+
+const Stack = createStackNavigator();
+
+export default function HomeStack() {
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen name="Installations" component={InstallationsScreen} />
+      <Stack.Screen name="Dashboard" component={DashboardScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,2 @@
+/** Screens draw their own header. */
+export const stackOptions = { headerShown: false, cardStyle: { flex: 1 } };

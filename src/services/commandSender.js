@@ -1,0 +1,61 @@
+import { refetchResources, updateCachedList } from '../api/queryClient.js';
+import { findById } from '../helpers/collections.js';
+import { applyCommand, buildCommandEvent } from '../helpers/commands.js';
+import { readConnectionStatus } from '../stores/connection.js';
+import {
+  failExpiredCommands,
+  findNextCommand,
+  getCommands,
+  markCommandSent,
+  removeCommand,
+} from '../stores/pendingCommands.js';
+import { showError } from '../stores/toast.js';
+import { flushStateEvents } from './liveUpdates.js';
+
+const ACK_TIMEOUT_MS = 15_000;
+
+/** Fails the expired commands, then emits the other queued ones in order. */
+export function sendQueuedCommands(socket) {
+  failExpiredCommands();
+  // socket.io buffers what is emitted while disconnected, which would bypass the expiry.
+  if (!socket.connected || readConnectionStatus() !== 'connected') {
+    return;
+  }
+  for (let command = findNextCommand(); command; command = findNextCommand()) {
+    socket.emit('command', buildCommandEvent(command));
+    markCommandSent(command.id);
+  }
+}
+
+/** Tells whether an ack is missing although the server answers every command within 10 s. */
+export function hasOverdueAck() {
+  return getCommands().some(
+    (command) => command.status === 'sent' && Date.now() - command.sentAt > ACK_TIMEOUT_MS,
+  );
+}
+
+/** Zones and installations have no `state` event, so the ack itself updates their cache. */
+function cacheCommandResult(command) {
+  const { targetType, targetId } = command.target;
+  const resource = `${targetType}s`;
+  refetchResources([resource]);
+  updateCachedList(resource, (records) =>
+    records.map((record) => (record.id === targetId ? applyCommand(record, command) : record)),
+  );
+}
+
+/** Removes an acknowledged command once the cache holds its result, and reports a refusal. */
+export function settleCommand({ commandId, ok, error }) {
+  // Acks go to every phone of the account, so `commandId` can belong to another one.
+  const command = findById(getCommands(), commandId);
+  if (!command) {
+    return;
+  }
+  flushStateEvents();
+  if (!ok) {
+    showError(error);
+  } else if (command.target.targetType !== 'device') {
+    cacheCommandResult(command);
+  }
+  removeCommand(commandId);
+}

@@ -1,0 +1,135 @@
+import throttle from 'lodash/throttle.js';
+import { isOutageError } from '../api/errors.js';
+import { isServerQuery, queryClient, refetchResources } from '../api/queryClient.js';
+import { readConnectionStatus, setConnectionStatus } from '../stores/connection.js';
+import { requeueSentCommands, usePendingCommandsStore } from '../stores/pendingCommands.js';
+import { hasOverdueAck, sendQueuedCommands, settleCommand } from './commandSender.js';
+import { clearLiveUpdates, handleResourceChangedEvent, handleStateEvent } from './liveUpdates.js';
+import { subscribeToNetwork, subscribeToResume } from './phoneEvents.js';
+import { waitForServer } from './serverProbe.js';
+
+const QUEUE_CHECK_INTERVAL_MS = 5000;
+const MIN_RECOVERY_INTERVAL_MS = 1000;
+
+/**
+ * Keeps `socket` connected, the query cache current and the command queue moving.
+ * @param {import('socket.io-client').Socket} socket
+ */
+export function createConnection(socket) {
+  const hasNetwork = () => readConnectionStatus() !== 'offline';
+
+  /** Calls `handler` for each socket event named `eventName`. Returns the unsubscribe function. */
+  function subscribe(eventName, handler) {
+    socket.on(eventName, handler);
+    return () => socket.off(eventName, handler);
+  }
+
+  /** Replaces a socket that can be dead without having noticed it. */
+  function reconnectSocket() {
+    if (hasNetwork()) {
+      socket.disconnect().connect();
+    }
+  }
+
+  function handleConnect() {
+    requeueSentCommands();
+    setConnectionStatus('connected');
+    sendQueuedCommands(socket);
+    refetchResources();
+  }
+
+  /** Covers what socket.io does not retry: a refused or expired token, and a database outage. */
+  const recoverConnection = throttle(async () => {
+    if (!(await waitForServer()) || !hasNetwork()) {
+      return;
+    }
+    if (socket.connected) {
+      handleConnect();
+    } else {
+      reconnectSocket();
+    }
+  }, MIN_RECOVERY_INTERVAL_MS);
+
+  function handleOutage() {
+    if (hasNetwork()) {
+      setConnectionStatus('unreachable');
+      requeueSentCommands();
+      recoverConnection();
+    }
+  }
+
+  function handleConnectError(error) {
+    if (error.data?.code === 'unauthorized') {
+      recoverConnection();
+    } else {
+      handleOutage();
+    }
+  }
+
+  function handleDisconnect(reason) {
+    if (readConnectionStatus() === 'connected') {
+      setConnectionStatus('connecting');
+    }
+    requeueSentCommands();
+    if (reason === 'io server disconnect') {
+      recoverConnection();
+    }
+  }
+
+  function handleAck(ack) {
+    if (!ack.ok && isOutageError(ack.error)) {
+      handleOutage();
+    } else {
+      settleCommand(ack);
+    }
+  }
+
+  function handleQueryEvent({ query, action }) {
+    if (action?.type === 'error' && isServerQuery(query) && isOutageError(action.error)) {
+      handleOutage();
+    }
+  }
+
+  function handleNetworkChange(isNetworkAvailable) {
+    setConnectionStatus(isNetworkAvailable ? 'connecting' : 'offline');
+    socket.disconnect();
+    reconnectSocket();
+  }
+
+  function checkQueue() {
+    if (hasOverdueAck()) {
+      reconnectSocket();
+    }
+    sendQueuedCommands(socket);
+  }
+
+  /** Connects for the signed-in account. Returns the function that closes the connection. */
+  function open() {
+    requeueSentCommands();
+    checkQueue();
+    const queueTimer = setInterval(checkQueue, QUEUE_CHECK_INTERVAL_MS);
+    const unsubscribeFunctions = [
+      subscribe('connect', handleConnect),
+      subscribe('connect_error', handleConnectError),
+      subscribe('disconnect', handleDisconnect),
+      subscribe('ack', handleAck),
+      subscribe('state', handleStateEvent),
+      subscribe('resource_changed', handleResourceChangedEvent),
+      usePendingCommandsStore.subscribe(() => sendQueuedCommands(socket)),
+      queryClient.getQueryCache().subscribe(handleQueryEvent),
+      subscribeToResume(reconnectSocket),
+      subscribeToNetwork(handleNetworkChange),
+    ];
+
+    return function close() {
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      clearInterval(queueTimer);
+      recoverConnection.cancel();
+      socket.disconnect();
+      clearLiveUpdates();
+      setConnectionStatus('connecting');
+    };
+  }
+
+  return { open, subscribe };
+}

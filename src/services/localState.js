@@ -1,0 +1,41 @@
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { persistOptions, queryClient } from '../api/queryClient.js';
+import { useAuthenticationStore } from '../stores/authentication.js';
+import { clearCommands, usePendingCommandsStore } from '../stores/pendingCommands.js';
+import { usePreferencesStore } from '../stores/preferences.js';
+
+async function clearAccountData(tokenStorage) {
+  queryClient.clear();
+  clearCommands();
+  await Promise.all([tokenStorage.clearTokens(), persistOptions.persister.removeClient()]);
+}
+
+async function restoreTokens(tokenStorage) {
+  // The Android Keystore rejects reads after its keys were invalidated; the user signs in again.
+  const tokens = await tokenStorage.loadTokens().catch(() => null);
+  useAuthenticationStore.setState({ tokens });
+}
+
+/**
+ * Loads the cache, preferences, command queue and tokens from the phone's storage, and keeps that
+ * storage current. Without tokens, nothing of an account remains in it.
+ * @returns {{restored: Promise<void>, stopPersisting: () => void}}
+ */
+export function persistLocalState(tokenStorage) {
+  const [unsubscribeFromCache, cacheRestored] = persistQueryClient(persistOptions);
+  const unsubscribeFromTokens = useAuthenticationStore.subscribe(({ tokens }) =>
+    tokens ? tokenStorage.saveTokens(tokens) : clearAccountData(tokenStorage),
+  );
+  const restored = Promise.allSettled([
+    cacheRestored,
+    usePreferencesStore.persist.rehydrate(),
+    usePendingCommandsStore.persist.rehydrate(),
+  ]).then(() => restoreTokens(tokenStorage));
+
+  function stopPersisting() {
+    unsubscribeFromCache();
+    unsubscribeFromTokens();
+  }
+
+  return { restored, stopPersisting };
+}

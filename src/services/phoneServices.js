@@ -1,0 +1,26 @@
+import BarcodeScanner from './BarcodeScanner.jsx';
+import { createConnection } from './connection.js';
+import DateTimePicker from './DateTimePicker.jsx';
+import { pickDocument } from './documentPicker.js';
+import { shareFile } from './fileSharing.js';
+import { createProvisioningClient } from './provisioning.js';
+import { createSocket } from './socket.js';
+import { secureTokenStorage } from './tokenStorage.js';
+
+/**
+ * Builds the services that `App` needs on a phone.
+ * @param {{apiUrl: string, accessPointUrl: string}} addresses
+ */
+export function createPhoneServices({ apiUrl, accessPointUrl }) {
+  const connection = createConnection(createSocket(apiUrl));
+  return {
+    apiUrl,
+    connection,
+    tokenStorage: secureTokenStorage,
+    provisioning: createProvisioningClient(accessPointUrl),
+    pickDocument,
+    shareFile,
+    BarcodeScanner,
+    DateTimePicker,
+  };
+}
