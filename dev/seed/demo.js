@@ -1,0 +1,63 @@
+import pWaitFor from 'p-wait-for';
+
+import { signUp } from '../client/account.js';
+import { seedHistory } from './history.js';
+import { HOME_PLAN } from './home.js';
+import { HOTEL_PLAN } from './hotel.js';
+import { seedInstallation } from './installation.js';
+
+export const DEMO_CREDENTIALS = { email: 'demo@example.com', password: 'tepore-demo' };
+
+const CONNECT_TIMEOUT_MS = 30_000;
+
+/** Creates the demo account. Its `zones`, `heaters` and `environments` are keyed by name. */
+export async function seedDemo({ serverUrl, simulator }) {
+  const account = await signUp(serverUrl, DEMO_CREDENTIALS);
+  try {
+    const [home, hotel] = await Promise.all(
+      [HOME_PLAN, HOTEL_PLAN].map((plan) => seedInstallation({ account, simulator, plan })),
+    );
+    return {
+      account,
+      home: home.installation,
+      hotel: hotel.installation,
+      zones: { ...home.zones, ...hotel.zones },
+      heaters: { ...home.heaters, ...hotel.heaters },
+      environments: { ...home.environments, ...hotel.environments },
+      warranties: home.warranties,
+    };
+  } finally {
+    account.close();
+  }
+}
+
+async function sendHistory(heaters, options) {
+  await pWaitFor(() => heaters.every((heater) => heater.isOnline), { timeout: CONNECT_TIMEOUT_MS });
+  await seedHistory(heaters, options);
+}
+
+/** Connects `heaters` only for the duration of the upload. */
+async function sendOfflineHistory(heaters, options) {
+  heaters.forEach((heater) => heater.connect());
+  await sendHistory(heaters, options);
+  heaters.forEach((heater) => heater.disconnect());
+}
+
+/** Uploads the demo heaters' energy history up to `now`. Repeating it changes nothing. */
+export async function seedDemoHistory({ simulator, now, maxDayCount = Infinity }) {
+  const uploads = [HOME_PLAN, HOTEL_PLAN].flatMap((plan) => {
+    const options = { now, dayCount: Math.min(plan.historyDayCount, maxDayCount) };
+    const heaters = plan.heaters.map(({ serial }) => simulator.findHeater(serial));
+    return [
+      sendHistory(
+        heaters.filter((heater) => heater.isNetworkEnabled),
+        options,
+      ),
+      sendOfflineHistory(
+        heaters.filter((heater) => !heater.isNetworkEnabled),
+        options,
+      ),
+    ];
+  });
+  await Promise.all(uploads);
+}

@@ -1,0 +1,64 @@
+import { signIn } from '../client/account.js';
+import { createFactorySettings } from '../simulator/settings.js';
+import { DEMO_CREDENTIALS, seedDemo } from './demo.js';
+
+async function findDemoAccount(serverUrl) {
+  try {
+    return await signIn(serverUrl, DEMO_CREDENTIALS);
+  } catch (error) {
+    if (error.response?.data.code === 'invalid_credentials') return null;
+    throw error;
+  }
+}
+
+/** Pairs a heater with the serial and settings of `device`, which keeps its id, zone and history. */
+async function recreateHeater({ account, simulator, device }) {
+  const { installationId, name, model, serial, ratedPowerW, currentTempC } = device;
+  const settingNames = Object.keys(createFactorySettings(model));
+
+  await simulator.pairHeater({
+    serverUrl: account.serverUrl,
+    claimToken: await account.createClaimToken(installationId),
+    name,
+    model,
+    serial,
+    ratedPowerW,
+    settings: Object.fromEntries(settingNames.map((key) => [key, device[key]])),
+    room: { tempC: currentTempC ?? undefined },
+  });
+}
+
+async function recreateMissingHeaters({ account, simulator }) {
+  for (const device of await account.listDevices()) {
+    const hasHeater = simulator.heaters.some((heater) => heater.id === device.id);
+    if (!hasHeater && device.installationId) await recreateHeater({ account, simulator, device });
+  }
+}
+
+/**
+ * Makes the database and the simulator both hold the demo, whichever of the two was wiped.
+ *
+ * @param {object} options
+ * @param {string} options.serverUrl
+ * @param {object} options.simulator
+ * @param {import('../savedState.js').SeedProgress} options.progress Updated in place.
+ */
+export async function ensureDemo({ serverUrl, simulator, progress }) {
+  const account = await findDemoAccount(serverUrl);
+  const wasInterrupted = progress.pendingStep === 'installations';
+  if (account && !wasInterrupted) {
+    await recreateMissingHeaters({ account, simulator });
+    return;
+  }
+
+  await account?.http.delete('/account', { data: { password: account.password } });
+  Object.assign(progress, { pendingStep: 'installations', startedAt: new Date().toISOString() });
+  try {
+    await seedDemo({ serverUrl, simulator });
+    progress.pendingStep = 'history';
+  } catch (error) {
+    // The demo account exists, but its password was changed in the app.
+    if (error.response?.data.code !== 'email_taken') throw error;
+    progress.pendingStep = null;
+  }
+}

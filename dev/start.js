@@ -1,0 +1,136 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+
+import { execa } from 'execa';
+
+import { createApiProcess } from './backend/apiProcess.js';
+import { buildServerEnvironment } from './backend/backend.js';
+import { createDatabase, getDatabaseUrl } from './backend/database.js';
+import { startMailSink } from './backend/mailSink.js';
+import { migrateDatabase } from './backend/python.js';
+import { startWorker } from './backend/worker.js';
+import { loadEnvironment, PROJECT_DIRECTORY, SetupError } from './environment.js';
+import { requireFreePort, startHttpServer, waitForUrl } from './network.js';
+import { DEMO_CREDENTIALS, seedDemoHistory } from './seed/demo.js';
+import { ensureDemo } from './seed/restore.js';
+import { DATA_DIRECTORY, readSavedState, writeSavedState } from './savedState.js';
+import { createSimulatorApplication } from './simulator/httpApplication.js';
+import { createSimulator } from './simulator/simulator.js';
+
+const PORTS = { api: 8000, simulator: 8100, smtp: 1025, expo: 8081 };
+// A phone on the same network must reach the API and the simulator's access point.
+const ALL_INTERFACES = '0.0.0.0';
+const SAVE_INTERVAL_MS = 2000;
+
+const stopHandlers = [];
+let isStopping = false;
+
+async function stopAll(exitCode) {
+  if (isStopping) return;
+  isStopping = true;
+  await Promise.all(stopHandlers.reverse().map((stop) => stop()));
+  process.exit(exitCode);
+}
+
+function printMail({ to, subject, text }) {
+  console.log(`\nMail to ${to}: ${subject}\n${text}`);
+}
+
+async function startBackend() {
+  const databaseUrl = getDatabaseUrl();
+  const environment = buildServerEnvironment({
+    databaseUrl,
+    apiPort: PORTS.api,
+    smtpPort: PORTS.smtp,
+    dataDirectory: DATA_DIRECTORY,
+  });
+  await createDatabase(databaseUrl);
+  await migrateDatabase({ environment });
+
+  const mailSink = await startMailSink({ port: PORTS.smtp, onMail: printMail });
+  const worker = startWorker({ environment, beatScheduleFile: path.join(DATA_DIRECTORY, 'beat') });
+  const api = createApiProcess({ host: ALL_INTERFACES, port: PORTS.api, environment });
+  stopHandlers.push(mailSink.stop, worker.stop, api.stop);
+  await api.start();
+  return api.url;
+}
+
+async function startSimulator({ serverUrl, heaters, progress }) {
+  const simulator = createSimulator();
+  heaters.forEach((heater) =>
+    simulator.addHeater({ ...heater, registration: { ...heater.registration, serverUrl } }),
+  );
+  const saveState = () => writeSavedState({ progress, heaters: simulator.heaters });
+  const saveTimer = setInterval(saveState, SAVE_INTERVAL_MS);
+  stopHandlers.push(() => {
+    clearInterval(saveTimer);
+    saveState();
+    simulator.stop();
+  });
+
+  const application = createSimulatorApplication(simulator);
+  await startHttpServer(application, { host: ALL_INTERFACES, port: PORTS.simulator });
+  return simulator;
+}
+
+async function uploadHistory({ simulator, progress }) {
+  try {
+    await seedDemoHistory({ simulator, now: new Date(progress.startedAt) });
+    progress.pendingStep = null;
+  } catch (error) {
+    if (!isStopping) console.error(`The demo history resumes at the next start: ${error.message}`);
+  }
+}
+
+async function startExpo() {
+  const expo = execa('expo', ['start', '--web', '--port', String(PORTS.expo), 'dev'], {
+    cwd: PROJECT_DIRECTORY,
+    preferLocal: true,
+    stdio: 'inherit',
+    reject: false,
+  });
+  stopHandlers.push(() => {
+    expo.kill();
+    return expo;
+  });
+  // Expo reads the terminal in raw mode, so Ctrl-C reaches only Expo.
+  expo.then(({ exitCode }) => stopAll(exitCode));
+  await waitForUrl(`http://127.0.0.1:${PORTS.expo}/status`, expo);
+}
+
+function printSummary() {
+  console.log(`
+Tepore is running. Press Ctrl-C to stop it.
+
+  App         http://localhost:${PORTS.expo}  (on a phone: scan the QR code)
+  Demo login  ${DEMO_CREDENTIALS.email} / ${DEMO_CREDENTIALS.password}
+  Heaters     http://localhost:${PORTS.simulator}
+  API         http://localhost:${PORTS.api}
+  Mail        printed here
+`);
+}
+
+async function startAll() {
+  loadEnvironment();
+  await Promise.all(Object.values(PORTS).map(requireFreePort));
+  mkdirSync(DATA_DIRECTORY, { recursive: true });
+
+  const serverUrl = await startBackend();
+  const { heaters, progress } = readSavedState();
+  const simulator = await startSimulator({ serverUrl, heaters, progress });
+  await ensureDemo({ serverUrl, simulator, progress });
+  // Not awaited: the app is usable while the history loads.
+  if (progress.pendingStep === 'history') uploadHistory({ simulator, progress });
+
+  await startExpo();
+  printSummary();
+}
+
+['SIGINT', 'SIGTERM', 'SIGHUP'].forEach((signal) => process.on(signal, () => stopAll(0)));
+
+try {
+  await startAll();
+} catch (error) {
+  if (!isStopping) console.error(error instanceof SetupError ? error.message : error.stack);
+  await stopAll(1);
+}

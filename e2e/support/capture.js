@@ -1,0 +1,115 @@
+import { test } from './captureFixtures.js';
+import { expect } from './fixtures.js';
+import {
+  expectNoSeriousAxeViolations,
+  saveScreenshot,
+  scrollToEnd,
+  trackRequests,
+} from './screenshot.js';
+import { createTranslator } from './translate.js';
+
+/**
+ * @typedef {(fixtures: {account, addHeater, simulator}) => Promise<string>} SetUp
+ *   Fills a new account and returns the deep link to open.
+ *
+ * @typedef {object} Capture
+ * @property {string | ((demo: object) => string)} [path] A deep link into the demo account.
+ * @property {SetUp} [setUp] Replaces `path`, for data that the demo lacks or that `prepare` changes.
+ * @property {SetUp} [empty] Adds the empty state.
+ * @property {(context: {page, t, demo, account, simulator}) => Promise} [prepare] Runs once loaded.
+ * @property {('loading' | 'failed' | 'offline')[]} [states] By default all three, for a screen.
+ * @property {RegExp} [requests] The API paths that stall or fail in those states; by default all.
+ * @property {boolean} [signedIn]
+ * @property {'C' | 'F'} [unit]
+ * @property {number} [historyDayCount] The days of energy history that the demo needs.
+ */
+
+const LOADED_VARIANTS = [
+  { suffix: 'phone' },
+  { suffix: 'small-de', viewport: { width: 360, height: 640 }, locale: 'de' },
+  { suffix: 'tablet', viewport: { width: 1024, height: 768 } },
+];
+const FAILED_RESPONSE = {
+  status: 500,
+  json: { code: 'internal_error', message: 'Something went wrong.', params: {} },
+};
+
+function interceptRequests({ page, apiUrl, state, requests = /./ }) {
+  return page.route(
+    (url) => url.origin === apiUrl && requests.test(url.pathname),
+    // In the loading state the request is never answered.
+    (route) => state === 'failed' && route.fulfill(FAILED_RESPONSE),
+  );
+}
+
+async function reachState({ state, prepare, waitForNetworkIdle, ...context }) {
+  const { page, t } = context;
+  const skeletons = page.getByRole('progressbar', { name: t('queryState.loading'), exact: true });
+  if (state === 'loading') return expect(skeletons.first()).toBeVisible();
+
+  await expect(page.locator('#root')).not.toHaveText('');
+  await waitForNetworkIdle();
+  await expect.soft(skeletons).toHaveCount(0);
+
+  if (state === 'offline') await page.context().setOffline(true);
+  else if (state === 'loaded' && prepare) await prepare(context);
+  else return undefined;
+  return waitForNetworkIdle();
+}
+
+function registerVariant(name, capture, variant) {
+  const { path, setUp, prepare, requests, signedIn, unit = 'C', historyDayCount = 1 } = capture;
+  const { suffix, state = 'loaded', viewport, locale = 'en', includesEnd = false } = variant;
+  const fileName = `${name}.${suffix}`;
+
+  test(fileName, async ({ page, backend, demo, account, addHeater, simulator, openApp }) => {
+    if (viewport) await page.setViewportSize(viewport);
+    await demo.loadHistory(historyDayCount);
+    const demoPath = typeof path === 'function' ? path(demo) : path;
+    const deepLink = setUp ? await setUp({ account, addHeater, simulator }) : demoPath;
+    const activeAccount = setUp ? account : demo.account;
+
+    const waitForNetworkIdle = trackRequests(page, backend.url);
+    if (state === 'loading' || state === 'failed') {
+      await interceptRequests({ page, apiUrl: backend.url, state, requests });
+    }
+    await openApp(deepLink, { account: activeAccount, signedIn, locale, unit });
+    const context = { page, t: createTranslator(locale), demo, account: activeAccount, simulator };
+    await reachState({ state, prepare, waitForNetworkIdle, ...context });
+
+    await saveScreenshot(page, fileName);
+    if (!viewport) await expectNoSeriousAxeViolations(page);
+    if (includesEnd && (await scrollToEnd(page))) {
+      await waitForNetworkIdle();
+      await saveScreenshot(page, `${fileName}-end`);
+    }
+  });
+}
+
+/**
+ * Captures a screen at three sizes, and in its other states at phone size.
+ *
+ * @param {string} name The start of each file name in screenshots/.
+ * @param {Capture} capture
+ */
+export function captureScreen(
+  name,
+  { states = ['loading', 'failed', 'offline'], empty, ...capture },
+) {
+  LOADED_VARIANTS.forEach((variant) =>
+    registerVariant(name, capture, { ...variant, includesEnd: true }),
+  );
+  states.forEach((state) => registerVariant(name, capture, { suffix: state, state }));
+  if (empty)
+    registerVariant(name, { ...capture, setUp: empty }, { suffix: 'empty', state: 'empty' });
+}
+
+/**
+ * Captures what `prepare` opens (a dialog, a menu, a wizard step) at three sizes.
+ *
+ * @param {string} name
+ * @param {Capture} capture
+ */
+export function captureDialog(name, capture) {
+  LOADED_VARIANTS.forEach((variant) => registerVariant(name, capture, variant));
+}
