@@ -21,16 +21,22 @@ export function isBoostActive(boost, now) {
  * @returns {'planned' | 'running' | null} Null when `holiday` is absent or has ended.
  */
 export function getHolidayStatus(holiday, now) {
-  if (!holiday || now >= new Date(holiday.endsAt)) return null;
+  if (!holiday || now >= new Date(holiday.endsAt)) {
+    return null;
+  }
   return now < new Date(holiday.startsAt) ? 'planned' : 'running';
 }
 
 function resolveRequestedTarget({ mode, setpointC, boost, holiday }, slotMode, now) {
-  if (isBoostActive(boost, now)) return { targetC: boost.setpointC, reason: 'boost' };
+  if (isBoostActive(boost, now)) {
+    return { targetC: boost.setpointC, reason: 'boost' };
+  }
   if (getHolidayStatus(holiday, now) === 'running') {
     return { targetC: getModeTargetC('antifrost', setpointC), reason: 'holiday' };
   }
-  if (mode === 'auto') return { targetC: getModeTargetC(slotMode, setpointC), reason: 'schedule' };
+  if (mode === 'auto') {
+    return { targetC: getModeTargetC(slotMode, setpointC), reason: 'schedule' };
+  }
   return { targetC: getModeTargetC(mode, setpointC), reason: 'mode' };
 }
 
@@ -47,7 +53,9 @@ function resolveRequestedTarget({ mode, setpointC, boost, holiday }, slotMode, n
 export function resolveTarget({ settings, slotMode, now, windowOpen = false }) {
   const requested = resolveRequestedTarget(settings, slotMode, now);
   // An open window only lowers the target: it never starts a heater that is off.
-  if (!windowOpen || requested.targetC === null) return requested;
+  if (!windowOpen || requested.targetC === null) {
+    return requested;
+  }
 
   const antifrostTargetC = getModeTargetC('antifrost', settings.setpointC);
   return { targetC: Math.min(requested.targetC, antifrostTargetC), reason: 'window' };

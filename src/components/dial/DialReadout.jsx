@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, typography } from '../../theme.js';
+import AppText from '../AppText.jsx';
+import Icon from '../Icon.jsx';
+import QueuedBadge from '../QueuedBadge.jsx';
+import TemperatureFigure from '../TemperatureFigure.jsx';
+
+// The ring has a fixed size, which limits how far the text inside it can grow.
+const LINE_PROPS = { maxFontSizeMultiplier: 1.2, numberOfLines: 1, adjustsFontSizeToFit: true };
+
+/** The text inside the ring. The Queued badge replaces `detail`. */
+export default function DialReadout({ heading, targetC, detail, color, isQueued, disabled }) {
+  return (
+    <View style={styles.readout}>
+      <View style={styles.line}>
+        <AppText variant="link" color={disabled ? colors.textSecondary : color} {...LINE_PROPS}>
+          {heading}
+        </AppText>
+      </View>
+      <View aria-hidden style={styles.figure}>
+        {targetC === null ? (
+          <Icon name="power" size={typography.dial.fontSize} color={colors.textSecondary} />
+        ) : (
+          <TemperatureFigure
+            variant="dial"
+            temperatureC={targetC}
+            color={disabled ? colors.textDisabled : colors.text}
+            allowFontScaling={false}
+          />
+        )}
+      </View>
+      <View style={styles.line}>
+        {isQueued ? (
+          <QueuedBadge />
+        ) : (
+          <AppText color={colors.textSecondary} {...LINE_PROPS}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { alignItems: 'center', paddingBottom: 10 },
+  line: { height: 24, maxWidth: 168, alignItems: 'center', justifyContent: 'center' },
+  figure: { height: typography.dial.lineHeight, marginVertical: -2, justifyContent: 'center' },
+});
