@@ -1,0 +1,101 @@
+import { clampSetpoint, getModeTargetC, getSetpointRange } from './temperature.js';
+import { resolveInheritedValues } from './zoneInheritance.js';
+import { getSubtreeZoneIds, getZonePath } from './zoneTree.js';
+
+/**
+ * @typedef {import('../api/schema').EnvironmentEntry} Entry
+ * @typedef {import('../api/schema').Zone} Zone
+ */
+
+/** Starting points for a new environment. Each puts every zone in `mode`. */
+export const ENVIRONMENT_SUGGESTIONS = {
+  away: { icon: 'suitcase', mode: 'antifrost' },
+  night: { icon: 'moon', mode: 'eco' },
+  cosy: { icon: 'sofa', mode: 'comfort' },
+  routine: { icon: 'home', mode: 'auto' },
+};
+
+/** @param {Entry[]} entries */
+export function indexEntries(entries) {
+  return new Map(entries.map((entry) => [entry.zoneId, entry]));
+}
+
+/**
+ * @param {Zone} zone
+ * @returns {Entry} The present settings of `zone`.
+ */
+export function buildEntry({ id, mode, setpointC }) {
+  return { zoneId: id, mode, setpointC };
+}
+
+/**
+ * @param {Entry[]} entries
+ * @param {Zone[]} zones
+ * @returns {Entry[]} What applying `entries` gives each zone that it reaches, in the order of
+ *   `zones`: a sub-zone without an entry takes its parent's, and hotel mode limits the setpoint.
+ */
+export function resolveEntries(entries, zones) {
+  const entriesByZoneId = resolveInheritedValues(zones, indexEntries(entries));
+  return zones
+    .filter((zone) => entriesByZoneId.has(zone.id))
+    .map((zone) => {
+      const { mode, setpointC } = entriesByZoneId.get(zone.id);
+      const range = getSetpointRange(zone.hotelAll);
+      return { zoneId: zone.id, mode, setpointC: clampSetpoint(setpointC, range) };
+    });
+}
+
+function haveSameEffect(entry, zone) {
+  // Anti-frost and Off do not depend on the setpoint; Auto depends on it as Comfort does.
+  const mode = entry.mode === 'auto' ? 'comfort' : entry.mode;
+  return (
+    entry.mode === zone.mode &&
+    getModeTargetC(mode, entry.setpointC) === getModeTargetC(mode, zone.setpointC)
+  );
+}
+
+/**
+ * @param {{ entries: Entry[] }} environment
+ * @param {Zone[]} zones
+ * @returns {boolean} Whether every zone that the environment reaches has its settings now.
+ */
+export function isEnvironmentActive({ entries }, zones) {
+  const entriesByZoneId = indexEntries(resolveEntries(entries, zones));
+  const reachedZones = zones.filter((zone) => entriesByZoneId.has(zone.id));
+  return (
+    reachedZones.length > 0 &&
+    reachedZones.every((zone) => haveSameEffect(entriesByZoneId.get(zone.id), zone))
+  );
+}
+
+/**
+ * Copies `changes` to a zone and its sub-zones. A zone without an entry starts from its settings.
+ * @param {Entry[]} entries Resolved entries.
+ * @param {Zone[]} zones
+ * @param {string | null} zoneId Null for every zone.
+ * @param {Partial<Entry>} changes
+ * @returns {Entry[]}
+ */
+export function updateEntries(entries, zones, zoneId, changes) {
+  const entriesByZoneId = indexEntries(entries);
+  const changedZoneIds = getSubtreeZoneIds(zones, zoneId);
+  return zones.flatMap((zone) => {
+    const entry = entriesByZoneId.get(zone.id);
+    return changedZoneIds.has(zone.id)
+      ? { ...buildEntry(zone), ...entry, ...changes }
+      : (entry ?? []);
+  });
+}
+
+/**
+ * Removes the entries of a zone and its sub-zones, and those of its ancestors, which would reach it.
+ * @param {Entry[]} entries Resolved entries.
+ * @param {Zone[]} zones
+ * @param {string | null} zoneId Null for every zone.
+ * @returns {Entry[]}
+ */
+export function excludeZone(entries, zones, zoneId) {
+  const ancestorIds = getZonePath(zones, zoneId).map((zone) => zone.id);
+  const excludedZoneIds = new Set([...ancestorIds, ...getSubtreeZoneIds(zones, zoneId)]);
+  return entries.filter((entry) => !excludedZoneIds.has(entry.zoneId));
+}

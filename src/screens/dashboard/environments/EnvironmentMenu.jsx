@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ConfirmDialog from '../../../components/ConfirmDialog.jsx';
+import IconButton from '../../../components/IconButton.jsx';
+import MenuDialog from '../../../components/MenuDialog.jsx';
+import { useDeleteEnvironment } from '../../../hooks/useEnvironments.js';
+import { useErrorMessage } from '../../../hooks/useErrorMessage.js';
+
+export default function EnvironmentMenu({ environment, style, onEdit }) {
+  const { t } = useTranslation();
+  const [openDialog, setOpenDialog] = useState(null);
+  const closeDialog = () => setOpenDialog(null);
+
+  return (
+    <>
+      <IconButton
+        variant="plain"
+        icon="dots-horizontal"
+        label={t('environments.options', { name: environment.name })}
+        style={style}
+        onPress={() => setOpenDialog('menu')}
+      />
+      <MenuDialog
+        visible={openDialog === 'menu'}
+        title={environment.name}
+        items={[
+          { icon: 'pencil-outline', label: t('common.edit'), onPress: onEdit },
+          {
+            icon: 'trash-can-outline',
+            label: t('common.delete'),
+            danger: true,
+            onPress: () => setOpenDialog('delete'),
+          },
+        ]}
+        onDismiss={closeDialog}
+      />
+      {openDialog === 'delete' && (
+        <DeleteDialog environment={environment} onDismiss={closeDialog} />
+      )}
+    </>
+  );
+}
+
+function DeleteDialog({ environment, onDismiss }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const deletion = useDeleteEnvironment(environment.id);
+
+  return (
+    <ConfirmDialog
+      visible
+      danger
+      title={t('environments.delete.title', { name: environment.name })}
+      message={t('environments.delete.message')}
+      confirmLabel={t('common.delete')}
+      loading={deletion.isPending}
+      error={deletion.error && getErrorMessage(deletion.error)}
+      onConfirm={() => deletion.mutate(undefined, { onSuccess: onDismiss })}
+      onDismiss={onDismiss}
+    />
+  );
+}

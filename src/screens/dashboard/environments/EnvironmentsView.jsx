@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import chunk from 'lodash/chunk.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Button from '../../../components/Button.jsx';
+import EmptyState from '../../../components/EmptyState.jsx';
+import QueryBoundary from '../../../components/QueryBoundary.jsx';
+import Skeleton from '../../../components/Skeleton.jsx';
+import { useEnvironments } from '../../../hooks/useEnvironments.js';
+import { useZones } from '../../../hooks/useZones.js';
+import { spacing } from '../../../theme.js';
+import EnvironmentTile, { TILE_HEIGHT } from './EnvironmentTile.jsx';
+import NewEnvironmentDialog from './NewEnvironmentDialog.jsx';
+
+const COLUMN_COUNT = 2;
+
+export default function EnvironmentsView({ installationId }) {
+  const navigation = useNavigation();
+  const zonesQuery = useZones(installationId);
+  const environmentsQuery = useEnvironments(installationId);
+  const [isCreating, setIsCreating] = useState(false);
+  const openEditor = (params) =>
+    navigation.navigate('EnvironmentEditor', { installationId, ...params });
+
+  return (
+    <ScrollView contentContainerStyle={styles.content} showsVerticalScrollIndicator={false}>
+      <QueryBoundary
+        query={zonesQuery.data ? environmentsQuery : zonesQuery}
+        placeholder={<GridSkeleton />}
+      >
+        {(environments) =>
+          environments.length > 0 ? (
+            <EnvironmentGrid
+              environments={environments}
+              zones={zonesQuery.data}
+              onCreate={() => setIsCreating(true)}
+              onEdit={(environmentId) => openEditor({ environmentId })}
+            />
+          ) : (
+            <NoEnvironments
+              hasZones={zonesQuery.data.length > 0}
+              onCreate={() => setIsCreating(true)}
+              onOpenZones={() => navigation.setParams({ view: 'zones' })}
+            />
+          )
+        }
+      </QueryBoundary>
+      <NewEnvironmentDialog
+        visible={isCreating}
+        onSelect={(suggestion) => openEditor(suggestion && { suggestion })}
+        onDismiss={() => setIsCreating(false)}
+      />
+    </ScrollView>
+  );
+}
+
+function EnvironmentGrid({ environments, zones, onCreate, onEdit }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      {chunk(environments, COLUMN_COUNT).map((rowEnvironments, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {rowEnvironments.map((environment) => (
+            <EnvironmentTile
+              key={environment.id}
+              environment={environment}
+              zones={zones}
+              onEdit={() => onEdit(environment.id)}
+            />
+          ))}
+          {rowEnvironments.length < COLUMN_COUNT && <View style={styles.cell} />}
+        </View>
+      ))}
+      <Button variant="secondary" icon="plus" label={t('environments.new')} onPress={onCreate} />
+    </>
+  );
+}
+
+function NoEnvironments({ hasZones, onCreate, onOpenZones }) {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      icon="creation"
+      title={hasZones ? t('environments.empty.title') : t('environments.noZones.title')}
+      message={t('environments.empty.message')}
+      actionIcon={hasZones ? 'plus' : 'floor-plan'}
+      actionLabel={hasZones ? t('environments.new') : t('environments.noZones.action')}
+      onAction={hasZones ? onCreate : onOpenZones}
+    />
+  );
+}
+
+function GridSkeleton() {
+  return [0, 1].map((rowIndex) => (
+    <View key={rowIndex} style={styles.row}>
+      <Skeleton height={TILE_HEIGHT} style={styles.cell} />
+      <Skeleton height={TILE_HEIGHT} style={styles.cell} />
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.gap, paddingBottom: spacing.gap },
+  row: { flexDirection: 'row', gap: spacing.gap },
+  cell: { flex: 1 },
+});
