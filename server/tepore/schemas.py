@@ -1,7 +1,12 @@
 """Base classes of everything that crosses the network."""
 
+from typing import Any
+
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
+
+# The default of a field that a payload may omit, whether or not it accepts null. Read `model_fields_set`.
+OMITTED: Any = None
 
 
 class ApiModel(BaseModel):

@@ -1,0 +1,17 @@
+from datetime import timedelta
+
+from sqlalchemy import delete
+
+from tepore.clock import get_utc_now
+from tepore.commands.models import Command
+from tepore.database import begin_transaction
+from tepore.worker import celery_app
+
+# Much longer than the 10 minutes during which a phone may resend a command.
+COMMAND_RETENTION = timedelta(days=1)
+
+
+@celery_app.task
+def purge_commands() -> None:
+    with begin_transaction() as session:
+        session.execute(delete(Command).where(Command.created_at < get_utc_now() - COMMAND_RETENTION))

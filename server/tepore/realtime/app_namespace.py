@@ -1,0 +1,47 @@
+from tepore.auth.service import Authentication, authenticate_access_token, filter_active_login_session_ids
+from tepore.clock import get_utc_now
+from tepore.commands.schemas import AppCommand, generate_command_id
+from tepore.commands.service import execute_command
+from tepore.database import run_in_transaction
+from tepore.errors import convert_exception
+from tepore.realtime.events import get_account_room
+from tepore.realtime.namespace import AuthenticatedNamespace
+
+
+class AppNamespace(AuthenticatedNamespace[Authentication]):
+    """The namespace `/`, for phones."""
+
+    def __init__(self) -> None:
+        super().__init__("/", authenticate_access_token)
+
+    async def on_connect(self, sid: str, environ: object, auth: object) -> None:
+        authentication = await self.add_connection(sid, auth)
+        await self.enter_room(sid, get_account_room(authentication.user.id))
+
+    async def on_disconnect(self, sid: str, reason: str) -> None:
+        self.remove_connection(sid)
+
+    async def on_command(self, sid: str, payload: object) -> None:
+        owner_id = self.identities[sid].user.id
+        try:
+            await run_in_transaction(execute_command, owner_id, AppCommand.model_validate(payload), get_utc_now())
+        except Exception as exception:
+            # This outcome is not stored, so the same commandId can be retried after a database outage.
+            error = convert_exception(exception).to_response().model_dump()
+            await self.emit("ack", {"commandId": _extract_command_id(payload), "ok": False, "error": error}, to=sid)
+
+    async def close_unauthorized_sockets(self) -> None:
+        """Disconnect the phones whose access token has expired or whose login session has ended."""
+        identities = dict(self.identities)
+        if not identities:
+            return
+        login_session_ids = {authentication.login_session_id for authentication in identities.values()}
+        active_ids = await run_in_transaction(filter_active_login_session_ids, login_session_ids)
+        for sid, authentication in identities.items():
+            if authentication.login_session_id not in active_ids or authentication.expires_at <= get_utc_now():
+                await self.disconnect(sid)
+
+
+def _extract_command_id(payload: object) -> str:
+    command_id = payload.get("commandId") if isinstance(payload, dict) else None
+    return command_id if isinstance(command_id, str) else generate_command_id()

@@ -1,0 +1,65 @@
+import asyncio
+import logging
+from contextlib import suppress
+
+from tenacity import before_sleep_log, retry, retry_if_exception_type, wait_exponential
+
+from tepore.clock import get_utc_now
+from tepore.database import run_in_transaction
+from tepore.devices.heater_events import HeaterEvent, process_heater_events
+from tepore.devices.schemas import HeaterState
+from tepore.errors import DATABASE_OUTAGE_ERRORS
+
+logger = logging.getLogger(__name__)
+
+MAX_QUEUE_SIZE = 20_000
+MAX_BATCH_SIZE = 1000
+REPORT_BATCH_DELAY_SECONDS = 0.05
+
+
+class HeaterEventQueue:
+    """Commits the events of all heaters in arrival order. Those that arrive during a transaction form the next."""
+
+    def __init__(self) -> None:
+        self._events: asyncio.Queue[HeaterEvent] = asyncio.Queue(MAX_QUEUE_SIZE)
+        self._has_urgent_event = asyncio.Event()
+
+    async def put(self, event: HeaterEvent) -> None:
+        await self._events.put(event)
+        if not isinstance(event.message, HeaterState):
+            self._has_urgent_event.set()
+
+    async def join(self) -> None:
+        await self._events.join()
+
+    async def process_forever(self) -> None:
+        while True:
+            batch = await self._collect_batch()
+            try:
+                await _commit_batch(batch)
+            except Exception:
+                # Heaters recover by themselves: they report again, and unacknowledged commands are resent.
+                logger.exception("Dropped a batch of %d heater events", len(batch))
+            for _ in batch:
+                self._events.task_done()
+
+    async def _collect_batch(self) -> list[HeaterEvent]:
+        batch = [await self._events.get()]
+        # Nobody waits for a routine report, so reports accumulate briefly; an ack ends the delay.
+        with suppress(TimeoutError):
+            async with asyncio.timeout(REPORT_BATCH_DELAY_SECONDS):
+                await self._has_urgent_event.wait()
+        while len(batch) < MAX_BATCH_SIZE and not self._events.empty():
+            batch.append(self._events.get_nowait())
+        if self._events.empty():
+            self._has_urgent_event.clear()
+        return batch
+
+
+@retry(
+    retry=retry_if_exception_type(DATABASE_OUTAGE_ERRORS),
+    wait=wait_exponential(multiplier=0.1, max=2),
+    before_sleep=before_sleep_log(logger, logging.WARNING),
+)
+async def _commit_batch(batch: list[HeaterEvent]) -> None:
+    await run_in_transaction(process_heater_events, batch, get_utc_now())

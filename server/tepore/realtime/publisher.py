@@ -1,0 +1,44 @@
+import asyncio
+import logging
+
+from sqlalchemy.orm import Session
+
+from tepore.realtime.app_namespace import AppNamespace
+from tepore.realtime.device_namespace import DeviceNamespace
+from tepore.realtime.events import Outbox, pop_outbox
+
+logger = logging.getLogger(__name__)
+
+
+class Publisher:
+    """Sends the socket output of committed transactions, in commit order."""
+
+    def __init__(self, app_namespace: AppNamespace, device_namespace: DeviceNamespace) -> None:
+        self._app_namespace = app_namespace
+        self._device_namespace = device_namespace
+        self._loop = asyncio.get_running_loop()
+        self._outboxes: asyncio.Queue[Outbox] = asyncio.Queue()
+
+    def enqueue_outbox(self, session: Session) -> None:
+        """Handle SQLAlchemy's `after_commit` event, on the thread of the transaction."""
+        if outbox := pop_outbox(session):
+            self._loop.call_soon_threadsafe(self._outboxes.put_nowait, outbox)
+
+    async def publish_forever(self) -> None:
+        while True:
+            outbox = await self._outboxes.get()
+            try:
+                await self._send_outbox(outbox)
+            except Exception:
+                logger.exception("Could not send the socket output of a transaction")
+
+    async def _send_outbox(self, outbox: Outbox) -> None:
+        # Heaters come first: an ack must not reach a phone before its command has left this process.
+        for event in outbox.heater_events:
+            await self._device_namespace.emit(event.name, event.payload, to=event.rooms)
+        for connection_id in outbox.closed_heater_connection_ids:
+            await self._device_namespace.disconnect(connection_id)
+        for event in outbox.app_events:
+            await self._app_namespace.emit(event.name, event.payload, to=event.rooms)
+        if outbox.has_revoked_logins:
+            await self._app_namespace.close_unauthorized_sockets()

@@ -1,0 +1,101 @@
+"""The socket.io server and the background tasks of an API process."""
+
+import asyncio
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager, suppress
+
+import socketio
+from fastapi import FastAPI
+from sqlalchemy import event
+from starlette.types import ASGIApp, Receive, Scope, Send
+
+from tepore.clock import get_utc_now
+from tepore.commands.settlement import expire_commands
+from tepore.database import run_in_transaction, session_factory
+from tepore.devices.presence import expire_presence, mark_offline_unless_seen_since
+from tepore.error_handlers import BYTES_PER_MEGABYTE
+from tepore.errors import DATABASE_OUTAGE_ERRORS
+from tepore.realtime.app_namespace import AppNamespace
+from tepore.realtime.device_namespace import DeviceNamespace
+from tepore.realtime.heater_event_queue import HeaterEventQueue
+from tepore.realtime.publisher import Publisher
+from tepore.settings import settings
+
+logger = logging.getLogger(__name__)
+
+COMMAND_EXPIRY_INTERVAL_SECONDS = 0.5
+PRESENCE_EXPIRY_INTERVAL_SECONDS = 5
+TOKEN_CHECK_INTERVAL_SECONDS = 2
+SHUTDOWN_TIMEOUT_SECONDS = 5
+
+Job = Callable[[], Awaitable[None]]
+
+
+async def serve_sockets(scope: Scope, receive: Receive, send: Send) -> None:
+    """The ASGI application of both namespaces."""
+    await scope["state"]["socket_app"](scope, receive, send)
+
+
+@asynccontextmanager
+async def run_realtime(app: FastAPI) -> AsyncIterator[dict[str, ASGIApp]]:
+    """The application's lifespan."""
+    heater_event_queue = HeaterEventQueue()
+    app_namespace = AppNamespace()
+    device_namespace = DeviceNamespace(heater_event_queue)
+    server = _create_socket_server(app_namespace, device_namespace)
+    publisher = Publisher(app_namespace, device_namespace)
+    event.listen(session_factory, "after_commit", publisher.enqueue_outbox)
+
+    if settings.redis_url is None:
+        # This is the only process, so a heater that is still marked online was connected to one that crashed.
+        await _run_job(lambda: run_in_transaction(mark_offline_unless_seen_since, get_utc_now()))
+
+    background_tasks = asyncio.gather(
+        heater_event_queue.process_forever(),
+        publisher.publish_forever(),
+        _repeat_job(lambda: run_in_transaction(expire_commands, get_utc_now()), COMMAND_EXPIRY_INTERVAL_SECONDS),
+        _repeat_job(lambda: run_in_transaction(expire_presence, get_utc_now()), PRESENCE_EXPIRY_INTERVAL_SECONDS),
+        _repeat_job(app_namespace.close_unauthorized_sockets, TOKEN_CHECK_INTERVAL_SECONDS),
+    )
+
+    yield {"socket_app": socketio.ASGIApp(server)}
+
+    with suppress(TimeoutError):
+        await asyncio.wait_for(heater_event_queue.join(), SHUTDOWN_TIMEOUT_SECONDS)
+    background_tasks.cancel()
+    with suppress(asyncio.CancelledError):
+        await background_tasks
+    event.remove(session_factory, "after_commit", publisher.enqueue_outbox)
+    await server.shutdown()
+
+
+def _create_socket_server(*namespaces: socketio.AsyncNamespace) -> socketio.AsyncServer:
+    server = socketio.AsyncServer(
+        async_mode="asgi",
+        client_manager=socketio.AsyncRedisManager(settings.redis_url) if settings.redis_url else None,
+        transports=["websocket"],
+        # Handle the events of one connection one at a time, in order.
+        async_handlers=False,
+        max_http_buffer_size=BYTES_PER_MEGABYTE,
+        # Sockets authenticate with a token and never with a cookie, so the origin grants nothing.
+        cors_allowed_origins="*",
+    )
+    for namespace in namespaces:
+        server.register_namespace(namespace)
+    return server
+
+
+async def _repeat_job(job: Job, interval_seconds: float) -> None:
+    while True:
+        await asyncio.sleep(interval_seconds)
+        await _run_job(job)
+
+
+async def _run_job(job: Job) -> None:
+    try:
+        await job()
+    except DATABASE_OUTAGE_ERRORS as error:
+        logger.warning("Skipped a background job because the database is unavailable: %s", error)
+    except Exception:
+        logger.exception("A background job failed")
