@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { groupIntoBlocks } from '../helpers/schedule.js';
 import { applyOpacity, colors, modeIcons, slotColors } from '../theme.js';
 import Icon from './Icon.jsx';

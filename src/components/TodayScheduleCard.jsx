@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { getDayIndex, getDaySlots, getSlotIndex, SLOTS_PER_DAY } from '../helpers/schedule.js';
 import { formatSlotTime } from '../helpers/scheduleEditing.js';
 import { useNow } from '../hooks/useNow.js';
@@ -13,7 +14,9 @@ import ScheduleBar from './ScheduleBar.jsx';
 const DAY_MS = 24 * 60 * 60_000;
 
 function describeNextChange(t, { slotMode, nextChange, timeZone }, now) {
-  if (!nextChange) return t('schedule.allWeek', { mode: t(`modes.${slotMode}`) });
+  if (!nextChange) {
+    return t('schedule.allWeek', { mode: t(`modes.${slotMode}`) });
+  }
 
   const slotIndex = getSlotIndex(nextChange.startsAt, timeZone);
   const values = {

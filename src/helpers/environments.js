@@ -1,3 +1,5 @@
+import countBy from 'lodash/countBy.js';
+
 import { clampSetpoint, getModeTargetC, getSetpointRange } from './temperature.js';
 import { resolveInheritedValues } from './zoneInheritance.js';
 import { getSubtreeZoneIds, getZonePath } from './zoneTree.js';
@@ -7,6 +9,8 @@ import { getSubtreeZoneIds, getZonePath } from './zoneTree.js';
  * @typedef {import('../api/schema').Zone} Zone
  */
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Starting points for a new environment. Each puts every zone in `mode`. */
 export const ENVIRONMENT_SUGGESTIONS = {
   away: { icon: 'suitcase', mode: 'antifrost' },
@@ -15,8 +19,7 @@ export const ENVIRONMENT_SUGGESTIONS = {
   routine: { icon: 'home', mode: 'auto' },
 };
 
-/** @param {Entry[]} entries */
-export function indexEntries(entries) {
+function indexEntries(entries) {
   return new Map(entries.map((entry) => [entry.zoneId, entry]));
 }
 
@@ -45,13 +48,27 @@ export function resolveEntries(entries, zones) {
     });
 }
 
+/**
+ * @param {Pick<Entry, 'mode' | 'setpointC'>} entry
+ * @returns {number | null} The target of the mode; for Auto, that of its Comfort slots.
+ */
+export function getEntryTemperatureC({ mode, setpointC }) {
+  return getModeTargetC(mode === 'auto' ? 'comfort' : mode, setpointC);
+}
+
+/**
+ * @param {Entry[]} entries
+ * @param {import('i18next').TFunction} t
+ * @returns {string} The number of zones in each mode, such as "3 Comfort · 2 Eco".
+ */
+export function summarizeEntries(entries, t) {
+  return Object.entries(countBy(entries, 'mode'))
+    .map(([mode, zoneCount]) => `${zoneCount}${NO_BREAK_SPACE}${t(`modes.${mode}`)}`)
+    .join(' · ');
+}
+
 function haveSameEffect(entry, zone) {
-  // Anti-frost and Off do not depend on the setpoint; Auto depends on it as Comfort does.
-  const mode = entry.mode === 'auto' ? 'comfort' : entry.mode;
-  return (
-    entry.mode === zone.mode &&
-    getModeTargetC(mode, entry.setpointC) === getModeTargetC(mode, zone.setpointC)
-  );
+  return entry.mode === zone.mode && getEntryTemperatureC(entry) === getEntryTemperatureC(zone);
 }
 
 /**

@@ -36,7 +36,9 @@ function computeSlotIndex(date, timeZone) {
 export function getSlotIndex(date, timeZone) {
   const cacheKey = `${timeZone} ${getSlotStartMs(date)}`;
   if (!slotIndexCache.has(cacheKey)) {
-    if (slotIndexCache.size >= MAX_CACHED_SLOT_INDEXES) slotIndexCache.clear();
+    if (slotIndexCache.size >= MAX_CACHED_SLOT_INDEXES) {
+      slotIndexCache.clear();
+    }
     slotIndexCache.set(cacheKey, computeSlotIndex(date, timeZone));
   }
   return slotIndexCache.get(cacheKey);
@@ -60,13 +62,17 @@ export function getSlotMode({ slots, timeZone }, date) {
  */
 export function findNextChange(schedule, date) {
   const currentMode = getSlotMode(schedule, date);
-  if (schedule.slots.every((mode) => mode === currentMode)) return null;
+  if (schedule.slots.every((mode) => mode === currentMode)) {
+    return null;
+  }
 
   // Two weeks, because a clock change can skip the only slots that differ.
   for (let slotCount = 1; slotCount <= 2 * SLOTS_PER_WEEK; slotCount += 1) {
     const startsAt = new Date(getSlotStartMs(date) + slotCount * SLOT_DURATION_MS);
     const mode = getSlotMode(schedule, startsAt);
-    if (mode !== currentMode) return { mode, startsAt };
+    if (mode !== currentMode) {
+      return { mode, startsAt };
+    }
   }
   return null;
 }
@@ -95,8 +101,11 @@ export function getDaySlots(slots, dayIndex) {
 export function groupIntoBlocks(slots) {
   const blocks = [];
   slots.forEach((mode, index) => {
-    if (mode === slots[index - 1]) blocks[blocks.length - 1].endIndex += 1;
-    else blocks.push({ mode, startIndex: index, endIndex: index + 1 });
+    if (mode === slots[index - 1]) {
+      blocks[blocks.length - 1].endIndex += 1;
+    } else {
+      blocks.push({ mode, startIndex: index, endIndex: index + 1 });
+    }
   });
   return blocks;
 }

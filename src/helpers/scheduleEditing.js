@@ -53,11 +53,12 @@ export function copyDay(slots, sourceDayIndex, targetDayIndexes) {
 }
 
 /**
- * @param {SlotMode[]} firstSlots
- * @param {SlotMode[]} secondSlots
+ * @param {string} time `HH:mm`.
+ * @returns {number} The nearest slot boundary, from 0 to 95.
  */
-export function areSlotsEqual(firstSlots, secondSlots) {
-  return firstSlots.every((mode, index) => mode === secondSlots[index]);
+export function parseSlotTime(time) {
+  const [hour, minute] = time.split(':').map(Number);
+  return (hour * SLOTS_PER_HOUR + Math.round(minute / SLOT_MINUTES)) % SLOTS_PER_DAY;
 }
 
 /**

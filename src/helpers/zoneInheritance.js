@@ -12,7 +12,9 @@ export function resolveInheritedValues(zones, ownValues, rootValue) {
   const values = new Map();
   for (const { zone } of flattenZoneTree(zones)) {
     const value = ownValues.get(zone.id) ?? values.get(zone.parentZoneId) ?? rootValue;
-    if (value) values.set(zone.id, value);
+    if (value) {
+      values.set(zone.id, value);
+    }
   }
   return values;
 }

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+
 import {
   applyEnvironment,
   createEnvironment,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import ConfirmDialog from '../../../components/ConfirmDialog.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import MenuDialog from '../../../components/MenuDialog.jsx';

@@ -1,28 +1,22 @@
-import countBy from 'lodash/countBy.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+import EnvironmentMenu from './EnvironmentMenu.jsx';
 import AppText from '../../../components/AppText.jsx';
 import Badge from '../../../components/Badge.jsx';
 import Card from '../../../components/Card.jsx';
 import { ENVIRONMENT_ICONS } from '../../../components/environmentIcons.js';
 import Icon from '../../../components/Icon.jsx';
-import { isEnvironmentActive, resolveEntries } from '../../../helpers/environments.js';
+import {
+  isEnvironmentActive,
+  resolveEntries,
+  summarizeEntries,
+} from '../../../helpers/environments.js';
 import { useApplyEnvironment } from '../../../hooks/useEnvironments.js';
 import { useToast } from '../../../hooks/useToast.js';
-import { colors, modeIcons, radii, spacing } from '../../../theme.js';
-import EnvironmentMenu from './EnvironmentMenu.jsx';
+import { colors, radii, spacing } from '../../../theme.js';
 
 export const TILE_HEIGHT = 168;
-
-const NO_BREAK_SPACE = '\u00a0';
-
-function summarizeEntries(t, entries) {
-  const countsByMode = countBy(entries, 'mode');
-  return Object.keys(modeIcons)
-    .filter((mode) => countsByMode[mode])
-    .map((mode) => `${countsByMode[mode]}${NO_BREAK_SPACE}${t(`modes.${mode}`)}`)
-    .join(' · ');
-}
 
 /** A tap applies the environment, or calls `onEdit` if all of its zones have been deleted. */
 export default function EnvironmentTile({ environment, zones, onEdit }) {
@@ -65,7 +59,7 @@ export default function EnvironmentTile({ environment, zones, onEdit }) {
           {name}
         </AppText>
         <AppText variant="caption" color={colors.textSecondary}>
-          {summarizeEntries(t, entries) || t('environments.noEntries')}
+          {summarizeEntries(entries, t) || t('environments.noEntries')}
         </AppText>
         {isActive && (
           <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: icon.color }]} />

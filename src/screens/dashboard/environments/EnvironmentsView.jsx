@@ -3,6 +3,9 @@ import chunk from 'lodash/chunk.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+
+import EnvironmentTile, { TILE_HEIGHT } from './EnvironmentTile.jsx';
+import NewEnvironmentDialog from './NewEnvironmentDialog.jsx';
 import Button from '../../../components/Button.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
 import QueryBoundary from '../../../components/QueryBoundary.jsx';
@@ -10,8 +13,6 @@ import Skeleton from '../../../components/Skeleton.jsx';
 import { useEnvironments } from '../../../hooks/useEnvironments.js';
 import { useZones } from '../../../hooks/useZones.js';
 import { spacing } from '../../../theme.js';
-import EnvironmentTile, { TILE_HEIGHT } from './EnvironmentTile.jsx';
-import NewEnvironmentDialog from './NewEnvironmentDialog.jsx';
 
 const COLUMN_COUNT = 2;
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { ENVIRONMENT_ICONS } from '../../../components/environmentIcons.js';
 import MenuDialog from '../../../components/MenuDialog.jsx';
 import { ENVIRONMENT_SUGGESTIONS } from '../../../helpers/environments.js';

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import EntryControls from './EntryControls.jsx';
+import Icon from '../../components/Icon.jsx';
+import ListRow from '../../components/ListRow.jsx';
+import RowDivider from '../../components/RowDivider.jsx';
+import {
+  excludeZone,
+  getEntryTemperatureC,
+  summarizeEntries,
+  updateEntries,
+} from '../../helpers/environments.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { colors, modeColors, modeIcons, radii, spacing } from '../../theme.js';
+
+function findSharedEntry(entries) {
+  return entries.every(({ mode }) => mode === entries[0].mode) ? entries[0] : undefined;
+}
+
+/**
+ * What the environment gives `zone`, or all zones when it is null, and the controls that change it.
+ * `onChange` receives all entries.
+ */
+export default function EntryRow({
+  zone,
+  zones,
+  entries,
+  depth = 0,
+  isGroupEnd = true,
+  isExpanded,
+  onToggle,
+  onChange,
+}) {
+  const { t } = useTranslation();
+  const { formatSetpoint } = useFormatters();
+  const zoneId = zone?.id ?? null;
+  const rowEntries = zone ? entries.filter((entry) => entry.zoneId === zoneId) : entries;
+  const entry = findSharedEntry(rowEntries);
+
+  function describeEntries() {
+    if (rowEntries.length === 0) {
+      return t('environments.editor.unchanged');
+    }
+    if (!zone) {
+      return summarizeEntries(rowEntries, t);
+    }
+    const temperatureC = getEntryTemperatureC(entry);
+    const modeName = t(`modes.${entry.mode}`);
+    return temperatureC === null ? modeName : `${modeName} ${formatSetpoint(temperatureC)}`;
+  }
+
+  return (
+    <View style={[styles.row, depth === 0 && styles.groupStart, isGroupEnd && styles.groupEnd]}>
+      {depth > 0 && <RowDivider />}
+      <ListRow
+        aria-expanded={isExpanded}
+        icon={zone ? (modeIcons[entry?.mode] ?? 'minus') : 'floor-plan'}
+        iconColor={modeColors[entry?.mode] ?? colors.textSecondary}
+        title={zone?.name ?? t('environments.editor.allZones')}
+        subtitle={describeEntries()}
+        trailing={
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.textSecondary} />
+        }
+        style={{ marginLeft: depth * spacing.gutter }}
+        onPress={onToggle}
+      />
+      {isExpanded && (
+        <EntryControls
+          entry={entry}
+          isHotelMode={zone ? zone.hotelAll : zones.every(({ hotelAll }) => hotelAll)}
+          onChange={(changes) => onChange(updateEntries(entries, zones, zoneId, changes))}
+          onExclude={rowEntries.length > 0 && (() => onChange(excludeZone(entries, zones, zoneId)))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { backgroundColor: colors.surface },
+  groupStart: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  groupEnd: {
+    marginBottom: spacing.gap,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+});

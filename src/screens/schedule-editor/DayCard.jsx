@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import BlockDialog from './BlockDialog.jsx';
+import CopyDayDialog from './CopyDayDialog.jsx';
+import DayGrid from './DayGrid.jsx';
+import AppText from '../../components/AppText.jsx';
+import Button from '../../components/Button.jsx';
+import Card from '../../components/Card.jsx';
+import IconButton from '../../components/IconButton.jsx';
+import { getDaySlots } from '../../helpers/schedule.js';
+import { paintBlock } from '../../helpers/scheduleEditing.js';
+import { colors, spacing } from '../../theme.js';
+
+/** The selected day, enlarged. `slots` and the argument of `onChange` are whole weeks. */
+export default function DayCard({ slots, dayIndex, paintMode, onChange }) {
+  const { t } = useTranslation();
+  const day = t(`schedule.days.${dayIndex}`);
+  const [openDialog, setOpenDialog] = useState(null);
+
+  function handleDialogConfirm(editedSlots) {
+    onChange(editedSlots);
+    setOpenDialog(null);
+  }
+
+  const dialogProps = {
+    slots,
+    dayIndex,
+    onConfirm: handleDialogConfirm,
+    onDismiss: () => setOpenDialog(null),
+  };
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="row" style={styles.title}>
+          {day}
+        </AppText>
+        <Button
+          variant="text"
+          icon="content-copy"
+          label={t('schedule.copy.action')}
+          onPress={() => setOpenDialog('copy')}
+        />
+        <IconButton
+          variant="plain"
+          icon="clock-plus-outline"
+          label={t('schedule.block.title')}
+          onPress={() => setOpenDialog('block')}
+        />
+      </View>
+      <DayGrid
+        label={t('schedule.gridLabel', { day })}
+        daySlots={getDaySlots(slots, dayIndex)}
+        paintMode={paintMode}
+        onPaint={(range) => onChange(paintBlock(slots, { ...range, mode: paintMode }, [dayIndex]))}
+      />
+      <AppText variant="fieldLabel" color={colors.textSecondary} style={styles.hint}>
+        {t('schedule.paintHint')}
+      </AppText>
+      {openDialog === 'copy' && <CopyDayDialog {...dialogProps} />}
+      {openDialog === 'block' && <BlockDialog {...dialogProps} initialMode={paintMode} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 2, paddingBottom: spacing.small },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginRight: -10,
+    marginBottom: -spacing.tiny,
+  },
+  title: { flexGrow: 1 },
+  hint: { marginTop: spacing.small, textAlign: 'center' },
+});

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import AppText from '../../components/AppText.jsx';
+import Card from '../../components/Card.jsx';
+import HourAxis from '../../components/HourAxis.jsx';
+import ScheduleBar from '../../components/ScheduleBar.jsx';
+import Touchable from '../../components/Touchable.jsx';
+import { getDaySlots, groupIntoBlocks } from '../../helpers/schedule.js';
+import { DAY_INDEXES, formatSlotRange } from '../../helpers/scheduleEditing.js';
+import { colors, fonts, maxFontScales, radii, sizes, spacing } from '../../theme.js';
+
+const DAY_LABEL_WIDTH = 40;
+
+/** The weekly programming bar. It grows into the screen's free height; `children` precede it. */
+export default function WeekCard({ slots, selectedDayIndex, onSelectDay, children }) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const labelWidth = DAY_LABEL_WIDTH * Math.min(fontScale, maxFontScales.text);
+
+  return (
+    <Card style={styles.card}>
+      {children}
+      <View role="radiogroup" aria-label={t('schedule.week')} style={styles.days}>
+        {DAY_INDEXES.map((dayIndex) => (
+          <DayRow
+            key={dayIndex}
+            dayIndex={dayIndex}
+            daySlots={getDaySlots(slots, dayIndex)}
+            labelWidth={labelWidth}
+            selected={dayIndex === selectedDayIndex}
+            onPress={() => onSelectDay(dayIndex)}
+          />
+        ))}
+      </View>
+      <HourAxis style={[styles.axis, { marginLeft: labelWidth }]} />
+    </Card>
+  );
+}
+
+function DayRow({ dayIndex, daySlots, labelWidth, selected, onPress }) {
+  const { t } = useTranslation();
+  const blockTexts = groupIntoBlocks(daySlots).map(
+    (block) => `${t(`modes.${block.mode}`)} ${formatSlotRange(block)}`,
+  );
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      aria-label={`${t(`schedule.days.${dayIndex}`)}: ${blockTexts.join(', ')}`}
+      style={[styles.row, selected && styles.selectedRow]}
+      onPress={onPress}
+    >
+      <AppText
+        variant="caption"
+        color={selected ? colors.text : colors.textSecondary}
+        style={[{ width: labelWidth }, selected && styles.selectedLabel]}
+      >
+        {t(`schedule.shortDays.${dayIndex}`)}
+      </AppText>
+      <ScheduleBar daySlots={daySlots} style={styles.bar} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: spacing.small },
+  days: { flexGrow: 1, justifyContent: 'space-evenly' },
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxHeight: sizes.row,
+    paddingHorizontal: spacing.small,
+    paddingVertical: spacing.tiny,
+    borderRadius: radii.tile,
+  },
+  selectedRow: { backgroundColor: colors.raised },
+  selectedLabel: { fontFamily: fonts.bold },
+  bar: { flex: 1 },
+  axis: { paddingHorizontal: spacing.small },
+});
