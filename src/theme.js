@@ -48,6 +48,7 @@ export const fonts = {
 export const typography = {
   dial: { fontFamily: fonts.medium, fontSize: 64, lineHeight: 76, letterSpacing: -2.5 },
   figure: { fontFamily: fonts.medium, fontSize: 38, lineHeight: 46, letterSpacing: -1 },
+  brand: { fontFamily: fonts.bold, fontSize: 38, lineHeight: 48, letterSpacing: -1 },
   title: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 38, letterSpacing: -0.5 },
   headline: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 30, letterSpacing: -0.2 },
   reading: { fontFamily: fonts.semiBold, fontSize: 21, lineHeight: 28, letterSpacing: -0.3 },

@@ -25,22 +25,13 @@ export default function QueryBoundary({ query, placeholder, children }) {
   if (query.data !== undefined) {
     return children(query.data);
   }
-  if (query.fetchStatus === 'paused') {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        color={colors.warning}
-        title={t('queryState.offlineTitle')}
-        message={t('queryState.offlineMessage')}
-      />
-    );
-  }
   if (query.error) {
+    const isOffline = query.error.code === 'network_error';
     return (
       <EmptyState
-        icon="cloud-alert-outline"
-        color={colors.danger}
-        title={t('queryState.errorTitle')}
+        icon={isOffline ? 'cloud-off-outline' : 'cloud-alert-outline'}
+        color={isOffline ? colors.warning : colors.danger}
+        title={isOffline ? t('queryState.offlineTitle') : t('queryState.errorTitle')}
         message={getErrorMessage(query.error)}
         actionLabel={t('common.retry')}
         actionIcon="refresh"

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import FormError from '../../components/FormError.jsx';
+import ListRow from '../../components/ListRow.jsx';
+import RowGroup from '../../components/RowGroup.jsx';
+import Skeleton from '../../components/Skeleton.jsx';
+import { useAccount } from '../../hooks/useAccount.js';
+import { sizes } from '../../theme.js';
+
+/** Shows a failure within the card's area, so that the other settings and Sign out stay usable. */
+export default function AccountCard({ onPress }) {
+  const { t } = useTranslation();
+  const { data: account, isError, refetch } = useAccount();
+
+  if (account) {
+    return (
+      <RowGroup>
+        <ListRow
+          icon="account-outline"
+          title={account.email}
+          subtitle={t('changePassword.title')}
+          onPress={onPress}
+        />
+      </RowGroup>
+    );
+  }
+  if (isError) {
+    return <FormError message={t('settings.accountFailed')} onRetry={() => refetch()} />;
+  }
+  return <Skeleton height={sizes.row} />;
+}

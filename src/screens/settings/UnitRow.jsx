@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import ListRow from '../../components/ListRow.jsx';
+import SegmentedControl from '../../components/SegmentedControl.jsx';
+import { usePreferences } from '../../hooks/usePreferences.js';
+
+const UNIT_OPTIONS = [
+  { value: 'C', label: '°C' },
+  { value: 'F', label: '°F' },
+];
+
+export default function UnitRow() {
+  const { t } = useTranslation();
+  const { unit, changePreferences } = usePreferences();
+
+  return (
+    <ListRow
+      icon="thermometer"
+      title={t('settings.unit')}
+      trailing={
+        <SegmentedControl
+          inset
+          label={t('settings.unit')}
+          options={UNIT_OPTIONS}
+          value={unit}
+          onChange={(value) => changePreferences({ unit: value })}
+        />
+      }
+    />
+  );
+}
