@@ -9,7 +9,8 @@ export function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath)
+  if (!executablePath) {
     throw new SetupError('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  }
   return executablePath;
 }

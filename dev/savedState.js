@@ -9,7 +9,9 @@ const STATE_FILE = path.join(DATA_DIRECTORY, 'state.json');
 
 /** @returns {{progress: SeedProgress, heaters: object[]}} What the last `npm run dev` saved. */
 export function readSavedState() {
-  if (!existsSync(STATE_FILE)) return { progress: { pendingStep: null }, heaters: [] };
+  if (!existsSync(STATE_FILE)) {
+    return { progress: { pendingStep: null }, heaters: [] };
+  }
   return JSON.parse(readFileSync(STATE_FILE, 'utf8'));
 }
 

@@ -11,9 +11,9 @@ import { migrateDatabase } from './backend/python.js';
 import { startWorker } from './backend/worker.js';
 import { loadEnvironment, PROJECT_DIRECTORY, SetupError } from './environment.js';
 import { requireFreePort, startHttpServer, waitForUrl } from './network.js';
+import { DATA_DIRECTORY, readSavedState, writeSavedState } from './savedState.js';
 import { DEMO_CREDENTIALS, seedDemoHistory } from './seed/demo.js';
 import { ensureDemo } from './seed/restore.js';
-import { DATA_DIRECTORY, readSavedState, writeSavedState } from './savedState.js';
 import { createSimulatorApplication } from './simulator/httpApplication.js';
 import { createSimulator } from './simulator/simulator.js';
 
@@ -26,7 +26,9 @@ const stopHandlers = [];
 let isStopping = false;
 
 async function stopAll(exitCode) {
-  if (isStopping) return;
+  if (isStopping) {
+    return;
+  }
   isStopping = true;
   await Promise.all(stopHandlers.reverse().map((stop) => stop()));
   process.exit(exitCode);
@@ -78,7 +80,9 @@ async function uploadHistory({ simulator, progress }) {
     await seedDemoHistory({ simulator, now: new Date(progress.startedAt) });
     progress.pendingStep = null;
   } catch (error) {
-    if (!isStopping) console.error(`The demo history resumes at the next start: ${error.message}`);
+    if (!isStopping) {
+      console.error(`The demo history resumes at the next start: ${error.message}`);
+    }
   }
 }
 
@@ -120,7 +124,9 @@ async function startAll() {
   const simulator = await startSimulator({ serverUrl, heaters, progress });
   await ensureDemo({ serverUrl, simulator, progress });
   // Not awaited: the app is usable while the history loads.
-  if (progress.pendingStep === 'history') uploadHistory({ simulator, progress });
+  if (progress.pendingStep === 'history') {
+    uploadHistory({ simulator, progress });
+  }
 
   await startExpo();
   printSummary();
@@ -131,6 +137,8 @@ async function startAll() {
 try {
   await startAll();
 } catch (error) {
-  if (!isStopping) console.error(error instanceof SetupError ? error.message : error.stack);
+  if (!isStopping) {
+    console.error(error instanceof SetupError ? error.message : error.stack);
+  }
   await stopAll(1);
 }

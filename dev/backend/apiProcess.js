@@ -14,17 +14,16 @@ const UVICORN_ARGUMENTS = [
  *
  * @param {{port: number, host?: string} & import('./python.js').ServerOptions} options
  */
-export function createApiProcess({ port, host = '127.0.0.1', ...serverOptions }) {
+export function createApiProcess({ port, host = '127.0.0.1', environment, onOutput }) {
   const url = `http://127.0.0.1:${port}`;
+  const uvicornArguments = [...UVICORN_ARGUMENTS, `--host=${host}`, `--port=${port}`];
   let subprocess;
 
-  async function start() {
-    const addressArguments = [`--host=${host}`, `--port=${port}`];
-    subprocess = spawnServerTool(
-      'uvicorn',
-      [...UVICORN_ARGUMENTS, ...addressArguments],
-      serverOptions,
-    );
+  async function start(environmentOverrides) {
+    subprocess = spawnServerTool('uvicorn', uvicornArguments, {
+      environment: { ...environment, ...environmentOverrides },
+      onOutput,
+    });
     await waitForUrl(`${url}/health`, subprocess);
   }
 
@@ -41,9 +40,9 @@ export function createApiProcess({ port, host = '127.0.0.1', ...serverOptions })
     start,
     stop: () => sendSignal('SIGTERM'),
     kill: () => sendSignal('SIGKILL'),
-    async restart() {
+    async restart(environmentOverrides) {
       await sendSignal('SIGTERM');
-      await start();
+      await start(environmentOverrides);
     },
   };
 }

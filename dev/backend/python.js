@@ -47,7 +47,9 @@ export async function migrateDatabase({ environment }) {
     environment,
     onOutput: (line) => lines.push(line),
   });
-  if (!failed) return;
+  if (!failed) {
+    return;
+  }
 
   if (lines.some((line) => line.startsWith('ModuleNotFoundError'))) {
     throw new SetupError(`${lines.at(-1)}. Run: poetry -C server install`);

@@ -9,7 +9,9 @@ const CELERY_ARGUMENTS = ['--app=tepore.worker', '--quiet'];
  */
 export function startWorker({ beatScheduleFile, ...serverOptions }) {
   const commands = [['worker', '--pool=solo']];
-  if (beatScheduleFile) commands.push(['beat', `--schedule=${beatScheduleFile}`]);
+  if (beatScheduleFile) {
+    commands.push(['beat', `--schedule=${beatScheduleFile}`]);
+  }
 
   const subprocesses = commands.map((command) =>
     spawnServerTool('celery', [...CELERY_ARGUMENTS, ...command], serverOptions),

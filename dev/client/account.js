@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import axios from 'axios';
+import { create as createAxios } from 'axios';
 import { pEvent } from 'p-event';
 import pWaitFor from 'p-wait-for';
 import { io } from 'socket.io-client';
@@ -9,7 +9,7 @@ const WAIT_TIMEOUT_MS = 30_000;
 
 function createHttpClient(serverUrl, accessToken) {
   const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
-  const http = axios.create({ baseURL: serverUrl, headers });
+  const http = createAxios({ baseURL: serverUrl, headers });
   http.interceptors.response.use(null, (error) => {
     const { method, url } = error.config;
     const body = JSON.stringify(error.response?.data) ?? '';
@@ -96,7 +96,9 @@ class AccountClient {
   /** Like `sendCommand`, but rejects unless the command succeeds. */
   async applySettings(target, set) {
     const { ok, error } = await this.sendCommand(target, set);
-    if (!ok) throw new Error(`Command ${JSON.stringify(set)} failed with ${error.code}`);
+    if (!ok) {
+      throw new Error(`Command ${JSON.stringify(set)} failed with ${error.code}`);
+    }
   }
 
   close() {

@@ -38,10 +38,14 @@ async function installHeaters({ account, simulator, plan, installation, zones })
 async function applySettings({ account, plan, installation, zones, heaters }) {
   await account.applySettings({ installationId: installation.id }, plan.settings);
   for (const { name, settings } of plan.zones) {
-    if (settings) await account.applySettings({ zoneId: zones[name].id }, settings);
+    if (settings) {
+      await account.applySettings({ zoneId: zones[name].id }, settings);
+    }
   }
   for (const { name, settings } of plan.heaters) {
-    if (settings) await account.applySettings({ deviceId: heaters[name].id }, settings);
+    if (settings) {
+      await account.applySettings({ deviceId: heaters[name].id }, settings);
+    }
   }
 }
 
@@ -51,7 +55,9 @@ async function saveSchedules({ account, plan, installation, zones }) {
 
   await saveTemplate('installation', installation, plan.schedule);
   for (const { name, schedule } of plan.zones) {
-    if (schedule) await saveTemplate('zone', zones[name], schedule);
+    if (schedule) {
+      await saveTemplate('zone', zones[name], schedule);
+    }
   }
 }
 

@@ -1,12 +1,16 @@
-import { signIn } from '../client/account.js';
-import { createFactorySettings } from '../simulator/settings.js';
+import pick from 'lodash/pick.js';
+
 import { DEMO_CREDENTIALS, seedDemo } from './demo.js';
+import { signIn } from '../client/account.js';
+import { SETTING_NAMES } from '../simulator/settings.js';
 
 async function findDemoAccount(serverUrl) {
   try {
     return await signIn(serverUrl, DEMO_CREDENTIALS);
   } catch (error) {
-    if (error.response?.data.code === 'invalid_credentials') return null;
+    if (error.response?.data.code === 'invalid_credentials') {
+      return null;
+    }
     throw error;
   }
 }
@@ -14,7 +18,6 @@ async function findDemoAccount(serverUrl) {
 /** Pairs a heater with the serial and settings of `device`, which keeps its id, zone and history. */
 async function recreateHeater({ account, simulator, device }) {
   const { installationId, name, model, serial, ratedPowerW, currentTempC } = device;
-  const settingNames = Object.keys(createFactorySettings(model));
 
   await simulator.pairHeater({
     serverUrl: account.serverUrl,
@@ -23,7 +26,7 @@ async function recreateHeater({ account, simulator, device }) {
     model,
     serial,
     ratedPowerW,
-    settings: Object.fromEntries(settingNames.map((key) => [key, device[key]])),
+    settings: pick(device, SETTING_NAMES),
     room: { tempC: currentTempC ?? undefined },
   });
 }
@@ -31,7 +34,9 @@ async function recreateHeater({ account, simulator, device }) {
 async function recreateMissingHeaters({ account, simulator }) {
   for (const device of await account.listDevices()) {
     const hasHeater = simulator.heaters.some((heater) => heater.id === device.id);
-    if (!hasHeater && device.installationId) await recreateHeater({ account, simulator, device });
+    if (!hasHeater && device.installationId) {
+      await recreateHeater({ account, simulator, device });
+    }
   }
 }
 
@@ -58,7 +63,9 @@ export async function ensureDemo({ serverUrl, simulator, progress }) {
     progress.pendingStep = 'history';
   } catch (error) {
     // The demo account exists, but its password was changed in the app.
-    if (error.response?.data.code !== 'email_taken') throw error;
+    if (error.response?.data.code !== 'email_taken') {
+      throw error;
+    }
     progress.pendingStep = null;
   }
 }

@@ -61,14 +61,18 @@ export function createControlRouter(simulator) {
   });
 
   router.post('/new-heater/:model', ({ params }, response) => {
-    if (!MODEL_NAMES.includes(params.model)) return response.sendStatus(404);
+    if (!MODEL_NAMES.includes(params.model)) {
+      return response.sendStatus(404);
+    }
     simulator.offerNewHeater(params.model);
     return response.sendStatus(204);
   });
 
   router.post('/heaters/:serial/:action', ({ params, body }, response) => {
     const heater = simulator.findHeater(params.serial);
-    if (!heater || !Object.hasOwn(HEATER_ACTIONS, params.action)) return response.sendStatus(404);
+    if (!heater || !Object.hasOwn(HEATER_ACTIONS, params.action)) {
+      return response.sendStatus(404);
+    }
     HEATER_ACTIONS[params.action](heater, body.value, simulator);
     return response.sendStatus(204);
   });

@@ -20,13 +20,18 @@ export function openDeviceSocket({ serverUrl, deviceToken, onRevoked }) {
 
   // socket.io reconnects after a transport failure, but not after a refusal or a server-side close.
   function scheduleRetry() {
-    if (!socket.active) retryTimer = setTimeout(() => socket.connect(), RETRY_DELAY_MS);
+    if (!socket.active) {
+      retryTimer = setTimeout(() => socket.connect(), RETRY_DELAY_MS);
+    }
   }
 
   socket.on('disconnect', scheduleRetry);
   socket.on('connect_error', (error) => {
-    if (error.data?.code === 'unauthorized') onRevoked();
-    else scheduleRetry();
+    if (error.data?.code === 'unauthorized') {
+      onRevoked();
+    } else {
+      scheduleRetry();
+    }
   });
 
   return {

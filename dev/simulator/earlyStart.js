@@ -1,5 +1,5 @@
-import { findNextChange } from '../../src/helpers/schedule.js';
 import { HOUR_MS } from './clock.js';
+import { findNextChange } from '../../src/helpers/schedule.js';
 
 const WARMING_RATE_C_PER_HOUR = 2;
 const MAX_LEAD_TIME_MS = 2 * HOUR_MS;
@@ -7,7 +7,9 @@ const MAX_LEAD_TIME_MS = 2 * HOUR_MS;
 function isComfortDueWithin(schedule, now, durationMs) {
   let change = findNextChange(schedule, now);
   while (change && change.startsAt - now <= durationMs) {
-    if (change.mode === 'comfort') return true;
+    if (change.mode === 'comfort') {
+      return true;
+    }
     change = findNextChange(schedule, change.startsAt);
   }
   return false;

@@ -1,6 +1,3 @@
-import { getSlotMode, SLOTS_PER_WEEK } from '../../src/helpers/schedule.js';
-import { resolveTarget } from '../../src/helpers/target.js';
-import { FLOOR_LIMIT_C, stepSetpoint } from '../../src/helpers/temperature.js';
 import { DAY_MS, floorTime, HOUR_MS, MINUTE_MS } from './clock.js';
 import { shouldPreheat } from './earlyStart.js';
 import { EnergyMeter } from './energyMeter.js';
@@ -12,6 +9,9 @@ import {
   removeEndedOverrides,
 } from './settings.js';
 import { WindowDetector } from './windowDetector.js';
+import { getSlotMode, SLOTS_PER_WEEK } from '../../src/helpers/schedule.js';
+import { resolveTarget } from '../../src/helpers/target.js';
+import { FLOOR_LIMIT_C, stepSetpoint } from '../../src/helpers/temperature.js';
 
 const FACTORY_SCHEDULE = { slots: Array(SLOTS_PER_WEEK).fill('eco'), timeZone: 'UTC' };
 const FLOOR_RESUME_C = FLOOR_LIMIT_C - 0.5;
@@ -61,10 +61,14 @@ export class Firmware {
   /** @returns {{commandId: string, ok: boolean, error?: string}} The payload of the `ack` event. */
   handleCommand({ commandId, set }) {
     const storedAck = this.acks.find((ack) => ack.commandId === commandId);
-    if (storedAck) return storedAck;
+    if (storedAck) {
+      return storedAck;
+    }
 
     const error = findRefusalCode(this.settings, set);
-    if (!error) this.#applySettings(set);
+    if (!error) {
+      this.#applySettings(set);
+    }
 
     const ack = error ? { commandId, ok: false, error } : { commandId, ok: true };
     this.acks = [...this.acks, ack].slice(-MAX_STORED_ACKS);
@@ -80,7 +84,9 @@ export class Firmware {
 
   /** @param {'plus' | 'minus'} key Ignored while the keys are locked. */
   pressKey(key) {
-    if (this.settings.lock) return;
+    if (this.settings.lock) {
+      return;
+    }
     this.#applySettings({ setpointC: stepSetpoint(this.settings.setpointC, KEY_STEP_COUNTS[key]) });
   }
 
@@ -90,7 +96,9 @@ export class Firmware {
 
   /** @param {string} mode Ignored while the menu is unavailable. */
   selectMenuMode(mode) {
-    if (this.isMenuAvailable()) this.#applySettings({ mode });
+    if (this.isMenuAvailable()) {
+      this.#applySettings({ mode });
+    }
   }
 
   /** Returns the payload of the `state` event, without `ts`. */
@@ -166,7 +174,9 @@ export class Firmware {
   }
 
   #getHeatingState() {
-    if (!this.output.isHeating) return 'idle';
+    if (!this.output.isHeating) {
+      return 'idle';
+    }
     return this.output.isPreheating ? 'preheating' : 'heating';
   }
 }

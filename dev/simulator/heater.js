@@ -109,7 +109,9 @@ export class Heater {
   update() {
     const hasChanged = !isDeepStrictEqual(this.getState(), this.#lastReport.state);
     const isReportDue = Date.now() - this.#lastReport.timeMs >= REPORT_INTERVAL_MS;
-    if (hasChanged || isReportDue) this.#reportState();
+    if (hasChanged || isReportDue) {
+      this.#reportState();
+    }
     this.#uploadBacklog();
   }
 
@@ -118,7 +120,9 @@ export class Heater {
     const { ok } = await this.#connection.socket
       .timeout(UPLOAD_TIMEOUT_MS)
       .emitWithAck('energy', { samples });
-    if (!ok) throw new Error(`The server refused ${samples.length} samples of device ${this.id}`);
+    if (!ok) {
+      throw new Error(`The server refused ${samples.length} samples of device ${this.id}`);
+    }
   }
 
   toJSON() {
@@ -128,7 +132,9 @@ export class Heater {
 
   #emitEvent(event, payload) {
     // socket.io buffers events while disconnected, and would deliver stale ones on reconnect.
-    if (this.isOnline) this.#connection.socket.emit(event, payload);
+    if (this.isOnline) {
+      this.#connection.socket.emit(event, payload);
+    }
   }
 
   #reportState() {
@@ -138,13 +144,17 @@ export class Heater {
   }
 
   #handleSchedule(schedule) {
-    if (this.isSilent) return;
+    if (this.isSilent) {
+      return;
+    }
     this.firmware.setSchedule(schedule);
     this.update();
   }
 
   #enqueueCommand(command) {
-    if (this.isSilent) return;
+    if (this.isSilent) {
+      return;
+    }
     this.receivedCommands.push(command);
 
     const { commandDelayMs, refusesCommands } = this.faults;
@@ -161,7 +171,9 @@ export class Heater {
   async #uploadBacklog() {
     const { meter } = this.firmware;
     const samples = meter.getOldestSamples();
-    if (samples.length === 0 || this.#isUploading || !this.isOnline) return;
+    if (samples.length === 0 || this.#isUploading || !this.isOnline) {
+      return;
+    }
 
     this.#isUploading = true;
     try {

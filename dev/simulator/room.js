@@ -50,7 +50,9 @@ export function advanceRoomTempC({ tempC, outdoorTempC, isHeating, hours, isWind
  * @param {{tempC: number, targetC: number | null, isHeating: boolean}} input
  */
 export function shouldHeat({ tempC, targetC, isHeating }) {
-  if (targetC === null) return false;
+  if (targetC === null) {
+    return false;
+  }
   return tempC < targetC + (isHeating ? HYSTERESIS_C : -HYSTERESIS_C);
 }
 

@@ -19,9 +19,13 @@ export function createFactorySettings(model) {
   };
 }
 
+export const SETTING_NAMES = Object.keys(createFactorySettings('radiator'));
+
 /** @returns {string | null} The error code with which the heater refuses `set`, if any. */
 export function findRefusalCode(settings, set) {
-  if ('floorProbe' in set && settings.floorProbe === null) return 'floor_probe_unsupported';
+  if ('floorProbe' in set && settings.floorProbe === null) {
+    return 'floor_probe_unsupported';
+  }
 
   const range = getSetpointRange(set.hotelMode ?? settings.hotelMode);
   const isOutOfRange = 'setpointC' in set && clampSetpoint(set.setpointC, range) !== set.setpointC;

@@ -10,7 +10,9 @@ export class WindowDetector {
   #pauseEndMs = 0;
 
   addReading(timeMs, tempC) {
-    if (this.isWindowOpen(timeMs)) return;
+    if (this.isWindowOpen(timeMs)) {
+      return;
+    }
 
     this.#readings = this.#readings.filter((reading) => timeMs - reading.timeMs <= OBSERVATION_MS);
     this.#readings.push({ timeMs, tempC });

@@ -45,15 +45,21 @@ function interceptRequests({ page, apiUrl, state, requests = /./ }) {
 async function reachState({ state, prepare, waitForNetworkIdle, ...context }) {
   const { page, t } = context;
   const skeletons = page.getByRole('progressbar', { name: t('queryState.loading'), exact: true });
-  if (state === 'loading') return expect(skeletons.first()).toBeVisible();
+  if (state === 'loading') {
+    return expect(skeletons.first()).toBeVisible();
+  }
 
   await expect(page.locator('#root')).not.toHaveText('');
   await waitForNetworkIdle();
   await expect.soft(skeletons).toHaveCount(0);
 
-  if (state === 'offline') await page.context().setOffline(true);
-  else if (state === 'loaded' && prepare) await prepare(context);
-  else return undefined;
+  if (state === 'offline') {
+    await page.context().setOffline(true);
+  } else if (state === 'loaded' && prepare) {
+    await prepare(context);
+  } else {
+    return undefined;
+  }
   return waitForNetworkIdle();
 }
 
@@ -63,7 +69,9 @@ function registerVariant(name, capture, variant) {
   const fileName = `${name}.${suffix}`;
 
   test(fileName, async ({ page, backend, demo, account, addHeater, simulator, openApp }) => {
-    if (viewport) await page.setViewportSize(viewport);
+    if (viewport) {
+      await page.setViewportSize(viewport);
+    }
     await demo.loadHistory(historyDayCount);
     const demoPath = typeof path === 'function' ? path(demo) : path;
     const deepLink = setUp ? await setUp({ account, addHeater, simulator }) : demoPath;
@@ -78,7 +86,9 @@ function registerVariant(name, capture, variant) {
     await reachState({ state, prepare, waitForNetworkIdle, ...context });
 
     await saveScreenshot(page, fileName);
-    if (!viewport) await expectNoSeriousAxeViolations(page);
+    if (!viewport) {
+      await expectNoSeriousAxeViolations(page);
+    }
     if (includesEnd && (await scrollToEnd(page))) {
       await waitForNetworkIdle();
       await saveScreenshot(page, `${fileName}-end`);
@@ -100,8 +110,9 @@ export function captureScreen(
     registerVariant(name, capture, { ...variant, includesEnd: true }),
   );
   states.forEach((state) => registerVariant(name, capture, { suffix: state, state }));
-  if (empty)
+  if (empty) {
     registerVariant(name, { ...capture, setUp: empty }, { suffix: 'empty', state: 'empty' });
+  }
 }
 
 /**

@@ -1,6 +1,6 @@
+import { test as baseTest } from './fixtures.js';
 import { seedDemo, seedDemoHistory } from '../../dev/seed/demo.js';
 import { createSimulator } from '../../dev/simulator/simulator.js';
-import { test as baseTest } from './fixtures.js';
 
 export const test = baseTest.extend({
   /** The demo seed, shared by the captures of one Playwright worker, which must not change it. */
@@ -12,7 +12,9 @@ export const test = baseTest.extend({
       let loadedDayCount = 0;
 
       async function loadHistory(maxDayCount) {
-        if (maxDayCount <= loadedDayCount) return;
+        if (maxDayCount <= loadedDayCount) {
+          return;
+        }
         await seedDemoHistory({ simulator, now, maxDayCount });
         loadedDayCount = maxDayCount;
       }

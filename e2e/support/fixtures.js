@@ -1,13 +1,13 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { startMailbox } from './mailbox.js';
+import { openPreview } from './preview.js';
 import { startTemporaryBackend } from '../../dev/backend/backend.js';
 import { signUp } from '../../dev/client/account.js';
 import { installHeater } from '../../dev/client/installHeater.js';
 import { startHttpServer } from '../../dev/network.js';
 import { createSimulatorApplication } from '../../dev/simulator/httpApplication.js';
 import { createSimulator } from '../../dev/simulator/simulator.js';
-import { startMailbox } from './mailbox.js';
-import { openPreview } from './preview.js';
 
 export { expect };
 
@@ -36,7 +36,9 @@ export const test = baseTest.extend({
     async ({ backend }, provide, testInfo) => {
       await provide();
       const lines = backend.outputLines.splice(0);
-      if (testInfo.status !== testInfo.expectedStatus) lines.forEach((line) => console.error(line));
+      if (testInfo.status !== testInfo.expectedStatus) {
+        lines.forEach((line) => console.error(line));
+      }
     },
     { auto: true },
   ],

@@ -7,7 +7,9 @@ function initializePage({ marker, storageEntries, locale }) {
   if (locale) {
     Object.defineProperty(navigator, 'languages', { value: [locale], configurable: true });
   }
-  if (location.protocol !== 'http:' || sessionStorage.getItem(marker)) return;
+  if (location.protocol !== 'http:' || sessionStorage.getItem(marker)) {
+    return;
+  }
   sessionStorage.setItem(marker, 'true');
   Object.entries(storageEntries).forEach(([key, value]) => localStorage.setItem(key, value));
 }
@@ -15,7 +17,9 @@ function initializePage({ marker, storageEntries, locale }) {
 /** Gives the page a session of its own, because refresh tokens rotate. */
 async function createSession(account, { locale, unit }) {
   const session = await signIn(account.serverUrl, account);
-  if (locale || unit) await session.http.patch('/account', { locale, unit });
+  if (locale || unit) {
+    await session.http.patch('/account', { locale, unit });
+  }
   return session.tokens;
 }
 

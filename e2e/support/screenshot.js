@@ -16,7 +16,9 @@ export function trackRequests(page, apiUrl) {
   let lastActivityMs = 0;
 
   function handleRequestEnd(request) {
-    if (pendingRequests.delete(request)) lastActivityMs = Date.now();
+    if (pendingRequests.delete(request)) {
+      lastActivityMs = Date.now();
+    }
   }
   page.on('request', (request) => request.url().startsWith(apiUrl) && pendingRequests.add(request));
   page.on('requestfinished', handleRequestEnd);

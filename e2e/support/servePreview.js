@@ -9,7 +9,9 @@ const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev', 'dist');
 
 /** Playwright's global setup: serves the output of `npm run build:preview`, unless PREVIEW_URL is set. */
 export default async function servePreview() {
-  if (process.env.PREVIEW_URL) return undefined;
+  if (process.env.PREVIEW_URL) {
+    return undefined;
+  }
 
   const application = express()
     .use(express.static(BUILD_DIRECTORY))
