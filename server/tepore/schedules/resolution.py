@@ -1,0 +1,74 @@
+"""Finds effective schedules: the device's, then the nearest zone's, then the installation's."""
+
+from collections.abc import Collection
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import Session
+
+from tepore.devices.models import Device
+from tepore.installations.models import Installation
+from tepore.schedules.models import Schedule
+from tepore.zones.models import Zone
+
+
+@dataclass(frozen=True)
+class EffectiveSchedule:
+    """Two instances are equal when a heater would run them identically."""
+
+    encoded_slots: str
+    time_zone: str
+    source: Schedule = field(compare=False)
+
+
+def resolve_group_schedules(session: Session, installation_ids: Collection[UUID]) -> dict[UUID, EffectiveSchedule]:
+    """Return the effective schedule of each installation and of each of its zones, by id."""
+    installation_rows = session.execute(
+        select(Installation.id, Installation.time_zone, Schedule)
+        .join(Schedule, Schedule.installation_id == Installation.id)
+        .where(Installation.id.in_(installation_ids))
+    )
+    schedules = {
+        installation_id: EffectiveSchedule(schedule.encoded_slots, time_zone, schedule)
+        for installation_id, time_zone, schedule in installation_rows
+    }
+
+    zone_rows = session.execute(
+        select(Zone.id, Zone.parent_zone_id, Zone.installation_id, Schedule)
+        .outerjoin(Schedule, Schedule.zone_id == Zone.id)
+        .where(Zone.installation_id.in_(list(schedules)))
+    )
+    parent_ids: dict[UUID, UUID] = {}
+    for zone_id, parent_zone_id, installation_id, schedule in zone_rows:
+        parent_ids[zone_id] = parent_zone_id or installation_id
+        if schedule:
+            time_zone = schedules[installation_id].time_zone
+            schedules[zone_id] = EffectiveSchedule(schedule.encoded_slots, time_zone, schedule)
+
+    for zone_id in parent_ids:
+        source_id = zone_id
+        while source_id not in schedules:
+            source_id = parent_ids[source_id]
+        schedules[zone_id] = schedules[source_id]
+    return schedules
+
+
+def resolve_device_schedules(session: Session, device_filter: ColumnElement[bool]) -> dict[UUID, EffectiveSchedule]:
+    """Return the effective schedule of each device that matches `device_filter`, by id."""
+    time_zone_column = func.coalesce(Installation.time_zone, Schedule.retained_time_zone)
+    rows = session.execute(
+        select(Device.id, Device.zone_id, Device.installation_id, time_zone_column, Schedule)
+        .outerjoin(Installation, Installation.id == Device.installation_id)
+        .outerjoin(Schedule, Schedule.device_id == Device.id)
+        .where(device_filter)
+    ).all()
+    group_schedules = resolve_group_schedules(session, {row.installation_id for row in rows if row.installation_id})
+
+    schedules = {}
+    for device_id, zone_id, installation_id, time_zone, schedule in rows:
+        if schedule:
+            schedules[device_id] = EffectiveSchedule(schedule.encoded_slots, time_zone, schedule)
+        elif inherited_schedule := group_schedules.get(zone_id or installation_id):
+            schedules[device_id] = inherited_schedule
+    return schedules

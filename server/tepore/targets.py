@@ -1,0 +1,7 @@
+from enum import StrEnum
+
+
+class TargetType(StrEnum):
+    DEVICE = "device"
+    ZONE = "zone"
+    INSTALLATION = "installation"
