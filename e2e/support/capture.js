@@ -64,18 +64,26 @@ async function reachState({ state, prepare, waitForNetworkIdle, ...context }) {
 }
 
 function registerVariant(name, capture, variant) {
-  const { path, setUp, prepare, requests, signedIn, unit = 'C', historyDayCount = 1 } = capture;
+  const {
+    path,
+    setUp,
+    prepare,
+    requests,
+    signedIn = true,
+    unit = 'C',
+    historyDayCount = 1,
+  } = capture;
   const { suffix, state = 'loaded', viewport, locale = 'en', includesEnd = false } = variant;
   const fileName = `${name}.${suffix}`;
 
-  test(fileName, async ({ page, backend, demo, account, addHeater, simulator, openApp }) => {
+  test(fileName, async ({ page, backend, loadDemo, account, addHeater, simulator, openApp }) => {
     if (viewport) {
       await page.setViewportSize(viewport);
     }
-    await demo.loadHistory(historyDayCount);
+    const demo = signedIn && !setUp ? await loadDemo(historyDayCount) : null;
     const demoPath = typeof path === 'function' ? path(demo) : path;
     const deepLink = setUp ? await setUp({ account, addHeater, simulator }) : demoPath;
-    const activeAccount = setUp ? account : demo.account;
+    const activeAccount = demo?.account ?? account;
 
     const waitForNetworkIdle = trackRequests(page, backend.url);
     if (state === 'loading' || state === 'failed') {

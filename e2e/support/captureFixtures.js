@@ -1,27 +1,26 @@
-import { test as baseTest } from './fixtures.js';
-import { seedDemo, seedDemoHistory } from '../../dev/seed/demo.js';
 import { createSimulator } from '../../dev/simulator/simulator.js';
+import { test as baseTest } from './fixtures.js';
 
 export const test = baseTest.extend({
-  /** The demo seed, shared by the captures of one Playwright worker, which must not change it. */
-  demo: [
+  /** Seeds the demo on first use. A worker's captures share it, so none may change it. */
+  loadDemo: [
     async ({ backend }, provide) => {
       const simulator = createSimulator();
-      const demo = await seedDemo({ serverUrl: backend.url, simulator });
       const now = new Date();
+      let demo;
       let loadedDayCount = 0;
 
-      async function loadHistory(maxDayCount) {
-        if (maxDayCount <= loadedDayCount) {
-          return;
+      await provide(async (historyDayCount) => {
+        const { seedDemo, seedDemoHistory } = await import('../../dev/seed/demo.js');
+        demo ??= await seedDemo({ serverUrl: backend.url, simulator });
+        if (historyDayCount > loadedDayCount) {
+          await seedDemoHistory({ simulator, now, maxDayCount: historyDayCount });
+          loadedDayCount = historyDayCount;
         }
-        await seedDemoHistory({ simulator, now, maxDayCount });
-        loadedDayCount = maxDayCount;
-      }
-
-      await provide({ ...demo, loadHistory });
+        return demo;
+      });
       simulator.stop();
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker' },
   ],
 });

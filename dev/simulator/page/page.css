@@ -71,6 +71,10 @@ input {
   background: var(--surface);
 }
 
+input::placeholder {
+  color: var(--textSecondary);
+}
+
 button {
   min-height: 36px;
   padding: 0 8px;
