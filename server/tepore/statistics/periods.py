@@ -6,8 +6,6 @@ from datetime import UTC, date, datetime, time, timedelta
 from enum import StrEnum
 from zoneinfo import ZoneInfo
 
-from dateutil.relativedelta import relativedelta
-
 HOUR = timedelta(hours=1)
 DAY = timedelta(days=1)
 SAMPLE_DURATION = timedelta(minutes=15)
@@ -20,12 +18,7 @@ class Period(StrEnum):
     YEAR = "year"
 
 
-PERIOD_LENGTHS = {
-    Period.DAY: relativedelta(days=1),
-    Period.WEEK: relativedelta(weeks=1),
-    Period.MONTH: relativedelta(months=1),
-    Period.YEAR: relativedelta(years=1),
-}
+MAX_DAY_COUNTS = {Period.DAY: 1, Period.WEEK: 7, Period.MONTH: 31, Period.YEAR: 366}
 
 
 @dataclass(frozen=True)
@@ -38,7 +31,11 @@ class CalendarPeriod:
 
     @property
     def end_date(self) -> date:
-        return self.start_date + PERIOD_LENGTHS[self.unit]
+        return find_period(self.unit, self.start_date + MAX_DAY_COUNTS[self.unit] * DAY, self.time_zone).start_date
+
+    @property
+    def start(self) -> datetime:
+        return get_day_start(self.start_date, self.time_zone)
 
     @property
     def previous(self) -> "CalendarPeriod":
@@ -49,7 +46,7 @@ class CalendarPeriod:
         if self.unit is Period.DAY:
             return list_hour_boundaries(self.start_date, self.time_zone)
         if self.unit is Period.YEAR:
-            dates = [self.start_date + relativedelta(months=index) for index in range(13)]
+            dates = [*(self.start_date.replace(month=month) for month in range(1, 13)), self.end_date]
         else:
             dates = list_dates(self.start_date, self.end_date)
         return [get_day_start(local_date, self.time_zone) for local_date in dates]
@@ -60,7 +57,7 @@ class CalendarPeriod:
         Elapsed time is wall-clock time, rounded down to the last complete sample.
         """
         if now >= get_day_start(self.end_date, self.time_zone):
-            return get_day_start(self.start_date, self.time_zone)
+            return self.start
         start = datetime.combine(self.start_date, time.min, self.time_zone)
         previous_start = datetime.combine(self.previous.start_date, time.min, self.time_zone)
         elapsed = max(now.astimezone(self.time_zone) - start, timedelta())

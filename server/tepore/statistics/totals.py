@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Literal
 
-from sqlalchemy import Subquery, func, literal, select
+from sqlalchemy import Select, Subquery, func, literal, select, union_all
 from sqlalchemy.orm import Session
 
 from tepore.statistics.models import (
@@ -41,6 +41,11 @@ class Total:
         if not self.sample_count:
             return None
         return round(self.centidegree_sum / self.sample_count) / CENTIDEGREES_PER_DEGREE
+
+
+Totals = defaultdict[int, Total]
+GroupColumn = Literal["bucket_index", "series_id"]
+SumRow = tuple[str, int, int, int, int]
 
 
 def select_sample_rows(series_ids: Sequence[int], boundaries: Sequence[datetime]) -> Subquery:
@@ -84,14 +89,28 @@ def select_daily_rows(series_ids: Sequence[int], boundaries: Sequence[date]) -> 
     )
 
 
-def sum_rows(
-    session: Session, rows: Subquery, group_by: Literal["bucket_index", "series_id"]
-) -> defaultdict[int, Total]:
-    """Sum `rows` for each value of `group_by`. A missing key yields an empty total."""
-    statement = select(
+def sum_by_bucket(session: Session, rows: Subquery) -> Totals:
+    return index_totals(session.execute(select_sums(rows, "bucket_index")).all(), "bucket_index")
+
+
+def sum_by_bucket_and_series(session: Session, rows: Subquery) -> tuple[Totals, Totals]:
+    """Sum `rows` both ways in one statement, whose single snapshot makes both add up to the same total."""
+    sums = session.execute(union_all(select_sums(rows, "bucket_index"), select_sums(rows, "series_id"))).all()
+    return index_totals(sums, "bucket_index"), index_totals(sums, "series_id")
+
+
+def select_sums(rows: Subquery, group_by: GroupColumn) -> Select[*SumRow]:
+    return select(
+        literal(group_by),
         rows.c[group_by],
         func.sum(rows.c.milliwatt_hours),
         func.sum(rows.c.centidegree_sum),
         func.sum(rows.c.sample_count),
     ).group_by(rows.c[group_by])
-    return defaultdict(Total, {key: Total(*map(int, sums)) for key, *sums in session.execute(statement)})
+
+
+def index_totals(sums: Sequence[SumRow], group_by: GroupColumn) -> Totals:
+    """Index the sums of one grouping by their key. A missing key yields an empty total."""
+    return defaultdict(
+        Total, {key: Total(*map(int, values)) for column_name, key, *values in sums if column_name == group_by}
+    )
