@@ -1,7 +1,7 @@
 import { apiClient } from './client.js';
 
 /**
- * Fetch the IANA time zone names that the server accepts.
+ * Fetches the IANA time zone names that the server accepts.
  * @returns {Promise<string[]>}
  */
 export async function fetchTimeZones() {

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { fetchTimeZones } from '../api/timeZones.js';
 
-/** Query the IANA time zone names. Hermes has no `Intl.supportedValuesOf`, so the server lists them. */
+/** Queries the IANA time zone names, because Hermes has no `Intl.supportedValuesOf`. */
 export function useTimeZones() {
   return useQuery({ queryKey: ['timeZones'], queryFn: fetchTimeZones, staleTime: Infinity });
 }

@@ -1,3 +1,111 @@
-export default function InstallationsScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { refetchResources } from '../../api/queryClient.js';
+import ConnectionBanner from '../../components/ConnectionBanner.jsx';
+import EmptyState from '../../components/EmptyState.jsx';
+import IconButton from '../../components/IconButton.jsx';
+import DuskScene from '../../components/illustrations/DuskScene.jsx';
+import QueryBoundary from '../../components/QueryBoundary.jsx';
+import Screen from '../../components/Screen.jsx';
+import Skeleton from '../../components/Skeleton.jsx';
+import { useInstallations } from '../../hooks/useInstallations.js';
+import { spacing } from '../../theme.js';
+import InstallationCard from './InstallationCard.jsx';
+import UnassignedDevicesRow from './UnassignedDevicesRow.jsx';
+
+const CARD_HEIGHT = 252;
+const HEADER_HEIGHT = 68;
+const SCENE_HEIGHT_RATIO = 0.38;
+
+export default function InstallationsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sceneHeight = useWindowDimensions().height * SCENE_HEIGHT_RATIO;
+  const installationsQuery = useInstallations();
+  const isEmpty = installationsQuery.data?.length === 0;
+  const handleCreate = () => navigation.navigate('InstallationForm');
+
+  return (
+    <Screen
+      title={t('installations.title')}
+      largeTitle
+      backdrop={isEmpty && <DuskScene height={insets.top + sceneHeight} />}
+      actions={
+        !isEmpty && (
+          <IconButton
+            icon="plus"
+            variant="accent"
+            label={t('installations.create')}
+            onPress={handleCreate}
+          />
+        )
+      }
+      onRefresh={() => refetchResources(['installations', 'devices'])}
+    >
+      {isEmpty ? (
+        <NoInstallations sceneHeight={sceneHeight} onCreate={handleCreate} />
+      ) : (
+        <InstallationList
+          query={installationsQuery}
+          onOpen={(installationId) => navigation.navigate('Dashboard', { installationId })}
+        />
+      )}
+      <UnassignedDevicesRow
+        onPress={() => navigation.navigate('DeviceList', { filter: 'unassigned' })}
+      />
+    </Screen>
+  );
 }
+
+function NoInstallations({ sceneHeight, onCreate }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <View style={[styles.sceneOverlay, { minHeight: sceneHeight - HEADER_HEIGHT }]}>
+        <ConnectionBanner />
+      </View>
+      <EmptyState
+        title={t('installations.emptyTitle')}
+        message={t('installations.emptyMessage')}
+        actionLabel={t('installations.create')}
+        actionIcon="plus"
+        onAction={onCreate}
+        style={styles.emptyState}
+      />
+    </>
+  );
+}
+
+function InstallationList({ query, onOpen }) {
+  const placeholder = (
+    <>
+      <Skeleton height={CARD_HEIGHT} />
+      <Skeleton height={CARD_HEIGHT} />
+    </>
+  );
+
+  return (
+    <>
+      <ConnectionBanner />
+      <QueryBoundary query={query} placeholder={placeholder}>
+        {(installations) =>
+          installations.map((installation) => (
+            <InstallationCard
+              key={installation.id}
+              installation={installation}
+              onPress={() => onOpen(installation.id)}
+            />
+          ))
+        }
+      </QueryBoundary>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sceneOverlay: { gap: spacing.gap },
+  emptyState: { flexGrow: 0, paddingTop: spacing.large },
+});

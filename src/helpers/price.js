@@ -1,0 +1,25 @@
+export const MAX_PRICE_PER_KWH = 1_000_000;
+export const MAX_PRICE_DECIMALS = 4;
+
+/**
+ * Parses a typed price. It may have a decimal comma or point, spaces and a currency symbol.
+ * @param {string} text
+ * @returns {number | null} Null when `text` is blank, and NaN when it is not a price.
+ */
+export function parsePrice(text) {
+  const numeral = text.replace(/[€$£]/, '').trim().replace(',', '.');
+  if (numeral === '') {
+    return null;
+  }
+  return /^(\d+\.?\d*|\.\d+)$/.test(numeral) ? Number(numeral) : NaN;
+}
+
+/**
+ * @param {string | null} currency An ISO 4217 code. An installation can have a price without one.
+ * @returns {Intl.NumberFormatOptions}
+ */
+export function getCostFormat(currency) {
+  return currency
+    ? { style: 'currency', currency }
+    : { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+}

@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText.jsx';
+import Badge from '../../components/Badge.jsx';
+import Card from '../../components/Card.jsx';
+import DuskScene from '../../components/illustrations/DuskScene.jsx';
+import { summarizeDevices } from '../../helpers/deviceSummary.js';
+import { getHolidayStatus } from '../../helpers/target.js';
+import { useDevices } from '../../hooks/useDevices.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useNow } from '../../hooks/useNow.js';
+import { colors, modeColors, modeIcons, spacing } from '../../theme.js';
+
+const SCENE_HEIGHT = 144;
+
+export default function InstallationCard({ installation, onPress }) {
+  const { t } = useTranslation();
+  const { formatDegrees } = useFormatters();
+  const { data: summary } = useDevices(installation.id, summarizeDevices);
+  const litFraction = summary?.deviceCount ? summary.heatingCount / summary.deviceCount : 0;
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <DuskScene
+        type={installation.type}
+        litFraction={litFraction}
+        height={SCENE_HEIGHT}
+        groundColor={colors.surface}
+      />
+      <View style={styles.summary}>
+        <View style={styles.titles}>
+          <AppText variant="heading">{installation.name}</AppText>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {t(`installations.types.${installation.type}`)}
+            {summary && ` · ${t('common.productCount', { count: summary.deviceCount })}`}
+          </AppText>
+        </View>
+        <AppText variant="figure">{formatDegrees(summary?.averageTempC)}</AppText>
+      </View>
+      <StatusBadges
+        installation={installation}
+        heatingCount={summary?.heatingCount}
+        offlineCount={summary?.offlineCount}
+      />
+    </Card>
+  );
+}
+
+function StatusBadges({ installation: { globalMode, holiday }, heatingCount, offlineCount }) {
+  const { t } = useTranslation();
+  const now = useNow();
+
+  return (
+    <View style={styles.badges}>
+      {getHolidayStatus(holiday, now) === 'running' ? (
+        <Badge
+          label={t('installations.holiday')}
+          icon="bag-suitcase-outline"
+          color={modeColors.antifrost}
+        />
+      ) : (
+        <Badge
+          label={t(`modes.${globalMode}`)}
+          icon={modeIcons[globalMode]}
+          color={modeColors[globalMode]}
+        />
+      )}
+      {heatingCount > 0 && (
+        <Badge
+          label={t('installations.heatingCount', { count: heatingCount })}
+          icon="fire"
+          color={colors.accent}
+        />
+      )}
+      {offlineCount > 0 && (
+        <Badge
+          label={t('installations.offlineCount', { count: offlineCount })}
+          icon="wifi-off"
+          color={colors.danger}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  summary: {
+    flexDirection: 'row',
+    gap: spacing.gap,
+    padding: spacing.card,
+    paddingBottom: spacing.small,
+  },
+  titles: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, padding: spacing.card, paddingTop: 0 },
+});
