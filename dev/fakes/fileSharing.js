@@ -1,4 +1,4 @@
-/** Stand in for `shareFile` in the browser preview, which has no share sheet. */
+/** Stands in for `shareFile` in the browser preview, which has no share sheet. */
 export async function downloadFile({ fileName, mimeType, content }) {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));

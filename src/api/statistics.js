@@ -1,9 +1,9 @@
 import { apiClient } from './client.js';
 
 /**
- * Fetch a target's statistics for one calendar period.
- * @param {{ targetType: string, targetId: string, period: import('./schema').Period, date?: string }} params
- *   `date` is a local `YYYY-MM-DD` inside the period; it defaults to today.
+ * Fetches a target's statistics for one calendar period.
+ * @param {{ targetType: string, targetId: string, period: import('./schema').Period, date: string }} params
+ *   `date` is a local `YYYY-MM-DD` inside the period.
  * @returns {Promise<import('./schema').Statistics>}
  */
 export async function fetchStatistics(params) {

@@ -1,15 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { fetchStatistics } from '../api/statistics.js';
+import { findById } from '../helpers/collections.js';
+import { getLocalDate } from '../helpers/periods.js';
+import { useInstallation } from './useInstallations.js';
+import { useNow } from './useNow.js';
+import { useRecords } from './useRecords.js';
+
+/** @typedef {{ targetType: 'device' | 'zone' | 'installation', targetId: string }} Target */
 
 // No socket event announces a sample, and heaters send one every 15 minutes.
 const REFETCH_INTERVAL_MS = 5 * 60 * 1000;
 
 /**
- * Query a target's statistics for one calendar period.
- * @param {{ targetType: string, targetId: string }} target
+ * Queries a target's statistics for one calendar period.
+ * @param {Target} target
  * @param {import('../api/schema').Period} period
- * @param {string} [date] Local `YYYY-MM-DD` inside the period; today by default.
+ * @param {string} date A local `YYYY-MM-DD` inside the period.
  */
 export function useStatistics({ targetType, targetId }, period, date) {
   const params = { targetType, targetId, period, date };
@@ -23,11 +30,29 @@ export function useStatistics({ targetType, targetId }, period, date) {
 }
 
 /**
- * Get a device's energy since local midnight.
+ * Describes `target`. `name` and `installation` are absent while loading and after a deletion.
+ * @param {Target} target
+ * @returns {{ name?: string, installation?: import('../api/schema').Installation, today: string }}
+ *   `today` is the date in the installation's time zone.
+ */
+export function useTargetDetails({ targetType, targetId }) {
+  const { data: { name, installationId } = {} } = useRecords(targetType, undefined, (records) => {
+    const record = findById(records, targetId);
+    return { name: record?.name, installationId: record?.installationId };
+  });
+  const { data: installation } = useInstallation(
+    targetType === 'installation' ? targetId : installationId,
+  );
+  const today = getLocalDate(useNow(), installation?.timeZone);
+  return { name, installation, today };
+}
+
+/**
  * @param {string} deviceId
- * @returns {number | null} kWh, or null while loading and when there are no samples.
+ * @returns {number | null} The kWh since local midnight; null while loading or without samples.
  */
 export function useTodayEnergy(deviceId) {
-  const { data } = useStatistics({ targetType: 'device', targetId: deviceId }, 'day');
-  return data?.totalKWh ?? null;
+  const target = { targetType: 'device', targetId: deviceId };
+  const { today } = useTargetDetails(target);
+  return useStatistics(target, 'day', today).data?.totalKWh ?? null;
 }

@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 /**
- * Write `content` to the cache directory and open the system share sheet on it.
+ * Writes `content` to the cache directory and opens the system share sheet on it.
  * @param {{ fileName: string, mimeType: string, content: string | Uint8Array }} file
  */
 export async function shareFile({ fileName, mimeType, content }) {

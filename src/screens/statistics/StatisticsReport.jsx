@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Card from '../../components/Card.jsx';
+import ConnectionBanner from '../../components/ConnectionBanner.jsx';
+import EmptyState from '../../components/EmptyState.jsx';
+import QueryBoundary from '../../components/QueryBoundary.jsx';
+import SegmentedControl from '../../components/SegmentedControl.jsx';
+import Skeleton from '../../components/Skeleton.jsx';
+import { PERIODS } from '../../helpers/periods.js';
+import { colors, radii, spacing } from '../../theme.js';
+import EnergyChart, { CHART_HEIGHT } from './chart/EnergyChart.jsx';
+import PeriodHeader from './PeriodHeader.jsx';
+import PeriodTotals from './PeriodTotals.jsx';
+import RankingCard from './RankingCard.jsx';
+
+/** The content of both statistics screens. `report` is the result of `useStatisticsReport`. */
+export default function StatisticsReport({ report }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { target, installation, period, pastDate, startDate, query } = report;
+  const statistics = query.data;
+  const hasSamples = Boolean(statistics) && statistics.totalKWh !== null;
+
+  const handleEditPrice = () =>
+    navigation.navigate('InstallationForm', { installationId: installation?.id });
+  const handleOpenTarget = ({ targetType, targetId }) =>
+    navigation.push('TargetStatistics', {
+      targetType,
+      targetId,
+      period,
+      date: pastDate ?? undefined,
+    });
+
+  return (
+    <>
+      <ConnectionBanner />
+      <SegmentedControl
+        label={t('statistics.period')}
+        options={PERIODS.map((value) => ({ value, label: t(`statistics.periods.${value}`) }))}
+        value={period}
+        onChange={report.setPeriod}
+      />
+      <Card style={styles.chartCard}>
+        <PeriodHeader report={report} />
+        <QueryBoundary
+          query={query}
+          placeholder={<Skeleton height={CHART_HEIGHT} style={styles.skeleton} />}
+        >
+          {({ buckets }) =>
+            hasSamples ? (
+              <EnergyChart
+                key={`${target.targetId} ${period} ${startDate}`}
+                period={period}
+                buckets={buckets}
+              />
+            ) : (
+              <EmptyState
+                icon="chart-bar"
+                title={t('statistics.noData')}
+                message={t('statistics.noDataHint')}
+              />
+            )
+          }
+        </QueryBoundary>
+      </Card>
+      {hasSamples && (
+        <PeriodTotals
+          statistics={statistics}
+          onEditPrice={installation ? handleEditPrice : undefined}
+        />
+      )}
+      {statistics?.ranking.length > 0 && (
+        <RankingCard statistics={statistics} onOpenTarget={handleOpenTarget} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chartCard: { gap: spacing.small },
+  skeleton: { borderRadius: radii.field, backgroundColor: colors.raised },
+});
