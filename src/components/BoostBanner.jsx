@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import Banner from './Banner.jsx';
 import { isBoostActive } from '../helpers/target.js';
 import { useDurationText } from '../hooks/useDurationText.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { useNow } from '../hooks/useNow.js';
+import Banner from './Banner.jsx';
 
 /** Shows the time left of `boost`, and nothing once it has ended. `onCancel` is optional. */
 export default function BoostBanner({ boost, onCancel }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import StepButtons from './StepButtons.jsx';
 import { stepSetpoint } from '../helpers/temperature.js';
 import { useFormatters } from '../hooks/useFormatters.js';
+import StepButtons from './StepButtons.jsx';
 
 /** Steps `setpointC` by 0.5 °C or 1 °F within `range`. Other props go to StepButtons. */
 export default function SetpointStepper({ setpointC, range, ...stepButtonsProps }) {

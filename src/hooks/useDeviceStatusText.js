@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { getDeviceStatus } from '../helpers/deviceStatus.js';
 import { useDurationText } from './useDurationText.js';
 import { useFormatters } from './useFormatters.js';
 import { useNow } from './useNow.js';
-import { getDeviceStatus } from '../helpers/deviceStatus.js';
 
 /**
  * @param {import('../api/schema').Device} device

@@ -8,13 +8,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { SETPOINT_RANGE } from '../../helpers/temperature.js';
+import { applyOpacity, colors, durations, opacities, radii } from '../../theme.js';
 import ColorCrossFade from './ColorCrossFade.jsx';
 import DialGlow from './DialGlow.jsx';
 import DialRing from './DialRing.jsx';
 import { DIAL_SIZE, getAngle, getPoint, RING_RADIUS } from './geometry.js';
 import { useDialGestures } from './useDialGestures.js';
-import { SETPOINT_RANGE } from '../../helpers/temperature.js';
-import { applyOpacity, colors, durations, opacities, radii } from '../../theme.js';
 
 const THUMB_TOUCH_SIZE = 56;
 const ROOM_DOT_SIZE = 7;

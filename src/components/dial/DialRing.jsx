@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
+import { SETPOINT_RANGE, SETPOINT_STEP_C } from '../../helpers/temperature.js';
+import { colors } from '../../theme.js';
 import ColorCrossFade from './ColorCrossFade.jsx';
 import {
   buildArcPath,
@@ -16,8 +18,6 @@ import {
   RING_WIDTH,
   START_ANGLE,
 } from './geometry.js';
-import { SETPOINT_RANGE, SETPOINT_STEP_C } from '../../helpers/temperature.js';
-import { colors } from '../../theme.js';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

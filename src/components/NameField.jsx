@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import FormTextField from './FormTextField.jsx';
+
+const MAX_NAME_LENGTH = 40;
+
+/** The required `name` field of a form. */
+export default function NameField(fieldProps) {
+  const { t } = useTranslation();
+
+  return (
+    <FormTextField
+      name="name"
+      rules={{ validate: (name) => name.trim() !== '' || t('nameField.required') }}
+      label={t('common.name')}
+      maxLength={MAX_NAME_LENGTH}
+      autoComplete="off"
+      enterKeyHint="done"
+      {...fieldProps}
+    />
+  );
+}

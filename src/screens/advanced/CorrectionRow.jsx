@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../components/AppText.jsx';
+import Card from '../../components/Card.jsx';
+import ConfirmDialog from '../../components/ConfirmDialog.jsx';
+import ListRow from '../../components/ListRow.jsx';
+import StatRow from '../../components/StatRow.jsx';
+import StepButtons from '../../components/StepButtons.jsx';
+import { stepSetpoint } from '../../helpers/temperature.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { spacing } from '../../theme.js';
+
+const OFFSET_RANGE = { minC: -5, maxC: 5 };
+const SIGN_SYMBOLS = { [-1]: '−', 0: '', 1: '+' };
+
+function useOffsetText(offsetC) {
+  const { formatDegreeDifference } = useFormatters();
+  return SIGN_SYMBOLS[Math.sign(offsetC)] + formatDegreeDifference(Math.abs(offsetC));
+}
+
+export default function CorrectionRow({ device, onChange }) {
+  const { t } = useTranslation();
+  const offsetText = useOffsetText(device.temperatureOffsetC);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function handleSave(offsetC) {
+    onChange(offsetC);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="thermometer-lines"
+        title={t('advanced.correction.title')}
+        subtitle={t('advanced.correction.hint')}
+        value={offsetText}
+        disabled={!device.online}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <CorrectionDialog device={device} onSave={handleSave} onDismiss={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}
+
+function CorrectionDialog({ device, onSave, onDismiss }) {
+  const { t } = useTranslation();
+  const { formatDegrees } = useFormatters();
+  const [offsetC, setOffsetC] = useState(device.temperatureOffsetC);
+  const offsetText = useOffsetText(offsetC);
+  // currentTempC already includes the stored offset.
+  const sensorTempC = device.currentTempC - device.temperatureOffsetC;
+
+  return (
+    <ConfirmDialog
+      visible
+      title={t('advanced.correction.title')}
+      message={t('advanced.correction.message')}
+      confirmLabel={t('common.save')}
+      onConfirm={() => onSave(offsetC)}
+      onDismiss={onDismiss}
+    >
+      <Card style={styles.card}>
+        <StepButtons
+          value={offsetC}
+          getSteppedValue={(stepCount) => stepSetpoint(offsetC, stepCount, { range: OFFSET_RANGE })}
+          decreaseLabel={t('advanced.correction.decrease')}
+          increaseLabel={t('advanced.correction.increase')}
+          onChange={setOffsetC}
+          style={styles.stepper}
+        >
+          <AppText variant="figure" aria-live="polite">
+            {offsetText}
+          </AppText>
+        </StepButtons>
+      </Card>
+      {device.currentTempC !== null && (
+        <StatRow
+          items={[
+            { label: t('advanced.correction.measured'), value: formatDegrees(sensorTempC) },
+            {
+              label: t('advanced.correction.corrected'),
+              value: formatDegrees(sensorTempC + offsetC),
+            },
+          ]}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.gap },
+  stepper: { justifyContent: 'space-between' },
+});
