@@ -2,8 +2,10 @@
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.staticfiles import StaticFiles
 
 from tepore.accounts.router import router as accounts_router
+from tepore.alerts.router import router as alerts_router
 from tepore.auth.router import router as auth_router
 from tepore.devices.router import router as devices_router
 from tepore.environments.router import router as environments_router
@@ -11,7 +13,9 @@ from tepore.error_handlers import BYTES_PER_MEGABYTE, BodyLimitMiddleware, add_e
 from tepore.errors import ErrorResponse
 from tepore.health import router as health_router
 from tepore.installations.router import router as installations_router
+from tepore.pages.router import router as pages_router
 from tepore.pairings.router import router as pairings_router
+from tepore.realtime.server import run_realtime, serve_sockets
 from tepore.schedules.router import router as schedules_router
 from tepore.settings import settings
 from tepore.statistics.router import router as statistics_router
@@ -21,6 +25,7 @@ from tepore.zones.router import router as zones_router
 app = FastAPI(
     title="Tepore",
     version="1.0.0",
+    lifespan=run_realtime,
     responses={"default": {"model": ErrorResponse, "description": "Error"}},
     generate_unique_id_function=lambda route: route.name,
     docs_url=None,
@@ -48,3 +53,7 @@ app.include_router(schedules_router)
 app.include_router(environments_router)
 app.include_router(statistics_router)
 app.include_router(warranties_router)
+app.include_router(alerts_router)
+app.include_router(pages_router)
+app.mount("/static", StaticFiles(packages=[("tepore.pages", "static")]))
+app.mount("/socket.io", serve_sockets)

@@ -3,11 +3,13 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
+from tepore.clock import get_utc_now
 from tepore.commands.dispatch import dispatch_command
 from tepore.commands.heating_settings import SettingValues
+from tepore.commands.rules import clear_ended_periods
 from tepore.commands.schemas import generate_command_id
 from tepore.devices.errors import DeviceLimitReachedError
-from tepore.devices.models import Device
+from tepore.devices.models import Device, DeviceState
 from tepore.devices.schemas import DeviceUpdate
 from tepore.devices.states import disconnect_heater, lock_device_states, save_device_states
 from tepore.errors import NotFoundError
@@ -95,3 +97,8 @@ def _resolve_destination(
         installation_id = zone.installation_id
     installation = get_owned_installation(session, device.owner_id, installation_id) if installation_id else None
     return installation, zone
+
+
+def _get_holiday_change(state: DeviceState, installation: Installation) -> SettingValues:
+    change = clear_ended_periods({"holiday": installation.holiday}, get_utc_now())
+    return {} if change["holiday"] == state.get_current_values()["holiday"] else change

@@ -4,34 +4,11 @@ from tepore.accounts.models import Locale
 from tepore.commands.heating_settings import SettingValues
 from tepore.devices.models import DeviceModel
 from tepore.names import MAX_NAME_LENGTH
-
-_MODEL_NAMES = {
-    DeviceModel.RADIATOR: {
-        "en": "Radiator",
-        "it": "Radiatore",
-        "es": "Radiador",
-        "fr": "Radiateur",
-        "de": "Heizkörper",
-    },
-    DeviceModel.TOWEL_RAIL: {
-        "en": "Towel rail",
-        "it": "Scaldasalviette",
-        "es": "Toallero",
-        "fr": "Sèche-serviettes",
-        "de": "Handtuchwärmer",
-    },
-    DeviceModel.THERMOSTAT: {
-        "en": "Thermostat",
-        "it": "Termostato",
-        "es": "Termostato",
-        "fr": "Thermostat",
-        "de": "Thermostat",
-    },
-}
+from tepore.translations import load_translations
 
 
 def build_default_name(model: DeviceModel, serial: str, locale: Locale) -> str:
-    model_name = _MODEL_NAMES[model][locale]
+    model_name = load_translations(locale)["models"][model]
     max_serial_length = MAX_NAME_LENGTH - len(model_name) - 1
     return f"{model_name} {serial[-max_serial_length:]}"
 
