@@ -1,9 +1,18 @@
 import { colors, fonts, radii, spacing, typography } from '../../src/theme.js';
 
 /** Browser preview replacement for the native picker, built on the browser's own date input. */
-export default function FakeDateTimePicker({ label, mode, value, minimum, maximum, onChange }) {
+export default function FakeDateTimePicker({
+  label,
+  mode,
+  value,
+  minimum,
+  maximum,
+  minuteInterval,
+  onChange,
+}) {
   function handleChange({ target }) {
-    if (target.validity.valid) {
+    // A typed value can exceed the limits; it is passed on so that the form reports it.
+    if (target.value !== '') {
       onChange(target.value);
     }
   }
@@ -17,6 +26,7 @@ export default function FakeDateTimePicker({ label, mode, value, minimum, maximu
       min={minimum}
       onChange={handleChange}
       required
+      step={minuteInterval && minuteInterval * 60}
       style={inputStyle}
       type={mode}
     />

@@ -8,11 +8,13 @@ import { useServices } from '../hooks/useServices.js';
 import ConfirmDialog from './ConfirmDialog.jsx';
 import SelectField from './SelectField.jsx';
 
-const DATE_FORMAT = { day: 'numeric', month: 'long', year: 'numeric' };
-
 function clampValue(value, minimum, maximum) {
-  if (minimum && value < minimum) return minimum;
-  if (maximum && value > maximum) return maximum;
+  if (minimum && value < minimum) {
+    return minimum;
+  }
+  if (maximum && value > maximum) {
+    return maximum;
+  }
   return value;
 }
 
@@ -20,17 +22,34 @@ function clampValue(value, minimum, maximum) {
  * A field that opens the platform's picker. `value`, `minimum` and `maximum` carry no time zone:
  * `YYYY-MM-DD` when `mode` is "date", `HH:mm` when it is "time". Android's clock ignores the limits.
  */
-export default function DateTimeField({ label, mode, value, minimum, maximum, error, onChange }) {
+export default function DateTimeField({
+  label,
+  mode,
+  value,
+  minimum,
+  maximum,
+  minuteInterval,
+  error,
+  onChange,
+}) {
   const { t, i18n } = useTranslation();
   const { DateTimePicker } = useServices();
   const { formatDate, formatTime } = useFormatters();
   const [draftValue, setDraftValue] = useState(null);
   const [isOpen, setIsOpen] = useState(false);
-  const pickerProps = { label, mode, minimum, maximum, value: draftValue, locale: i18n.language };
+  const pickerProps = {
+    label,
+    mode,
+    minimum,
+    maximum,
+    minuteInterval,
+    value: draftValue,
+    locale: i18n.language,
+  };
 
   function formatValue() {
     const date = parsePickerValue(value, mode);
-    return mode === 'time' ? formatTime(date) : formatDate(date, DATE_FORMAT);
+    return mode === 'time' ? formatTime(date) : formatDate(date);
   }
 
   function handleOpen() {

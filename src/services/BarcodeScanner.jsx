@@ -1,6 +1,7 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+
+import { subscribeToResume } from './phoneEvents.js';
 
 // Retail EAN and UPC codes are excluded: they identify the model, not the unit.
 const SCANNER_SETTINGS = { barcodeTypes: ['code128', 'code39', 'datamatrix', 'qr'] };
@@ -15,15 +16,8 @@ export default function BarcodeScanner({ style, onScan, renderViewfinder, render
     request: true,
   });
 
-  useEffect(() => {
-    // The permission can be granted in the system settings while the app is in the background.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
-        refreshPermission();
-      }
-    });
-    return () => subscription.remove();
-  }, [refreshPermission]);
+  // The permission can be granted in the system settings while the app is in the background.
+  useEffect(() => subscribeToResume(refreshPermission), [refreshPermission]);
 
   if (permission?.status === 'denied') {
     return renderDenied({ canAskAgain: permission.canAskAgain, requestPermission });

@@ -15,9 +15,10 @@ export default function DateTimePicker(props) {
   return Platform.OS === 'android' ? <AndroidPicker {...props} /> : <IosPicker {...props} />;
 }
 
-function buildNativeProps({ mode, value, minimum, maximum, onChange }) {
+function buildNativeProps({ mode, value, minimum, maximum, minuteInterval, onChange }) {
   return {
     mode,
+    minuteInterval,
     value: parsePickerValue(value, mode),
     minimumDate: minimum ? parsePickerValue(minimum, mode) : undefined,
     maximumDate: maximum ? parsePickerValue(maximum, mode) : undefined,

@@ -1,3 +1,69 @@
-export default function WarrantiesScreen() {
-  return null;
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ConnectionBanner from '../../components/ConnectionBanner.jsx';
+import EmptyState from '../../components/EmptyState.jsx';
+import IconButton from '../../components/IconButton.jsx';
+import QueryBoundary from '../../components/QueryBoundary.jsx';
+import Screen from '../../components/Screen.jsx';
+import Skeleton from '../../components/Skeleton.jsx';
+import { useWarranties } from '../../hooks/useWarranties.js';
+import WarrantyList from './WarrantyList.jsx';
+
+export default function WarrantiesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const warrantiesQuery = useWarranties();
+  const { refetch } = warrantiesQuery;
+  const hasWarranties = warrantiesQuery.data?.length > 0;
+  const openForm = () => navigation.navigate('WarrantyForm');
+
+  // An operator's decision emits no socket event.
+  useEffect(
+    () => navigation.addListener('focus', () => refetch({ cancelRefetch: false })),
+    [navigation, refetch],
+  );
+
+  return (
+    <Screen
+      largeTitle
+      title={t('warranties.title')}
+      actions={
+        hasWarranties && (
+          <IconButton
+            variant="accent"
+            icon="plus"
+            label={t('warranties.register')}
+            onPress={openForm}
+          />
+        )
+      }
+      scroll={!hasWarranties}
+    >
+      <ConnectionBanner />
+      <QueryBoundary query={warrantiesQuery} placeholder={<WarrantiesSkeleton />}>
+        {(warranties) =>
+          hasWarranties ? (
+            <WarrantyList
+              warranties={warranties}
+              onRefresh={refetch}
+              onSelect={(warrantyId) => navigation.navigate('WarrantyDetail', { warrantyId })}
+            />
+          ) : (
+            <EmptyState
+              icon="shield-check-outline"
+              title={t('warranties.emptyTitle')}
+              message={t('warranties.emptyMessage')}
+              actionIcon="plus"
+              actionLabel={t('warranties.register')}
+              onAction={openForm}
+            />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function WarrantiesSkeleton() {
+  return [0, 1, 2].map((index) => <Skeleton key={index} height={108} />);
 }

@@ -1,3 +1,29 @@
-export default function WarrantyFormScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import Screen from '../../components/Screen.jsx';
+import Skeleton from '../../components/Skeleton.jsx';
+import { useDevice } from '../../hooks/useDevices.js';
+import { useWarranty } from '../../hooks/useWarranties.js';
+import WarrantyForm from './WarrantyForm.jsx';
+
+/** The `deviceId` param fills in the serial; `warrantyId` fills in a rejected warranty's fields. */
+export default function WarrantyFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { deviceId, warrantyId } = route.params ?? {};
+  const deviceQuery = useDevice(deviceId);
+  const warrantyQuery = useWarranty(warrantyId);
+  const sourceQuery = warrantyId ? warrantyQuery : deviceQuery;
+  const { serial = '', purchaseDate = '', seller = '' } = sourceQuery.data ?? {};
+  const isLoadingSource = sourceQuery.isPending && !sourceQuery.isFetched;
+
+  if ((deviceId || warrantyId) && isLoadingSource) {
+    return (
+      <Screen title={t('warranties.register')} onClose={navigation.goBack}>
+        <Skeleton height={104} />
+        <Skeleton height={192} />
+      </Screen>
+    );
+  }
+
+  return <WarrantyForm defaultValues={{ serial, purchaseDate, seller, invoice: null }} />;
 }

@@ -1,0 +1,20 @@
+import { apiClient } from './client.js';
+
+// A poll sent while the phone is on the heater's access point gets no response.
+const POLL_TIMEOUT_MS = 4_000;
+
+/**
+ * @param {string} installationId
+ * @returns {Promise<{id: string, claimToken: string}>}
+ */
+export async function createPairing(installationId) {
+  return (await apiClient.post('/pairings', { installationId })).data;
+}
+
+/**
+ * @param {string} pairingId
+ * @returns {Promise<{deviceId: string | null}>} `deviceId` is null until the heater registers.
+ */
+export async function fetchPairing(pairingId) {
+  return (await apiClient.get(`/pairings/${pairingId}`, { timeout: POLL_TIMEOUT_MS })).data;
+}

@@ -1,0 +1,47 @@
+export const MAX_SELLER_LENGTH = 80;
+export const MAX_INVOICE_MEGABYTES = 10;
+
+/** File extensions by the MIME types that the server accepts. */
+export const INVOICE_EXTENSIONS = {
+  'application/pdf': 'pdf',
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  'image/heic': 'heic',
+};
+
+const SERIAL_PATTERN = /^[A-Z0-9._:-]{4,40}$/;
+const BYTES_PER_KILOBYTE = 1024;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+/**
+ * @param {string} text As typed or scanned.
+ * @returns {string} Upper case, without whitespace, and with typographic dashes as hyphens.
+ */
+export function normalizeSerial(text) {
+  return text
+    .replace(/\s/g, '')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .toUpperCase();
+}
+
+/** @param {string} text As typed or scanned. */
+export function isValidSerial(text) {
+  return SERIAL_PATTERN.test(normalizeSerial(text));
+}
+
+/** @param {number | undefined} sizeBytes An unknown size is left to the server to check. */
+export function isInvoiceTooLarge(sizeBytes) {
+  return sizeBytes > MAX_INVOICE_MEGABYTES * BYTES_PER_MEGABYTE;
+}
+
+/**
+ * Rounds up, so a file just over the limit does not read as the limit itself.
+ *
+ * @param {number} sizeBytes
+ * @returns {{amount: number, unit: 'kilobytes' | 'megabytes'}}
+ */
+export function scaleFileSize(sizeBytes) {
+  return sizeBytes < BYTES_PER_MEGABYTE
+    ? { amount: Math.ceil(sizeBytes / BYTES_PER_KILOBYTE), unit: 'kilobytes' }
+    : { amount: Math.ceil((10 * sizeBytes) / BYTES_PER_MEGABYTE) / 10, unit: 'megabytes' };
+}

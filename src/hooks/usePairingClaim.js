@@ -1,0 +1,33 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useId } from 'react';
+
+import { createPairing } from '../api/pairings.js';
+
+const RENEWAL_INTERVAL_MS = 4 * 60_000;
+// A claim token is valid for 15 minutes, of which the heater may need 2 to register.
+const MAX_USABLE_AGE_MS = 12 * 60_000;
+
+/**
+ * Requests a claim token on mount, before the phone joins the heater's access point and loses the
+ * server, and renews it periodically. A failed renewal keeps the previous token.
+ *
+ * @param {string} installationId
+ */
+export function usePairingClaim(installationId) {
+  const queryClient = useQueryClient();
+  const queryKey = ['pairing', 'claim', useId(), installationId];
+  const queryOptions = { queryKey, queryFn: () => createPairing(installationId), gcTime: 0 };
+
+  useQuery({
+    ...queryOptions,
+    staleTime: RENEWAL_INTERVAL_MS,
+    refetchInterval: RENEWAL_INTERVAL_MS,
+  });
+
+  return {
+    /** Resolves to the cached claim, or requests one if that is missing or too old. */
+    getClaim: () => queryClient.fetchQuery({ ...queryOptions, staleTime: MAX_USABLE_AGE_MS }),
+    /** A claim registers one serial, so each heater needs its own. */
+    replaceClaim: () => queryClient.resetQueries({ queryKey }),
+  };
+}

@@ -1,0 +1,59 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { refetchResources, updateCachedList } from '../api/queryClient.js';
+import { createWarranty, fetchInvoice, fetchWarranties } from '../api/warranties.js';
+import { findById } from '../helpers/collections.js';
+import { INVOICE_EXTENSIONS, normalizeSerial } from '../helpers/warranty.js';
+import { useServices } from './useServices.js';
+import { useToast } from './useToast.js';
+
+const warrantiesQuery = { queryKey: ['warranties'], queryFn: fetchWarranties };
+
+/** The account's warranties, newest first. */
+export function useWarranties() {
+  return useQuery(warrantiesQuery);
+}
+
+/** @param {string} warrantyId `data` is null when no warranty has this id. */
+export function useWarranty(warrantyId) {
+  return useQuery({ ...warrantiesQuery, select: (warranties) => findById(warranties, warrantyId) });
+}
+
+/** A mutation with `uploadProgress`, from 0 to 1. */
+export function useRegisterWarranty() {
+  const [uploadProgress, setUploadProgress] = useState(0);
+  const mutation = useMutation({
+    mutationFn: (fields) =>
+      createWarranty({ ...fields, serial: normalizeSerial(fields.serial) }, setUploadProgress),
+    onMutate: () => setUploadProgress(0),
+    onSuccess: (warranty) => {
+      refetchResources(['warranties']);
+      // The new warranty replaces a rejected one with the same serial.
+      updateCachedList('warranties', (warranties) => [
+        warranty,
+        ...warranties.filter(({ serial }) => serial !== warranty.serial),
+      ]);
+    },
+  });
+  return { ...mutation, uploadProgress };
+}
+
+/**
+ * A mutation that downloads the invoice and opens it in the system's share sheet.
+ *
+ * @param {import('../api/schema').Warranty} warranty
+ */
+export function useOpenInvoice({ id, serial, invoiceContentType }) {
+  const { shareFile } = useServices();
+  const { showError } = useToast();
+  return useMutation({
+    mutationFn: async () =>
+      shareFile({
+        fileName: `${serial}.${INVOICE_EXTENSIONS[invoiceContentType]}`,
+        mimeType: invoiceContentType,
+        content: await fetchInvoice(id),
+      }),
+    onError: (error) => showError(error),
+  });
+}

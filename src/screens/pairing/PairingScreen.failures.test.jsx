@@ -1,0 +1,166 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { emitAppState } from '../../../dev/testing/appState.js';
+import { setNetworkAvailable } from '../../../dev/testing/network.js';
+import {
+  advanceTime,
+  openWizard,
+  selectNetwork,
+  sendCredentials,
+  submitPassword,
+} from '../../../dev/testing/pairingWizard.js';
+import { pressButton } from '../../../dev/testing/pressButton.js';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** Moves the clock without running timers, as a suspended app observes it. */
+async function suspendApp(durationMs) {
+  await emitAppState('background');
+  jest.setSystemTime(Date.now() + durationMs);
+  await emitAppState('active');
+}
+
+test('blocks a 5 GHz network', async () => {
+  await openWizard({ networks: [{ ssid: 'Fast', frequencyMhz: 5180, rssi: -50, secured: true }] });
+
+  await selectNetwork('Fast');
+
+  expect(screen.getByText('Please use 2.4 GHz')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+test('returns to the typed password after the network refuses it', async () => {
+  const { accessPoint } = await openWizard();
+  await sendCredentials({ password: 'correct hoarse' });
+
+  accessPoint.status = 'wrong_password';
+  await screen.findByText('Wrong Wi-Fi password');
+  await pressButton('Try again');
+
+  expect(screen.getByLabelText('Wi-Fi password')).toHaveDisplayValue('correct hoarse');
+});
+
+test('advises 2.4 GHz when the heater cannot find the network', async () => {
+  const { accessPoint } = await openWizard();
+  await sendCredentials();
+
+  accessPoint.status = 'network_not_found';
+
+  expect(await screen.findByText('Network not found')).toBeOnTheScreen();
+  expect(screen.getByText(/use a 2\.4 GHz network/i)).toBeOnTheScreen();
+});
+
+test('continues on retry once an unreachable heater answers', async () => {
+  const { accessPoint } = await openWizard({ isReachable: false });
+  await pressButton('Continue');
+  await screen.findByText('We can’t reach your product');
+
+  accessPoint.isReachable = true;
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Choose your Wi-Fi')).toBeOnTheScreen();
+});
+
+test('waits for the local-network prompt instead of reporting an unreachable heater', async () => {
+  const { accessPoint } = await openWizard({ isReachable: false });
+
+  await pressButton('Continue');
+  await emitAppState('inactive');
+  await advanceTime(20_000);
+  accessPoint.isReachable = true;
+  await emitAppState('active');
+
+  expect(await screen.findByText('Choose your Wi-Fi')).toBeOnTheScreen();
+});
+
+test('refuses to change the Wi-Fi of a heater with another serial', async () => {
+  await openWizard({ deviceId: 'device-1' });
+
+  await pressButton('Continue');
+
+  expect(
+    await screen.findByText('The product in pairing mode isn’t “Bay window”.'),
+  ).toBeOnTheScreen();
+});
+
+describe('on the access point, without the server', () => {
+  test('reaches step 4 with no offline notice', async () => {
+    const { accessPoint, backend } = await openWizard();
+    backend.isReachable = false;
+    act(() => setNetworkAvailable(false));
+
+    await sendCredentials();
+    accessPoint.isReachable = false;
+
+    await screen.findByText('Make sure this phone is back on its usual Wi-Fi');
+    expect(screen.queryByText(/offline/i)).not.toBeOnTheScreen();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  test('uses the previous claim token when its renewal fails', async () => {
+    const { accessPoint, backend } = await openWizard();
+    backend.isReachable = false;
+
+    await suspendApp(10 * 60_000);
+    await sendCredentials();
+
+    expect(accessPoint.receivedCredentials).toMatchObject([{ claimToken: 'claim-1' }]);
+  });
+
+  test('asks for the internet instead of sending a claim token that is about to expire', async () => {
+    const { accessPoint, backend } = await openWizard();
+    backend.isReachable = false;
+    await selectNetwork('Casa');
+
+    await suspendApp(14 * 60_000);
+    await submitPassword('correct horse');
+
+    expect(await screen.findByText('Go online for a moment')).toBeOnTheScreen();
+    expect(accessPoint.receivedCredentials).toEqual([]);
+  });
+});
+
+test('renews a stale claim token while the server is reachable', async () => {
+  const { accessPoint, backend } = await openWizard();
+
+  await suspendApp(20 * 60_000);
+  backend.isReachable = false;
+  await sendCredentials();
+
+  expect(accessPoint.receivedCredentials).toMatchObject([{ claimToken: 'claim-2' }]);
+});
+
+describe('the 120 s wait', () => {
+  test('counts the time spent in the background', async () => {
+    await openWizard();
+    await sendCredentials();
+
+    await suspendApp(90_000);
+
+    expect(screen.getByText('0:30')).toBeOnTheScreen();
+  });
+
+  test('times out at the deadline and not before', async () => {
+    await openWizard();
+    await sendCredentials();
+
+    await suspendApp(118_000);
+    await advanceTime(1_000);
+    expect(screen.getByText('Connecting…')).toBeOnTheScreen();
+    await advanceTime(2_000);
+
+    expect(screen.getByText('Your product didn’t register within 120 seconds.')).toBeOnTheScreen();
+  });
+
+  test('completes when the heater registers after the timeout', async () => {
+    const { registerHeater } = await openWizard();
+    await sendCredentials();
+    await suspendApp(130_000);
+    await screen.findByText('That took too long');
+
+    registerHeater();
+
+    expect(await screen.findByText('Connected')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,117 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useAudioPlayer } from 'expo-audio';
+
+import {
+  advanceTime,
+  openWizard,
+  selectNetwork,
+  sendCredentials,
+  submitPassword,
+} from '../../../dev/testing/pairingWizard.js';
+import { pressButton } from '../../../dev/testing/pressButton.js';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function buildNetwork(fields) {
+  return { ssid: 'Casa', frequencyMhz: 2437, rssi: -50, secured: true, ...fields };
+}
+
+test('sends the SSID and the password to the heater byte for byte', async () => {
+  const { accessPoint } = await openWizard({ networks: [buildNetwork({ ssid: 'B&B Caffè ' })] });
+
+  await sendCredentials({ ssid: 'B&B Caffè ', password: 'a"b\\c+%20 #1' });
+
+  expect(accessPoint.receivedCredentials).toEqual([
+    {
+      ssid: 'B&B Caffè ',
+      password: 'a"b\\c+%20 #1',
+      serverUrl: 'http://127.0.0.1:8000',
+      claimToken: 'claim-1',
+    },
+  ]);
+});
+
+test('sends an empty password for an open network', async () => {
+  const { accessPoint } = await openWizard({ networks: [buildNetwork({ secured: false })] });
+
+  await selectNetwork('Casa');
+  await pressButton('Continue');
+
+  await screen.findByText('Connecting…');
+  expect(accessPoint.receivedCredentials).toMatchObject([{ ssid: 'Casa', password: '' }]);
+});
+
+test('sends the typed name of a hidden network without trimming it', async () => {
+  const { accessPoint } = await openWizard();
+
+  await selectNetwork('Other network');
+  fireEvent.changeText(screen.getByLabelText('Network name'), 'B&B Caffè ');
+  fireEvent.changeText(screen.getByLabelText('Wi-Fi password (if it has one)'), ' 12345678 ');
+  await pressButton('Continue');
+
+  await screen.findByText('Connecting…');
+  expect(accessPoint.receivedCredentials).toMatchObject([
+    { ssid: 'B&B Caffè ', password: ' 12345678 ' },
+  ]);
+});
+
+test('rejects a password that is too short for WPA before sending it', async () => {
+  const { accessPoint } = await openWizard();
+
+  await selectNetwork('Casa');
+  await submitPassword('1234567');
+
+  expect(await screen.findByText('A Wi-Fi password has 8 to 63 characters.')).toBeOnTheScreen();
+  expect(accessPoint.receivedCredentials).toEqual([]);
+});
+
+test('keeps the Wi-Fi password out of server requests and storage', async () => {
+  const { backend, registerHeater } = await openWizard();
+
+  await sendCredentials({ password: 'correct horse' });
+  registerHeater();
+  await screen.findByText('Connected');
+  await advanceTime(2_000);
+
+  const storageWrites = JSON.stringify(AsyncStorage.setItem.mock.calls);
+  expect(storageWrites).toContain('TP-R-4F7K2M9Q');
+  expect(storageWrites).not.toContain('correct horse');
+  expect(JSON.stringify(backend.requests)).not.toContain('correct horse');
+});
+
+test('plays the chime once when the heater registers', async () => {
+  const { play } = useAudioPlayer();
+  play.mockClear();
+  const { registerHeater } = await openWizard();
+
+  await sendCredentials();
+  registerHeater();
+
+  await screen.findByText('Connected');
+  expect(play).toHaveBeenCalledTimes(1);
+});
+
+test('"Add another" keeps the network and the zone, under a new claim token', async () => {
+  const { accessPoint, registerHeater } = await openWizard();
+  await sendCredentials({ ssid: 'Casa', password: 'correct horse' });
+  registerHeater();
+  await pressButton('Zone, Unassigned');
+  fireEvent.press(await screen.findByText('Living room'));
+
+  await pressButton('Add another');
+  accessPoint.info.serial = 'TP-R-8C3D5N1X';
+  await pressButton('Continue');
+  await screen.findByText('Choose your Wi-Fi');
+  await pressButton('Continue');
+  await screen.findByText('Connecting…');
+  registerHeater();
+
+  expect(await screen.findByLabelText('Zone, Living room')).toBeOnTheScreen();
+  expect(accessPoint.receivedCredentials[1]).toMatchObject({
+    ssid: 'Casa',
+    password: 'correct horse',
+    claimToken: 'claim-2',
+  });
+});

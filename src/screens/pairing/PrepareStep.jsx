@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button.jsx';
+import ListRow from '../../components/ListRow.jsx';
+import RowGroup from '../../components/RowGroup.jsx';
+import CaptionedVideo from './CaptionedVideo.jsx';
+import { openWifiSettings } from './systemSettings.js';
+import WizardPage from './WizardPage.jsx';
+
+export default function PrepareStep({ deviceName, isScanning, onContinue }) {
+  const { t } = useTranslation();
+
+  return (
+    <WizardPage
+      step="prepare"
+      title={t('pairing.prepare.title')}
+      message={
+        deviceName
+          ? t('pairing.prepare.changeWifiMessage', { name: deviceName })
+          : t('pairing.prepare.message')
+      }
+      footer={<Button label={t('common.continue')} loading={isScanning} onPress={onContinue} />}
+    >
+      <CaptionedVideo video="pairingMode" />
+      <RowGroup>
+        <ListRow icon="numeric-1-circle" title={t('pairing.prepare.power')} />
+        <ListRow
+          icon="numeric-2-circle"
+          title={t('pairing.prepare.keys')}
+          subtitle={t('pairing.prepare.keysHint')}
+        />
+        <ListRow
+          icon="numeric-3-circle"
+          title={t('pairing.prepare.join')}
+          subtitle={t('pairing.prepare.joinHint')}
+          onPress={openWifiSettings}
+        />
+      </RowGroup>
+    </WizardPage>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button.jsx';
+import SuccessCard from './SuccessCard.jsx';
+import WizardPage from './WizardPage.jsx';
+
+export default function WifiChangedStep({ device, ssid, onDone }) {
+  const { t } = useTranslation();
+
+  return (
+    <WizardPage
+      step="finish"
+      title={t('pairing.wifiChanged.title')}
+      message={t('pairing.wifiChanged.message')}
+      footer={<Button label={t('common.done')} onPress={onDone} />}
+    >
+      <SuccessCard
+        device={device}
+        title={device.name}
+        subtitle={t('pairing.wait.joined', { ssid })}
+      />
+    </WizardPage>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import ListRow from '../../components/ListRow.jsx';
+import RowGroup from '../../components/RowGroup.jsx';
+import SelectField from '../../components/SelectField.jsx';
+import ZonePickerDialog from '../../components/ZonePickerDialog.jsx';
+import { findById } from '../../helpers/collections.js';
+import { useZones } from '../../hooks/useZones.js';
+import NewZoneDialog from './NewZoneDialog.jsx';
+
+export default function ZoneField({ control, installationId }) {
+  const { t } = useTranslation();
+  const { data: zones = [] } = useZones(installationId);
+  const { value: zoneId, onChange } = useController({ control, name: 'zoneId' }).field;
+  const [openDialog, setOpenDialog] = useState(null);
+  const closeDialog = () => setOpenDialog(null);
+
+  function handleZoneCreated(zone) {
+    closeDialog();
+    onChange(zone.id);
+  }
+
+  return (
+    <>
+      <SelectField
+        label={t('pairing.finish.zone')}
+        value={findById(zones, zoneId)?.name ?? t('common.unassigned')}
+        onPress={() => setOpenDialog('picker')}
+      />
+      <RowGroup>
+        <ListRow
+          icon="plus"
+          title={t('pairing.finish.newZone')}
+          onPress={() => setOpenDialog('newZone')}
+        />
+      </RowGroup>
+      <ZonePickerDialog
+        visible={openDialog === 'picker'}
+        title={t('pairing.finish.zone')}
+        zones={zones}
+        selectedZoneId={zoneId}
+        noneLabel={t('common.unassigned')}
+        onSelect={onChange}
+        onDismiss={closeDialog}
+      />
+      {openDialog === 'newZone' && (
+        <NewZoneDialog
+          installationId={installationId}
+          onCreated={handleZoneCreated}
+          onDismiss={closeDialog}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText.jsx';
+import Card from '../../components/Card.jsx';
+import Icon from '../../components/Icon.jsx';
+import ProductIllustration from '../../components/illustrations/ProductIllustration.jsx';
+import WarrantyStatusBadge from '../../components/WarrantyStatusBadge.jsx';
+import { parsePickerValue } from '../../helpers/pickerValue.js';
+import { useDevice } from '../../hooks/useDevices.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { colors, radii, spacing } from '../../theme.js';
+
+const DATE_FORMAT = { day: 'numeric', month: 'short', year: 'numeric' };
+
+export default function WarrantyCard({ warranty, onPress }) {
+  const { formatDate } = useFormatters();
+  const device = useDevice(warranty.deviceId).data;
+  const purchaseDate = formatDate(parsePickerValue(warranty.purchaseDate, 'date'), DATE_FORMAT);
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <View style={styles.thumbnail}>
+        {device ? (
+          <ProductIllustration
+            model={device.model}
+            screenColor={device.screenColor}
+            size={52}
+            centered
+          />
+        ) : (
+          <Icon name="barcode" size={32} color={colors.textSecondary} />
+        )}
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="row" numberOfLines={2}>
+          {device?.name ?? warranty.serial}
+        </AppText>
+        <AppText variant="caption" color={colors.textSecondary} numberOfLines={2}>
+          {`${device ? warranty.serial : warranty.seller} · ${purchaseDate}`}
+        </AppText>
+        <WarrantyStatusBadge status={warranty.status} style={styles.badge} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.card,
+    marginBottom: spacing.gap,
+  },
+  thumbnail: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.option,
+    backgroundColor: colors.raised,
+  },
+  texts: { flex: 1, alignItems: 'flex-start' },
+  badge: { marginTop: spacing.small },
+});

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Icon from '../../components/Icon.jsx';
+import OptionDialog from '../../components/OptionDialog.jsx';
+import ProductSummaryCard from '../../components/ProductSummaryCard.jsx';
+import { findById } from '../../helpers/collections.js';
+import { normalizeSerial } from '../../helpers/warranty.js';
+import { useDevices } from '../../hooks/useDevices.js';
+import { useInstallations } from '../../hooks/useInstallations.js';
+import { useZones } from '../../hooks/useZones.js';
+import { colors } from '../../theme.js';
+
+const MIN_SEARCHABLE_DEVICE_COUNT = 9;
+const GENERIC_DEVICE = { model: 'radiator', screenColor: colors.accent };
+
+/** Shows the paired product that has the form's serial, and lets the user choose another. */
+export default function ProductSelector({ serialText, onSelect }) {
+  const { t } = useTranslation();
+  const { data: devices = [] } = useDevices();
+  const { data: installations = [] } = useInstallations();
+  const { data: zones = [] } = useZones();
+  const [isOpen, setIsOpen] = useState(false);
+  const serial = normalizeSerial(serialText);
+  const selectedDevice = devices.find((device) => device.serial === serial);
+
+  function describeDevice({ model, zoneId, installationId }) {
+    const zoneName = findById(zones, zoneId)?.name;
+    const installationName = findById(installations, installationId)?.name;
+    return [zoneName ?? t(`models.${model}`), installationName].filter(Boolean).join(' · ');
+  }
+
+  if (devices.length === 0) {
+    return (
+      <ProductSummaryCard
+        device={GENERIC_DEVICE}
+        title={t('warranties.form.anyProduct')}
+        subtitle={t('warranties.form.serialHint')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ProductSummaryCard
+        device={selectedDevice ?? GENERIC_DEVICE}
+        title={selectedDevice?.name ?? t('warranties.form.chooseProduct')}
+        subtitle={
+          selectedDevice ? describeDevice(selectedDevice) : t('warranties.form.chooseProductHint')
+        }
+        trailing={<Icon name="chevron-down" color={colors.textSecondary} />}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionDialog
+          visible
+          title={t('warranties.form.chooseProduct')}
+          options={devices.map((device) => ({
+            value: device.serial,
+            label: device.name,
+            description: describeDevice(device),
+          }))}
+          value={serial}
+          searchLabel={
+            devices.length >= MIN_SEARCHABLE_DEVICE_COUNT
+              ? t('warranties.form.searchProducts')
+              : undefined
+          }
+          onSelect={onSelect}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

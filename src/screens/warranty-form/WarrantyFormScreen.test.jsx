@@ -1,0 +1,127 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeBackend } from '../../../dev/fakes/backend.js';
+import { Refusal } from '../../../dev/fakes/httpAdapter.js';
+import { buildDevice } from '../../../dev/fakes/records.js';
+import { buildWarranty } from '../../../dev/fakes/routes/warranties.js';
+import { pressButton } from '../../../dev/testing/pressButton.js';
+import { renderApp } from '../../../dev/testing/render.jsx';
+import { apiClient } from '../../api/client.js';
+
+function openForm(queryString = '') {
+  const backend = createFakeBackend({
+    devices: [buildDevice({ id: 'device-1', name: 'Bay window', serial: 'TP-R-8C3D5N1X' })],
+    warranties: [buildWarranty({ id: 'warranty-1', status: 'rejected', seller: 'Casa Calda' })],
+  });
+  return renderApp({ path: `/warranty-form${queryString}`, backend });
+}
+
+async function fillForm() {
+  fireEvent.changeText(screen.getByLabelText('Serial number'), ' tp-r-1234 abcd ');
+  fireEvent.changeText(screen.getByLabelText('Seller'), 'Casa Calda');
+  await pressButton('Purchase date');
+  fireEvent.changeText(screen.getByTestId('date-time-picker'), '2026-01-01');
+  await pressButton('Done');
+}
+
+async function attachInvoice(services, sizeBytes) {
+  services.pickDocument.mockResolvedValue({
+    name: 'invoice.pdf',
+    sizeBytes,
+    formDataValue: '%PDF',
+  });
+  await pressButton(/Attach the invoice/);
+}
+
+test('sends the normalized serial and the calendar date', async () => {
+  const { backend } = await openForm();
+
+  await fillForm();
+  await pressButton('Register warranty');
+
+  await screen.findByRole('heading', { name: 'Pending' });
+  expect(backend.warranties[0]).toMatchObject({
+    serial: 'TP-R-1234ABCD',
+    purchaseDate: '2026-01-01',
+  });
+});
+
+test('names each missing field', async () => {
+  await openForm();
+
+  await pressButton('Register warranty');
+
+  expect(screen.getByText('Enter or scan the serial number.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose the day you bought it.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter the shop where you bought it.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['purchase_date_in_future', 422, 'The purchase date can’t be in the future.'],
+  ['warranty_exists', 409, 'TP-R-1234ABCD already has a warranty.'],
+  ['invoice_type_unsupported', 415, 'The invoice must be a PDF, JPEG, PNG or HEIC file.'],
+])('explains %s and keeps the form', async (code, status, expectedMessage) => {
+  const { backend } = await openForm();
+  backend.routes['POST /warranties'] = () => {
+    throw new Refusal(status, code, { serial: 'TP-R-1234ABCD' });
+  };
+
+  await fillForm();
+  await pressButton('Register warranty');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Seller')).toHaveDisplayValue('Casa Calda');
+});
+
+test('refuses an invoice over 10 MB without uploading it', async () => {
+  const { backend, services } = await openForm();
+  await fillForm();
+
+  await attachInvoice(services, 10_485_761);
+  await pressButton('Register warranty');
+
+  expect(screen.getByText('This file is over 10 MB. Choose a smaller one.')).toBeOnTheScreen();
+  expect(backend.requests).not.toContainEqual(
+    expect.objectContaining({ method: 'POST', path: '/warranties' }),
+  );
+});
+
+test('shows the progress of the upload', async () => {
+  const { services } = await openForm();
+  const postForm = jest.spyOn(apiClient, 'postForm').mockReturnValueOnce(new Promise(() => {}));
+  await fillForm();
+  await attachInvoice(services, 188_416);
+  await pressButton('Register warranty');
+
+  const [, , { onUploadProgress }] = postForm.mock.lastCall;
+  act(() => onUploadProgress({ progress: 0.4 }));
+
+  expect(await screen.findByText('Uploading… 40%')).toBeOnTheScreen();
+});
+
+test.each([
+  ['?deviceId=device-1', 'Serial number', 'TP-R-8C3D5N1X'],
+  ['?warrantyId=warranty-1', 'Seller', 'Casa Calda'],
+])('the link %s fills in "%s"', async (queryString, label, expectedValue) => {
+  await openForm(queryString);
+
+  expect(await screen.findByLabelText(label)).toHaveDisplayValue(expectedValue);
+});
+
+test('fills in the serial of the chosen product', async () => {
+  await openForm();
+
+  await pressButton(/Choose a product/);
+  fireEvent.press(screen.getByText('Bay window'));
+
+  expect(await screen.findByLabelText('Serial number')).toHaveDisplayValue('TP-R-8C3D5N1X');
+});
+
+test('fills in a scanned serial', async () => {
+  await openForm();
+
+  await pressButton('Scan the barcode');
+  await pressButton('TP-R-7H2K9Q4M');
+
+  expect(screen.getByLabelText('Serial number')).toHaveDisplayValue('TP-R-7H2K9Q4M');
+});

@@ -1,0 +1,31 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { pickDocument } from './documentPicker.js';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const ASSET = { name: 'invoice.pdf', size: 2048, uri: 'file:///cache/1.pdf' };
+
+test('describes the file in the form that React Native uploads', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ ...ASSET, mimeType: 'application/pdf' }] });
+
+  await expect(pickDocument(['application/pdf'])).resolves.toEqual({
+    name: 'invoice.pdf',
+    sizeBytes: 2048,
+    formDataValue: { uri: 'file:///cache/1.pdf', name: 'invoice.pdf', type: 'application/pdf' },
+  });
+});
+
+test('uses a generic type when the provider reports none', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [ASSET] });
+
+  const { formDataValue } = await pickDocument(['application/pdf']);
+
+  expect(formDataValue.type).toBe('application/octet-stream');
+});
+
+test('resolves to null when the user cancels', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  await expect(pickDocument(['application/pdf'])).resolves.toBeNull();
+});
