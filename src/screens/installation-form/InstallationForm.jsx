@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.jsx';
 import FormError from '../../components/FormError.jsx';
-import FormTextField from '../../components/FormTextField.jsx';
+import NameField from '../../components/NameField.jsx';
 import Screen from '../../components/Screen.jsx';
 import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.jsx';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useDeleteInstallation } from '../../hooks/useInstallations.js';
-import { useNameRules } from '../../hooks/useNameRules.js';
 import { useToast } from '../../hooks/useToast.js';
 import DeleteInstallationRow from './DeleteInstallationRow.jsx';
 import InstallationTypeField from './InstallationTypeField.jsx';
@@ -22,7 +21,6 @@ export default function InstallationForm({ installation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
-  const nameRules = useNameRules();
   const { showSuccess } = useToast();
   const { control, isDirty, submitForm, saveMutation } = useInstallationForm(installation);
   const deleteMutation = useDeleteInstallation(installation?.id);
@@ -60,14 +58,7 @@ export default function InstallationForm({ installation }) {
       }
     >
       <InstallationTypeField control={control} />
-      <FormTextField
-        control={control}
-        name="name"
-        rules={nameRules}
-        label={t('common.name')}
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
+      <NameField control={control} autoCapitalize="words" />
       <TimeZoneField control={control} />
       <PriceFields control={control} />
       {!isNew && <DeleteInstallationRow name={installation.name} mutation={deleteMutation} />}
