@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import AppProviders from './AppProviders.jsx';
+import AccessibilityLayer from './components/AccessibilityLayer.jsx';
 import ErrorBoundary from './components/ErrorBoundary.jsx';
 import ToastHost from './components/ToastHost.jsx';
 import { useStartup } from './hooks/useStartup.js';
@@ -34,13 +35,15 @@ export default function App({ services }) {
     <AppProviders services={services}>
       <StatusBar style="light" />
       <ErrorBoundary>
-        <NavigationContainer
-          theme={navigationTheme}
-          linking={linking}
-          documentTitle={{ enabled: false }}
-        >
-          <AppStack />
-        </NavigationContainer>
+        <AccessibilityLayer>
+          <NavigationContainer
+            theme={navigationTheme}
+            linking={linking}
+            documentTitle={{ enabled: false }}
+          >
+            <AppStack />
+          </NavigationContainer>
+        </AccessibilityLayer>
       </ErrorBoundary>
       <ToastHost />
     </AppProviders>

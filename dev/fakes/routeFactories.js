@@ -1,4 +1,12 @@
+import { createAccountRoutes } from './routes/account.js';
+import { createEnvironmentRoutes } from './routes/environments.js';
+import { createScheduleRoutes } from './routes/schedules.js';
 import { createHeatingRoutes } from './routes/heating.js';
 
 /** Each takes the fake backend and returns its feature's route handlers. */
-export const routeFactories = [createHeatingRoutes];
+export const routeFactories = [
+  createAccountRoutes,
+  createEnvironmentRoutes,
+  createHeatingRoutes,
+  createScheduleRoutes,
+];

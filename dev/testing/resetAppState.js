@@ -4,6 +4,7 @@ import { queryClient } from '../../src/api/queryClient.js';
 import { useAuthenticationStore } from '../../src/stores/authentication.js';
 import { useConnectionStore } from '../../src/stores/connection.js';
 import { usePendingCommandsStore } from '../../src/stores/pendingCommands.js';
+import { usePendingPreferencesStore } from '../../src/stores/pendingPreferences.js';
 import { usePreferencesStore } from '../../src/stores/preferences.js';
 import { useToastStore } from '../../src/stores/toast.js';
 import { setNetworkAvailable } from './network.js';
@@ -12,6 +13,7 @@ const STORES = [
   useAuthenticationStore,
   useConnectionStore,
   usePendingCommandsStore,
+  usePendingPreferencesStore,
   usePreferencesStore,
   useToastStore,
 ];

@@ -1,5 +1,6 @@
 import { createConnection } from '../../src/services/connection.js';
 import FakeBarcodeScanner from '../fakes/FakeBarcodeScanner.jsx';
+import { createFakePushService } from '../fakes/push.js';
 import { createFakeTokenStorage } from '../fakes/tokenStorage.js';
 import TextDateTimePicker from './TextDateTimePicker.jsx';
 
@@ -11,6 +12,7 @@ export function createTestServices(backend) {
     apiUrl: 'http://127.0.0.1:8000',
     connection: createConnection(backend.socket),
     tokenStorage: createFakeTokenStorage(),
+    push: createFakePushService({ userId: backend.account.id }),
     pickDocument: jest.fn(),
     shareFile: jest.fn(),
     BarcodeScanner: FakeBarcodeScanner,

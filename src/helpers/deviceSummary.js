@@ -1,6 +1,6 @@
 /** @typedef {import('../api/schema').Device} Device */
 
-const COLD_ROOM_LIMIT_C = 5;
+export const COLD_ROOM_LIMIT_C = 5;
 
 /** @param {Device} device */
 export function isHeating(device) {
@@ -23,6 +23,17 @@ export const deviceFilters = {
 };
 
 /**
+ * Selects the devices that the lists of `installationId` show: its own, and those whose
+ * installation was deleted. Without `installationId`, selects all.
+ * @param {Device[]} devices
+ */
+export function getListedDevices(devices, installationId) {
+  return installationId
+    ? devices.filter((device) => [installationId, null].includes(device.installationId))
+    : devices;
+}
+
+/**
  * Counts `devices` by state. `averageTempC` covers online devices only, and is null without one.
  * @param {Device[]} devices
  */
@@ -34,6 +45,8 @@ export function summarizeDevices(devices) {
     heatingCount: devices.filter(deviceFilters.heating).length,
     individualCount: devices.filter(deviceFilters.individual).length,
     offlineCount: devices.filter(deviceFilters.offline).length,
+    lockedCount: devices.filter((device) => device.lock).length,
+    hotelModeCount: devices.filter((device) => device.hotelMode).length,
     averageTempC: temperaturesC.length > 0 ? temperatureSum / temperaturesC.length : null,
   };
 }

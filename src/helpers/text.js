@@ -1,3 +1,6 @@
+/** The limit for the name of an installation, zone, device or environment. */
+export const MAX_NAME_LENGTH = 40;
+
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const naturalCollator = new Intl.Collator(undefined, { numeric: true });
 

@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { useDebouncedCallback } from 'use-debounce';
+import debounce from 'lodash/debounce.js';
+import { useState } from 'react';
 import { getActiveCommands } from '../helpers/commands.js';
 import { useConnectionStore } from '../stores/connection.js';
 import {
@@ -9,6 +9,9 @@ import {
 } from '../stores/pendingCommands.js';
 
 const TAP_DEBOUNCE_MS = 400;
+
+// The timer outlives the screen, so leaving right after a tap still sends its command.
+const scheduleRelease = debounce(releaseHeldCommand, TAP_DEBOUNCE_MS);
 
 /**
  * Sends commands to `target`. Queries show a command's values at once.
@@ -21,17 +24,24 @@ export function useControl(target) {
   const isPending = usePendingCommandsStore(
     (state) => getActiveCommands(state.commands, target).length > 0,
   );
-  const scheduleRelease = useDebouncedCallback(releaseHeldCommand, TAP_DEBOUNCE_MS);
+  const [hasSentCommand, setHasSentCommand] = useState(false);
 
-  useEffect(() => releaseHeldCommand, []);
+  function sendCommand(settings) {
+    setHasSentCommand(true);
+    enqueueCommand(target, settings);
+  }
+
+  function sendDebouncedCommand(settings) {
+    setHasSentCommand(true);
+    enqueueCommand(target, settings, { isHeld: true });
+    scheduleRelease();
+  }
 
   return {
     isPending,
     isQueued: isPending && !isConnected,
-    sendCommand: (settings) => enqueueCommand(target, settings),
-    sendDebouncedCommand: (settings) => {
-      enqueueCommand(target, settings, { isHeld: true });
-      scheduleRelease();
-    },
+    hasSentCommand,
+    sendCommand,
+    sendDebouncedCommand,
   };
 }

@@ -1,4 +1,6 @@
 import { deleteDevice, updateDevice } from '../api/devices.js';
+import { deviceFilters, getListedDevices } from '../helpers/deviceSummary.js';
+import { getSubtreeZoneIds } from '../helpers/zoneTree.js';
 import { mergeLiveState } from '../services/liveUpdates.js';
 import { useDeleteMutation, useSaveMutation } from './useRecordMutations.js';
 import { useRecord, useRecords } from './useRecords.js';
@@ -10,6 +12,30 @@ import { useRecord, useRecords } from './useRecords.js';
  */
 export function useDevices(installationId, select) {
   return useRecords('device', installationId, select);
+}
+
+/**
+ * Like `useDevices`, but with `scope.zoneId` it covers only that zone and its descendants.
+ * @param {{installationId?: string, zoneId?: string}} scope
+ * @param {(devices: import('../api/schema').Device[]) => unknown} select
+ */
+export function useScopedDevices({ installationId, zoneId }, select) {
+  const { data: zones = [] } = useRecords('zone', installationId);
+  const zoneIds = zoneId && getSubtreeZoneIds(zones, zoneId);
+  return useDevices(installationId, (devices) =>
+    select(zoneIds ? devices.filter((device) => zoneIds.has(device.zoneId)) : devices),
+  );
+}
+
+/**
+ * Like `useScopedDevices`, limited to the devices that pass `filter`, a key of `deviceFilters`.
+ * The filter `unassigned` also lists the devices that have no installation.
+ */
+export function useFilteredDevices({ filter, installationId, zoneId }, select) {
+  const scope = filter === 'unassigned' ? {} : { installationId, zoneId };
+  return useScopedDevices(scope, (devices) =>
+    select(getListedDevices(devices, installationId).filter(deviceFilters[filter])),
+  );
 }
 
 export function useDevice(deviceId) {

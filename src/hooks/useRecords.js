@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { fetchDevices } from '../api/devices.js';
 import { fetchInstallations } from '../api/installations.js';
+import { refetchResources } from '../api/queryClient.js';
 import { fetchZones } from '../api/zones.js';
 import { findById } from '../helpers/collections.js';
 import { getActiveCommands, overlayCommands } from '../helpers/commands.js';
@@ -61,4 +62,9 @@ export function useRecord(targetType, targetId) {
       return record && overlayCommands(record, targetType, commands);
     },
   });
+}
+
+/** Returns the pull-to-refresh handler: it refetches all server data in use. */
+export function useRefresh() {
+  return () => refetchResources();
 }

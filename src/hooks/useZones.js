@@ -1,4 +1,7 @@
 import { createZone, createZones, deleteZone, updateZone } from '../api/zones.js';
+import { summarizeDevices } from '../helpers/deviceSummary.js';
+import { buildZoneNames } from '../helpers/zoneNames.js';
+import { useScopedDevices } from './useDevices.js';
 import { useDeleteMutation, useSaveMutation } from './useRecordMutations.js';
 import { useRecord, useRecords } from './useRecords.js';
 
@@ -15,8 +18,11 @@ export function useCreateZone() {
   return useSaveMutation('zones', createZone);
 }
 
-export function useCreateZones() {
-  return useSaveMutation('zones', createZones);
+/** The mutation takes `parentZoneId` and the fields of `buildZoneNames`. */
+export function useCreateZoneRange(installationId) {
+  return useSaveMutation('zones', ({ parentZoneId, ...range }) =>
+    createZones({ installationId, parentZoneId, names: buildZoneNames(range) }),
+  );
 }
 
 export function useUpdateZone(zoneId) {
@@ -25,4 +31,10 @@ export function useUpdateZone(zoneId) {
 
 export function useDeleteZone(zoneId) {
   return useDeleteMutation('zones', zoneId, deleteZone);
+}
+
+/** Summarises the devices of `zone` and of its descendants. */
+export function useZoneSummary(zone) {
+  const scope = { installationId: zone.installationId, zoneId: zone.id };
+  return useScopedDevices(scope, summarizeDevices).data ?? summarizeDevices([]);
 }

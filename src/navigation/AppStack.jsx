@@ -1,5 +1,4 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { useAuthenticationStore } from '../stores/authentication.js';
 import AdvancedScreen from '../screens/advanced/AdvancedScreen.jsx';
 import ChangePasswordScreen from '../screens/change-password/ChangePasswordScreen.jsx';
 import DeviceDetailScreen from '../screens/device-detail/DeviceDetailScreen.jsx';
@@ -17,6 +16,7 @@ import TargetStatisticsScreen from '../screens/statistics/TargetStatisticsScreen
 import WarrantyDetailScreen from '../screens/warranty-detail/WarrantyDetailScreen.jsx';
 import WarrantyFormScreen from '../screens/warranty-form/WarrantyFormScreen.jsx';
 import ZoneDetailScreen from '../screens/zone-detail/ZoneDetailScreen.jsx';
+import { useAuthenticationStore } from '../stores/authentication.js';
 import MainTabs from './MainTabs.jsx';
 import SessionHost from './SessionHost.jsx';
 import { stackOptions } from './stackOptions.js';

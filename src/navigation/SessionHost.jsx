@@ -1,7 +1,10 @@
 import { useLiveConnection } from '../hooks/useLiveConnection.js';
+import { usePreferenceSync } from '../hooks/usePreferenceSync.js';
+import NotificationHost from './NotificationHost.jsx';
 
 /** Runs what a signed-in account needs on every screen. */
 export default function SessionHost() {
   useLiveConnection();
-  return null;
+  usePreferenceSync();
+  return <NotificationHost />;
 }

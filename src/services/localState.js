@@ -2,11 +2,16 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { persistOptions, queryClient } from '../api/queryClient.js';
 import { useAuthenticationStore } from '../stores/authentication.js';
 import { clearCommands, usePendingCommandsStore } from '../stores/pendingCommands.js';
+import {
+  clearPendingPreferences,
+  usePendingPreferencesStore,
+} from '../stores/pendingPreferences.js';
 import { usePreferencesStore } from '../stores/preferences.js';
 
 async function clearAccountData(tokenStorage) {
   queryClient.clear();
   clearCommands();
+  clearPendingPreferences();
   await Promise.all([tokenStorage.clearTokens(), persistOptions.persister.removeClient()]);
 }
 
@@ -28,6 +33,7 @@ export function persistLocalState(tokenStorage) {
   );
   const restored = Promise.allSettled([
     cacheRestored,
+    usePendingPreferencesStore.persist.rehydrate(),
     usePreferencesStore.persist.rehydrate(),
     usePendingCommandsStore.persist.rehydrate(),
   ]).then(() => restoreTokens(tokenStorage));

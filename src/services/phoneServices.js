@@ -4,6 +4,7 @@ import DateTimePicker from './DateTimePicker.jsx';
 import { pickDocument } from './documentPicker.js';
 import { shareFile } from './fileSharing.js';
 import { createProvisioningClient } from './provisioning.js';
+import { createPushService } from './push.js';
 import { createSocket } from './socket.js';
 import { secureTokenStorage } from './tokenStorage.js';
 
@@ -16,6 +17,7 @@ export function createPhoneServices({ apiUrl, accessPointUrl }) {
   return {
     apiUrl,
     connection,
+    push: createPushService(connection),
     tokenStorage: secureTokenStorage,
     provisioning: createProvisioningClient(accessPointUrl),
     pickDocument,

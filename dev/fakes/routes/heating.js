@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { findById } from '../../../src/helpers/collections.js';
 import { buildInstallation, buildZone } from '../records.js';
 
-function createCollectionRoutes(backend, collectionName) {
+export function createCollectionRoutes(backend, collectionName) {
   return {
     [`GET /${collectionName}`]: () => backend[collectionName],
     [`PATCH /${collectionName}/:id`]: ({ params, body }) =>

@@ -1,0 +1,38 @@
+import range from 'lodash/range.js';
+
+import { createFormatters } from './formatters.js';
+import { stepSetpoint } from './temperature.js';
+
+const celsius = createFormatters({ locale: 'en', unit: 'C' });
+const fahrenheit = createFormatters({ locale: 'en', unit: 'F' });
+
+afterEach(() => jest.useRealTimers());
+
+test.each(['it', 'es', 'fr', 'de'])('%s uses a decimal comma', (locale) => {
+  expect(createFormatters({ locale, unit: 'C' }).formatDegrees(20.5)).toBe('20,5°');
+});
+
+test('a missing reading is a dash', () => {
+  expect(celsius.formatDegrees(null)).toBe('–');
+});
+
+test('each whole value from 41 to 86 °F reads back unchanged', () => {
+  const displayedValues = range(46).map((stepCount) =>
+    fahrenheit.formatSetpointNumber(stepSetpoint(5, stepCount, { unit: 'F' })),
+  );
+
+  expect(displayedValues).toEqual(range(41, 87).map(String));
+});
+
+test('a difference converts to °F without the offset of 32', () => {
+  expect(fahrenheit.formatDegreeDifference(3.5)).toBe('6.3°');
+});
+
+test.each([
+  ['2027-01-11T15:05:00Z', '16:05'],
+  ['2027-01-10T15:05:00Z', '10 Jan, 16:05'],
+])('on 11 January in Rome, %s reads %s', (instant, expectedText) => {
+  jest.useFakeTimers({ now: new Date('2027-01-11T17:40:00Z') });
+
+  expect(celsius.formatDateTime(instant, 'Europe/Rome')).toBe(expectedText);
+});

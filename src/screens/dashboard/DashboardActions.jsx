@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import IconButton from '../../components/IconButton.jsx';
+import MenuDialog from '../../components/MenuDialog.jsx';
+import NewZoneDialog from '../../components/zones/NewZoneDialog.jsx';
+import ZoneRangeDialog from '../../components/zones/ZoneRangeDialog.jsx';
+
+/** The header's two buttons, with their menus and dialogs. */
+export default function DashboardActions({ installation }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const [openDialog, setOpenDialog] = useState(null);
+  const handleDismiss = () => setOpenDialog(null);
+  const installationId = installation.id;
+  const target = { targetType: 'installation', targetId: installationId };
+
+  const addItems = [
+    {
+      icon: 'radiator',
+      label: t('products.add'),
+      onPress: () => navigate('Pairing', { installationId }),
+    },
+    { icon: 'floor-plan', label: t('zoneForm.new'), onPress: () => setOpenDialog('newZone') },
+    {
+      icon: 'format-list-numbered',
+      label: t('zoneRange.title'),
+      description: t('zoneRange.example'),
+      onPress: () => setOpenDialog('zoneRange'),
+    },
+    {
+      icon: 'creation',
+      label: t('dashboard.newEnvironment'),
+      onPress: () => navigate('EnvironmentEditor', { installationId }),
+    },
+  ];
+  const moreItems = [
+    {
+      icon: 'calendar-clock',
+      label: t('schedule.title'),
+      onPress: () => navigate('ScheduleEditor', target),
+    },
+    {
+      icon: 'bag-suitcase-outline',
+      label: t('holiday.title'),
+      description: t('dashboard.holidayHint'),
+      onPress: () => navigate('Holiday', { installationId }),
+    },
+    {
+      icon: 'chart-bar',
+      label: t('tabs.Statistics'),
+      onPress: () => navigate('TargetStatistics', target),
+    },
+    {
+      icon: 'pencil-outline',
+      label: t('dashboard.edit'),
+      onPress: () => navigate('InstallationForm', { installationId }),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton icon="plus" label={t('dashboard.add')} onPress={() => setOpenDialog('add')} />
+      <IconButton
+        icon="dots-horizontal"
+        label={t('common.moreOptions')}
+        onPress={() => setOpenDialog('more')}
+      />
+      <MenuDialog
+        visible={openDialog === 'add'}
+        title={t('dashboard.add')}
+        items={addItems}
+        onDismiss={handleDismiss}
+      />
+      <MenuDialog
+        visible={openDialog === 'more'}
+        title={installation.name}
+        items={moreItems}
+        onDismiss={handleDismiss}
+      />
+      {openDialog === 'newZone' && (
+        <NewZoneDialog installationId={installationId} onDismiss={handleDismiss} />
+      )}
+      {openDialog === 'zoneRange' && (
+        <ZoneRangeDialog installationId={installationId} onDismiss={handleDismiss} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeBackend } from '../../../dev/fakes/backend.js';
+import { buildDevice, buildInstallation, buildZone } from '../../../dev/fakes/records.js';
+import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
+
+async function openDashboard(view) {
+  const backend = createFakeBackend({
+    installations: [buildInstallation()],
+    zones: [buildZone({ id: 'floor', name: 'Ground floor' }), buildZone({ parentZoneId: 'floor' })],
+    devices: [
+      buildDevice({ id: 'device-1', name: 'Bay window', powerW: 1200, currentTempC: 19 }),
+      buildDevice({ id: 'device-2', name: 'Bookcase', individual: true, currentTempC: 21 }),
+      buildDevice({ id: 'device-3', name: 'Washbasin', online: false, currentTempC: 5 }),
+      buildDevice({ id: 'device-4', name: 'Spare', installationId: null, zoneId: null }),
+    ],
+  });
+  await renderApp({ path: `/installations/installation-1?view=${view}`, backend });
+  return backend;
+}
+
+test('the header averages the online products and counts those that heat', async () => {
+  await openDashboard('zones');
+
+  expect(await screen.findByText('20.0° average · 1 of 3 heating')).toBeOnTheScreen();
+});
+
+test('collapsing a zone hides its sub-zones', async () => {
+  await openDashboard('zones');
+  await screen.findByText('Living room');
+
+  await pressByRole('button', 'Sub-zones of Ground floor');
+
+  await waitFor(() => expect(screen.queryByText('Living room')).toBeNull());
+});
+
+test('Unassigned lists a product whose installation was deleted', async () => {
+  await openDashboard('zones');
+
+  await pressByRole('button', /^Unassigned/);
+
+  expect(await screen.findByText('Spare')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Heating 1', 'Bay window'],
+  ['Individual 1', 'Bookcase'],
+  ['Offline 1', 'Washbasin'],
+])('the filter %s lists only %s', async (filterName, expectedName) => {
+  await openDashboard('products');
+
+  await pressByRole('radio', filterName);
+
+  expect(await screen.findByText(/^(Bay window|Bookcase|Washbasin|Spare)$/)).toHaveTextContent(
+    expectedName,
+  );
+});
+
+describe('switching the installation off', () => {
+  test('asks first and names the count', async () => {
+    const backend = await openDashboard('thermostat');
+
+    await pressByRole('radio', 'Off');
+
+    expect(await screen.findByText('Switch off all 3 products?')).toBeOnTheScreen();
+    expect(backend.commands).toEqual([]);
+  });
+
+  test.each([
+    ['Use Anti-frost', 'antifrost'],
+    ['Switch off', 'off'],
+  ])('"%s" sends the mode %s', async (buttonName, expectedMode) => {
+    const backend = await openDashboard('thermostat');
+    await pressByRole('radio', 'Off');
+
+    await pressByRole('button', buttonName);
+
+    await waitFor(() => expect(backend.installations[0].globalMode).toBe(expectedMode));
+  });
+});
+
+test('the progress card opens the products that have not confirmed', async () => {
+  const backend = await openDashboard('thermostat');
+  await screen.findByText('3 of 3 confirmed');
+  act(() => backend.reportState('device-3', { hasPendingFields: true }));
+
+  await pressByRole('button', /^2 of 3 confirmed/);
+
+  expect(await screen.findByText('Washbasin')).toBeOnTheScreen();
+  expect(screen.queryByText('Bookcase')).toBeNull();
+});

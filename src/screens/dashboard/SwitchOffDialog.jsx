@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AppDialog from '../../components/AppDialog.jsx';
+import AppText from '../../components/AppText.jsx';
+import Button from '../../components/Button.jsx';
+import { ANTIFROST_TARGET_C } from '../../helpers/temperature.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { colors, modeIcons, spacing } from '../../theme.js';
+
+export default function SwitchOffDialog({ visible, deviceCount, onSelectMode, onDismiss }) {
+  const { t } = useTranslation();
+  const { formatSetpoint } = useFormatters();
+
+  return (
+    <AppDialog
+      visible={visible}
+      title={t('switchOff.title', { count: deviceCount })}
+      onDismiss={onDismiss}
+    >
+      <AppText color={colors.textSecondary} style={styles.message}>
+        {t('switchOff.message', { temperature: formatSetpoint(ANTIFROST_TARGET_C) })}
+      </AppText>
+      <Button
+        icon={modeIcons.antifrost}
+        label={t('switchOff.useAntifrost')}
+        onPress={() => onSelectMode('antifrost')}
+      />
+      <Button
+        variant="secondary"
+        icon={modeIcons.off}
+        label={t('switchOff.confirm')}
+        onPress={() => onSelectMode('off')}
+      />
+      <Button variant="text" label={t('common.cancel')} onPress={onDismiss} />
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: spacing.tiny, paddingBottom: spacing.small },
+});

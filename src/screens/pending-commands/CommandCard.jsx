@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Badge from '../../components/Badge.jsx';
+import Button from '../../components/Button.jsx';
+import ListRow from '../../components/ListRow.jsx';
+import QueuedBadge from '../../components/QueuedBadge.jsx';
+import RowGroup from '../../components/RowGroup.jsx';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useRecord } from '../../hooks/useRecords.js';
+import { colors, spacing } from '../../theme.js';
+import { describeCommand } from './describeCommand.js';
+
+const TARGET_ICONS = { device: 'radiator', zone: 'floor-plan', installation: 'home-variant' };
+
+export default function CommandCard({ command, onRetry, onDismiss }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { targetType, targetId } = command.target;
+  const { data: record } = useRecord(targetType, targetId);
+  const isFailed = command.status === 'failed';
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon={TARGET_ICONS[targetType]}
+        title={describeCommand(command.payload, t, formatters)}
+        subtitle={`${record?.name ?? t('changes.removedTarget')} · ${formatters.formatDateTime(command.createdAt)}`}
+        trailing={
+          <View>
+            {isFailed ? (
+              <Badge label={t('changes.failed')} color={colors.danger} />
+            ) : (
+              <QueuedBadge />
+            )}
+          </View>
+        }
+      />
+      {command.status !== 'sent' && (
+        <View style={styles.actions}>
+          <Button variant="text" icon="close" label={t('changes.dismiss')} onPress={onDismiss} />
+          {isFailed && record && (
+            <Button variant="text" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+          )}
+        </View>
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.small,
+    paddingHorizontal: spacing.small,
+  },
+});

@@ -1,0 +1,101 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeBackend } from '../../../dev/fakes/backend.js';
+import { Refusal } from '../../../dev/fakes/httpAdapter.js';
+import { buildDevice, buildInstallation, buildZone } from '../../../dev/fakes/records.js';
+import { setNetworkAvailable } from '../../../dev/testing/network.js';
+import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
+
+async function openZone(zoneId) {
+  const backend = createFakeBackend({
+    installations: [buildInstallation()],
+    zones: [
+      buildZone({ id: 'floor', name: 'Ground floor' }),
+      buildZone({ id: 'attic', name: 'Attic' }),
+      buildZone({ parentZoneId: 'floor' }),
+    ],
+    devices: [
+      buildDevice({ id: 'device-1', lock: true }),
+      buildDevice({ id: 'device-2' }),
+      buildDevice({ id: 'device-3', zoneId: 'floor' }),
+    ],
+  });
+  await renderApp({ path: `/zones/${zoneId}`, backend });
+  return backend;
+}
+
+async function openDialog(zoneId, menuItemName) {
+  const backend = await openZone(zoneId);
+  await pressByRole('button', 'More options');
+  await pressByRole('button', menuItemName);
+  return backend;
+}
+
+test('Lock all shows the mix across sub-zones', async () => {
+  await openZone('floor');
+
+  expect(await screen.findByRole('switch', { name: /1 of 3 locked/ })).not.toBeChecked();
+});
+
+test('renaming changes the title', async () => {
+  await openDialog('attic', 'Rename zone');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Loft');
+
+  await pressByRole('button', 'Save');
+
+  expect(await screen.findByRole('heading', { name: 'Loft' })).toBeOnTheScreen();
+});
+
+test('a zone is not offered itself or its sub-zones as a parent', async () => {
+  await openDialog('floor', 'Move zone');
+
+  await pressByRole('button', /^Inside/);
+
+  expect(await screen.findByRole('radio', { name: 'Attic' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: /Ground floor|Living room/ })).toBeNull();
+});
+
+test('moving stores the chosen parent', async () => {
+  const backend = await openDialog('floor', 'Move zone');
+  await pressByRole('button', /^Inside/);
+  await pressByRole('radio', 'Attic');
+
+  await pressByRole('button', 'Save');
+
+  await waitFor(() => expect(backend.zones[0].parentZoneId).toBe('attic'));
+});
+
+test.each([
+  ['Rename zone', 'zone_name_taken', 'There is already a zone called “Attic”.'],
+  ['Move zone', 'zone_cycle', 'A zone can’t go inside itself or one of its sub-zones.'],
+  ['Move zone', 'zone_too_deep', 'Zones can be 5 levels deep at most. Choose a zone higher up.'],
+])('"%s" shows the refusal %s', async (menuItemName, code, expectedMessage) => {
+  const backend = await openDialog('floor', menuItemName);
+  backend.routes['PATCH /zones/:id'] = () =>
+    Promise.reject(new Refusal(409, code, { name: 'Attic', maxDepth: 5 }));
+
+  await pressByRole('button', 'Save');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a zone with sub-zones cannot be deleted, and the dialog says why', async () => {
+  await openDialog('floor', 'Delete zone');
+
+  expect(
+    await screen.findByText('This zone has sub-zones. Move or delete them first.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+});
+
+test('adding a sub-zone offline says so and keeps the name', async () => {
+  const backend = await openDialog('attic', 'Add a sub-zone');
+  backend.isReachable = false;
+  act(() => setNetworkAvailable(false));
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Studio');
+
+  await pressByRole('button', 'Add zone');
+
+  expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Studio');
+});

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import IconButton from '../../components/IconButton.jsx';
+import MenuDialog from '../../components/MenuDialog.jsx';
+import NewZoneDialog from '../../components/zones/NewZoneDialog.jsx';
+import DeleteZoneDialog from './DeleteZoneDialog.jsx';
+import MoveZoneDialog from './MoveZoneDialog.jsx';
+import RenameZoneDialog from './RenameZoneDialog.jsx';
+
+export default function ZoneMenu({ zone }) {
+  const { t } = useTranslation();
+  const { navigate, goBack } = useNavigation();
+  const [openDialog, setOpenDialog] = useState(null);
+  const handleDismiss = () => setOpenDialog(null);
+  const { id: zoneId, installationId } = zone;
+
+  const items = [
+    {
+      icon: 'radiator',
+      label: t('products.add'),
+      onPress: () => navigate('Pairing', { installationId, zoneId }),
+    },
+    {
+      icon: 'floor-plan',
+      label: t('zoneDetail.addSubZone'),
+      onPress: () => setOpenDialog('newZone'),
+    },
+    {
+      icon: 'chart-bar',
+      label: t('tabs.Statistics'),
+      onPress: () => navigate('TargetStatistics', { targetType: 'zone', targetId: zoneId }),
+    },
+    {
+      icon: 'pencil-outline',
+      label: t('zoneDetail.rename'),
+      onPress: () => setOpenDialog('rename'),
+    },
+    {
+      icon: 'file-tree-outline',
+      label: t('zoneDetail.move'),
+      onPress: () => setOpenDialog('move'),
+    },
+    {
+      icon: 'trash-can-outline',
+      label: t('zoneDetail.delete'),
+      danger: true,
+      onPress: () => setOpenDialog('delete'),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label={t('common.moreOptions')}
+        onPress={() => setOpenDialog('menu')}
+      />
+      <MenuDialog
+        visible={openDialog === 'menu'}
+        title={zone.name}
+        items={items}
+        onDismiss={handleDismiss}
+      />
+      {openDialog === 'newZone' && (
+        <NewZoneDialog
+          installationId={installationId}
+          parentZoneId={zoneId}
+          onDismiss={handleDismiss}
+        />
+      )}
+      {openDialog === 'rename' && <RenameZoneDialog zone={zone} onDismiss={handleDismiss} />}
+      {openDialog === 'move' && <MoveZoneDialog zone={zone} onDismiss={handleDismiss} />}
+      {openDialog === 'delete' && (
+        <DeleteZoneDialog zone={zone} onDeleted={goBack} onDismiss={handleDismiss} />
+      )}
+    </>
+  );
+}

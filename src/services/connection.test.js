@@ -1,0 +1,106 @@
+import { AppState } from 'react-native';
+
+import { Refusal } from '../../dev/fakes/httpAdapter.js';
+import { buildDevice } from '../../dev/fakes/records.js';
+import { openConnection, runAndAdvance, ZONE_TARGET } from '../../dev/testing/connection.jsx';
+import { setNetworkAvailable } from '../../dev/testing/network.js';
+import { refetchResources } from '../api/queryClient.js';
+import { getTokens } from '../stores/authentication.js';
+import { readConnectionStatus } from '../stores/connection.js';
+
+jest.useFakeTimers();
+
+function changeAppState(appState) {
+  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState));
+}
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+test('a state event updates the device', async () => {
+  const { backend, getRecord } = await openConnection();
+
+  await runAndAdvance(200, () => backend.reportState('device-1', { currentTempC: 22.5 }));
+
+  expect(getRecord().currentTempC).toBe(22.5);
+});
+
+test('a slow response with a lower version does not revert a state event', async () => {
+  const { backend, getRecord } = await openConnection();
+  await runAndAdvance(200, () => backend.reportState('device-1', { setpointC: 23 }));
+  backend.routes['GET /devices'] = () => [
+    buildDevice({ name: 'Renamed', setpointC: 20, version: 1 }),
+  ];
+
+  await runAndAdvance(200, refetchResources);
+
+  expect(getRecord()).toMatchObject({ name: 'Renamed', setpointC: 23 });
+});
+
+test('resource_changed refetches that resource', async () => {
+  const { backend, getRecord } = await openConnection(ZONE_TARGET);
+  backend.zones[0].name = 'Lounge';
+
+  await runAndAdvance(200, () => backend.emitToApp('resource_changed', { resource: 'zones' }));
+
+  expect(getRecord().name).toBe('Lounge');
+});
+
+test('a change missed while offline is fetched on reconnect', async () => {
+  const { backend, getRecord } = await openConnection();
+  await runAndAdvance(10, () => setNetworkAvailable(false));
+  backend.reportState('device-1', { setpointC: 23 });
+
+  await runAndAdvance(10, () => setNetworkAvailable(true));
+
+  expect(getRecord().setpointC).toBe(23);
+});
+
+test('a change missed in the background is fetched on return', async () => {
+  const { backend, getRecord } = await openConnection();
+  changeAppState('background');
+  backend.devices = [buildDevice({ setpointC: 23, version: 2 })];
+
+  await runAndAdvance(10, () => changeAppState('active'));
+
+  expect(getRecord().setpointC).toBe(23);
+});
+
+test('a socket closed for an expired token reconnects after a refresh', async () => {
+  const { backend } = await openConnection();
+  backend.routes['POST /auth/refresh'] = () => ({ accessToken: 'new', refreshToken: 'new' });
+  backend.routes['GET /account'] = ({ headers }) =>
+    headers.Authorization === 'Bearer new'
+      ? backend.account
+      : Promise.reject(new Refusal(401, 'unauthorized'));
+
+  await runAndAdvance(10, () => backend.socket.disconnect('io server disconnect'));
+
+  expect(getTokens().accessToken).toBe('new');
+  expect(readConnectionStatus()).toBe('connected');
+});
+
+describe('when the server stops answering', () => {
+  async function startOutage() {
+    const { backend } = await openConnection();
+    backend.isReachable = false;
+    refetchResources();
+    await runAndAdvance(30_000);
+    return backend;
+  }
+
+  test('the status is unreachable and the user stays signed in', async () => {
+    await startOutage();
+
+    expect(readConnectionStatus()).toBe('unreachable');
+    expect(getTokens()).not.toBeNull();
+  });
+
+  test('the connection recovers unaided once it answers again', async () => {
+    const backend = await startOutage();
+
+    backend.isReachable = true;
+    await runAndAdvance(10_000);
+
+    expect(readConnectionStatus()).toBe('connected');
+  });
+});
