@@ -1,6 +1,6 @@
 """Gives every failed HTTP request the body `{code, message, params}`."""
 
-from fastapi import FastAPI, Request, status
+from fastapi import FastAPI, Request, Response, status
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
@@ -16,6 +16,7 @@ from tepore.errors import (
     ValidationFailedError,
     convert_exception,
 )
+from tepore.pages.rendering import is_page_request, render_error_page
 
 BYTES_PER_MEGABYTE = 1024 * 1024
 
@@ -46,8 +47,9 @@ class BodyLimitMiddleware:
         await self.app(scope, receive, send_message)
 
 
-async def _handle_exception(request: Request, exception: Exception) -> JSONResponse:
-    return _build_response(convert_exception(exception))
+async def _handle_exception(request: Request, exception: Exception) -> Response:
+    error = convert_exception(exception)
+    return render_error_page(request, error.status_code) if is_page_request(request) else _build_response(error)
 
 
 async def _handle_http_exception(request: Request, exception: HTTPException) -> JSONResponse:

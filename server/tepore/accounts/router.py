@@ -1,8 +1,10 @@
 from fastapi import APIRouter
 
 from tepore.accounts import service
-from tepore.accounts.schemas import Account, AccountUpdate
+from tepore.accounts.schemas import Account, AccountDeletion, AccountUpdate
 from tepore.auth.dependencies import CurrentUser
+from tepore.auth.password_changes import confirm_password
+from tepore.auth.rate_limits import ClientAddress
 from tepore.database import DatabaseSession
 
 router = APIRouter(prefix="/account", tags=["account"])
@@ -17,3 +19,12 @@ def get_account(user: CurrentUser) -> Account:
 def update_account(changes: AccountUpdate, user: CurrentUser, session: DatabaseSession) -> Account:
     service.update_account(session, user, changes)
     return Account.model_validate(user)
+
+
+@router.delete("", status_code=204)
+def delete_account(
+    request: AccountDeletion, user: CurrentUser, client_address: ClientAddress, session: DatabaseSession
+) -> None:
+    """Delete every row and file of the account, and close its app and heater sockets."""
+    confirm_password(user, request.password, client_address)
+    service.delete_account(session, user)

@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from tepore.accounts.models import Locale, TemperatureUnit
+from tepore.auth.schemas import CurrentPassword
 from tepore.schemas import ApiModel
 
 
@@ -18,3 +19,7 @@ class AccountUpdate(ApiModel):
     locale: Locale | None = None
     unit: TemperatureUnit | None = None
     notifications_enabled: bool | None = None
+
+
+class AccountDeletion(ApiModel):
+    password: CurrentPassword

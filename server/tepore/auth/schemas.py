@@ -37,6 +37,21 @@ class RefreshTokenRequest(ApiModel):
     refresh_token: str
 
 
+class ForgotPasswordRequest(ApiModel):
+    email: Email
+
+
+class ChangePasswordRequest(ApiModel):
+    current_password: CurrentPassword
+    new_password: NewPassword
+
+
+class CodeExchangeRequest(ApiModel):
+    code: str
+    code_verifier: str
+    redirect_uri: str
+
+
 class Tokens(ApiModel):
     access_token: str
     refresh_token: str

@@ -13,10 +13,12 @@ from tepore.accounts.models import User
 from tepore.auth.errors import EmailTakenError, InvalidCredentialsError
 from tepore.auth.models import LoginSession, RefreshToken
 from tepore.auth.passwords import hash_password, verify_password
+from tepore.auth.rate_limits import limit_password_attempts
 from tepore.auth.schemas import LoginRequest, SignUpRequest, Tokens
 from tepore.auth.tokens import TokenClaims, TokenType, decode_token, encode_token, hash_secret
 from tepore.clock import get_utc_now
 from tepore.errors import UnauthorizedError
+from tepore.realtime.events import close_revoked_app_sockets
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=270)  # Heating apps stay closed all summer.
@@ -45,10 +47,12 @@ def find_user_by_email(session: Session, email: str) -> User | None:
     return session.scalar(select(User).where(User.email == email))
 
 
-def authenticate_credentials(session: Session, credentials: LoginRequest) -> User:
-    user = find_user_by_email(session, credentials.email)
-    if not verify_password(credentials.password, user.password_hash if user else None) or user is None:
-        raise InvalidCredentialsError
+def authenticate_credentials(session: Session, credentials: LoginRequest, client_address: str) -> User:
+    with limit_password_attempts(credentials.email, client_address):
+        user = find_user_by_email(session, credentials.email)
+        is_password_correct = verify_password(credentials.password, user.password_hash if user else None)
+        if user is None or not is_password_correct:
+            raise InvalidCredentialsError
     return user
 
 
@@ -89,6 +93,7 @@ def end_login_session(session: Session, refresh_token: str) -> None:
     """Revoke the login session of `refresh_token`. An unknown token is ignored, so a retry succeeds."""
     if stored_token := session.get(RefreshToken, hash_secret(refresh_token)):
         session.execute(delete(LoginSession).where(LoginSession.id == stored_token.login_session_id))
+        close_revoked_app_sockets(session)
 
 
 def _issue_tokens(session: Session, login_session: LoginSession) -> Tokens:

@@ -1,0 +1,78 @@
+import pytest
+from kombu.exceptions import OperationalError
+
+from tepore.mail.tasks import requeue_undelivered_mails, send_mail
+from tepore.worker import celery_app
+
+
+@pytest.fixture
+def request_reset(client):
+    return lambda account: client.post("/auth/forgot-password", json={"email": account.email})
+
+
+@pytest.fixture
+def run_requeue_task(monkeypatch):
+    def run_task_eagerly():
+        monkeypatch.setitem(celery_app.conf, "task_always_eager", True)
+        requeue_undelivered_mails()
+
+    return run_task_eagerly
+
+
+@pytest.fixture
+def broker_outage():
+    def refuse_task(*args, **kwargs):
+        raise OperationalError("Connection refused")
+
+    with pytest.MonkeyPatch.context() as patch:
+        patch.setattr(send_mail, "apply_async", refuse_task)
+        yield patch
+
+
+def test_mail_is_in_language_of_account(create_account, request_reset, deliver_mails):
+    request_reset(create_account(locale="de"))
+
+    [mail] = deliver_mails()
+
+    assert mail["Subject"] == "Setze dein Tepore-Passwort zurück"
+    assert "locale=de" in mail.get_body("plain").get_content()
+    assert ">Passwort wählen</a>" in mail.get_body("html").get_content()
+
+
+def test_mail_is_sent_once(account, request_reset, deliver_mails, run_requeue_task, smtp_sink):
+    request_reset(account)
+    deliver_mails()
+
+    run_requeue_task()
+
+    assert len(smtp_sink.messages) == 1
+
+
+def test_refused_mail_is_retried(account, request_reset, smtp_sink, deliver_mails):
+    smtp_sink.refusal_count = 3
+
+    request_reset(account)
+
+    assert [mail["To"] for mail in deliver_mails()] == [account.email]
+
+
+def test_broker_outage_does_not_fail_request(account, broker_outage):
+    assert account.client.request("DELETE", "/account", json={"password": account.password}).status_code == 204
+
+
+def test_mail_is_delivered_after_broker_outage(account, request_reset, broker_outage, run_requeue_task, smtp_sink):
+    request_reset(account)
+    broker_outage.undo()
+
+    run_requeue_task()
+
+    assert [mail["To"] for mail in smtp_sink.messages] == [account.email]
+
+
+def test_mail_is_dropped_after_one_day(account, request_reset, advance_clock, run_requeue_task, deliver_mails):
+    request_reset(account)
+    advance_clock(hours=25)
+
+    run_requeue_task()
+
+    assert deliver_mails() == []
