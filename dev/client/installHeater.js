@@ -1,4 +1,4 @@
-export function isDeviceConfirmed(device) {
+function isDeviceConfirmed(device) {
   return device.online && device.currentTempC !== null && !device.hasPendingFields;
 }
 
@@ -27,10 +27,11 @@ export async function installHeater(options) {
     ...heaterOptions,
   });
 
+  await account.waitForDevice(heater.id, isDeviceConfirmed);
   if (name || zone) {
     await account.http.patch(`/devices/${heater.id}`, { name, zoneId: zone?.id });
+    await account.waitForDevice(heater.id, isDeviceConfirmed);
   }
-  await account.waitForDevice(heater.id, isDeviceConfirmed);
   if (settings) {
     await account.applySettings({ deviceId: heater.id }, settings);
   }

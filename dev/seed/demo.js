@@ -14,9 +14,8 @@ const CONNECT_TIMEOUT_MS = 30_000;
 export async function seedDemo({ serverUrl, simulator }) {
   const account = await signUp(serverUrl, DEMO_CREDENTIALS);
   try {
-    const [home, hotel] = await Promise.all(
-      [HOME_PLAN, HOTEL_PLAN].map((plan) => seedInstallation({ account, simulator, plan })),
-    );
+    const home = await seedInstallation({ account, simulator, plan: HOME_PLAN });
+    const hotel = await seedInstallation({ account, simulator, plan: HOTEL_PLAN });
     return {
       account,
       home: home.installation,

@@ -1,3 +1,5 @@
+import keyBy from 'lodash/keyBy.js';
+
 import { buildTemplateSlots } from '../../src/helpers/scheduleTemplates.js';
 import { installHeater } from '../client/installHeater.js';
 
@@ -24,14 +26,13 @@ async function createZones({ account, plan, installation }) {
 }
 
 async function installHeaters({ account, simulator, plan, installation, zones }) {
-  const heaters = {};
-  for (const { name, zone, model, serial, ratedPowerW, tempC } of plan.heaters) {
+  const heaters = plan.heaters.map(({ name, zone, model, serial, ratedPowerW, tempC }) => {
     // A heater saved with an earlier database would keep its settings.
     simulator.removeHeater(serial);
     const heaterOptions = { name, zone: zones[zone], model, serial, ratedPowerW, tempC };
-    heaters[name] = await installHeater({ account, simulator, installation, ...heaterOptions });
-  }
-  return heaters;
+    return installHeater({ account, simulator, installation, ...heaterOptions });
+  });
+  return keyBy(await Promise.all(heaters), 'name');
 }
 
 /** Goes from the installation down, because a command overwrites the levels below its target. */

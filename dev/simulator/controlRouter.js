@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import express from 'express';
 
+import { sortByName } from '../../src/helpers/text.js';
 import { colors, modeColors } from '../../src/theme.js';
 import { PROJECT_DIRECTORY } from '../environment.js';
 import { MODEL_NAMES } from './identity.js';
@@ -26,7 +27,7 @@ function describeHeater(heater) {
   const { name, identity, faults, isOnline, isSilent, isRevoked, isNetworkEnabled } = heater;
   return {
     ...identity,
-    name,
+    name: name ?? identity.serial,
     state: heater.getState(),
     faults,
     isOnline,
@@ -56,7 +57,7 @@ export function createControlRouter(simulator) {
   router.get('/simulator', (_request, response) => {
     response.json({
       pairingIdentity: simulator.getPairingIdentity(),
-      heaters: simulator.heaters.map(describeHeater),
+      heaters: sortByName(simulator.heaters.map(describeHeater)),
     });
   });
 

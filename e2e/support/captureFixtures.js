@@ -1,3 +1,4 @@
+import { seedDemo, seedDemoHistory } from '../../dev/seed/demo.js';
 import { createSimulator } from '../../dev/simulator/simulator.js';
 import { test as baseTest } from './fixtures.js';
 
@@ -11,7 +12,6 @@ export const test = baseTest.extend({
       let loadedDayCount = 0;
 
       await provide(async (historyDayCount) => {
-        const { seedDemo, seedDemoHistory } = await import('../../dev/seed/demo.js');
         demo ??= await seedDemo({ serverUrl: backend.url, simulator });
         if (historyDayCount > loadedDayCount) {
           await seedDemoHistory({ simulator, now, maxDayCount: historyDayCount });

@@ -35,7 +35,7 @@ function getStatusLabel({ isOnline, isRevoked, isSilent, isNetworkEnabled }) {
 function buildTexts(heater) {
   const { state } = heater;
   return {
-    name: heater.name ?? MODEL_LABELS[heater.model],
+    name: heater.name,
     nameplate: formatNameplate(heater),
     status: getStatusLabel(heater),
     target: state.targetC === null ? '–' : `${state.targetC.toFixed(1)}°`,
