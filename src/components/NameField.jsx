@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NAME_LENGTH } from '../helpers/text.js';
 import FormTextField from './FormTextField.jsx';
-
-const MAX_NAME_LENGTH = 40;
 
 /** The required `name` field of a form. */
 export default function NameField(fieldProps) {

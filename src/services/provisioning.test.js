@@ -10,7 +10,7 @@ const CREDENTIALS = {
 };
 
 function createClient(adapter) {
-  jest.replaceProperty(axios.defaults, 'adapter', adapter);
+  axios.defaults.adapter = adapter;
   return createProvisioningClient('http://127.0.0.1:8100/access-point');
 }
 

@@ -8,7 +8,7 @@ import SelectField from '../../components/SelectField.jsx';
 import ZonePickerDialog from '../../components/ZonePickerDialog.jsx';
 import { findById } from '../../helpers/collections.js';
 import { useZones } from '../../hooks/useZones.js';
-import NewZoneDialog from './NewZoneDialog.jsx';
+import NewZoneDialog from '../../components/zones/NewZoneDialog.jsx';
 
 export default function ZoneField({ control, installationId }) {
   const { t } = useTranslation();
@@ -16,11 +16,6 @@ export default function ZoneField({ control, installationId }) {
   const { value: zoneId, onChange } = useController({ control, name: 'zoneId' }).field;
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
-
-  function handleZoneCreated(zone) {
-    closeDialog();
-    onChange(zone.id);
-  }
 
   return (
     <>
@@ -30,11 +25,7 @@ export default function ZoneField({ control, installationId }) {
         onPress={() => setOpenDialog('picker')}
       />
       <RowGroup>
-        <ListRow
-          icon="plus"
-          title={t('pairing.finish.newZone')}
-          onPress={() => setOpenDialog('newZone')}
-        />
+        <ListRow icon="plus" title={t('zoneForm.new')} onPress={() => setOpenDialog('newZone')} />
       </RowGroup>
       <ZonePickerDialog
         visible={openDialog === 'picker'}
@@ -48,7 +39,7 @@ export default function ZoneField({ control, installationId }) {
       {openDialog === 'newZone' && (
         <NewZoneDialog
           installationId={installationId}
-          onCreated={handleZoneCreated}
+          onSaved={(zone) => onChange(zone.id)}
           onDismiss={closeDialog}
         />
       )}
