@@ -74,6 +74,7 @@ function registerVariant(name, capture, variant) {
     historyDayCount = 1,
   } = capture;
   const { suffix, state = 'loaded', viewport, locale = 'en', includesEnd = false } = variant;
+  const getDemoPath = typeof path === 'function' ? path : () => path;
   const fileName = `${name}.${suffix}`;
 
   test(fileName, async ({ page, backend, loadDemo, account, addHeater, simulator, openApp }) => {
@@ -81,8 +82,7 @@ function registerVariant(name, capture, variant) {
       await page.setViewportSize(viewport);
     }
     const demo = signedIn && !setUp ? await loadDemo(historyDayCount) : null;
-    const demoPath = typeof path === 'function' ? path(demo) : path;
-    const deepLink = setUp ? await setUp({ account, addHeater, simulator }) : demoPath;
+    const deepLink = setUp ? await setUp({ account, addHeater, simulator }) : getDemoPath(demo);
     const activeAccount = demo?.account ?? account;
 
     const waitForNetworkIdle = trackRequests(page, backend.url);

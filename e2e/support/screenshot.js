@@ -33,7 +33,6 @@ export function trackRequests(page, apiUrl) {
 }
 
 export async function saveScreenshot(page, fileName) {
-  await page.mouse.move(0, 0);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`) });
 }
 
