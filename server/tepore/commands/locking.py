@@ -1,6 +1,7 @@
 """The per-account write lock.
 
-Locks are always taken in one order, so writers cannot deadlock: the account, then device states by id, then commands.
+Writers cannot deadlock, because they lock in one order: the account, device states by id, then devices and commands.
+Saving a state locks its device row through the foreign key, so write a device only after locking its state.
 """
 
 from typing import Annotated

@@ -25,12 +25,12 @@ MAX_DEVICES_PER_INSTALLATION = 5000
 
 def update_device(session: Session, device: Device, changes: DeviceUpdate) -> None:
     installation, zone = _resolve_destination(session, device, changes)
-    if "name" in changes.model_fields_set:
-        device.name = changes.name
     if (device.installation_id, device.zone_id) == (installation and installation.id, zone and zone.id):
         save_device_states(session, lock_device_states(session, [device.id]))
     else:
         move_device(session, device, installation, zone)
+    if "name" in changes.model_fields_set:
+        device.name = changes.name
     publish_resource_changed(session, device.owner_id, Resource.DEVICES, device.installation_id)
 
 

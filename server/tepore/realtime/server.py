@@ -10,6 +10,7 @@ from fastapi import FastAPI
 from sqlalchemy import event
 from starlette.types import ASGIApp, Receive, Scope, Send
 
+from tepore.alerts.service import check_alerts
 from tepore.clock import get_utc_now
 from tepore.commands.settlement import expire_commands
 from tepore.database import run_in_transaction, session_factory
@@ -27,6 +28,9 @@ logger = logging.getLogger(__name__)
 COMMAND_EXPIRY_INTERVAL_SECONDS = 0.5
 PRESENCE_EXPIRY_INTERVAL_SECONDS = 5
 TOKEN_CHECK_INTERVAL_SECONDS = 2
+ALERT_CHECK_INTERVAL_SECONDS = 30
+# Heaters reconnect during this delay, so a server outage raises no "offline" alert.
+ALERT_CHECK_START_DELAY_SECONDS = 90
 SHUTDOWN_TIMEOUT_SECONDS = 5
 
 Job = Callable[[], Awaitable[None]]
@@ -57,6 +61,11 @@ async def run_realtime(app: FastAPI) -> AsyncIterator[dict[str, ASGIApp]]:
         _repeat_job(lambda: run_in_transaction(expire_commands, get_utc_now()), COMMAND_EXPIRY_INTERVAL_SECONDS),
         _repeat_job(lambda: run_in_transaction(expire_presence, get_utc_now()), PRESENCE_EXPIRY_INTERVAL_SECONDS),
         _repeat_job(app_namespace.close_unauthorized_sockets, TOKEN_CHECK_INTERVAL_SECONDS),
+        _repeat_job(
+            lambda: run_in_transaction(check_alerts, get_utc_now()),
+            ALERT_CHECK_INTERVAL_SECONDS,
+            ALERT_CHECK_START_DELAY_SECONDS,
+        ),
     )
 
     yield {"socket_app": socketio.ASGIApp(server)}
@@ -86,7 +95,8 @@ def _create_socket_server(*namespaces: socketio.AsyncNamespace) -> socketio.Asyn
     return server
 
 
-async def _repeat_job(job: Job, interval_seconds: float) -> None:
+async def _repeat_job(job: Job, interval_seconds: float, start_delay_seconds: float = 0) -> None:
+    await asyncio.sleep(start_delay_seconds)
     while True:
         await asyncio.sleep(interval_seconds)
         await _run_job(job)

@@ -34,7 +34,7 @@ class Zone(Base):
 
     def apply_values(self, values: SettingValues) -> None:
         """Store those of `values` that a zone keeps, under the same rules as a device."""
-        current = self.get_inheritable_values() | self.get_switch_values() | {"boost": self.boost}
+        current: SettingValues = self.get_inheritable_values() | self.get_switch_values() | {"boost": self.boost}
         result = current | adapt_values(values, current)
         self.mode = Mode(result["mode"])
         self.setpoint_c = result["setpointC"]
