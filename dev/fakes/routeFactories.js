@@ -1,7 +1,8 @@
 import { createAccountRoutes } from './routes/account.js';
 import { createEnvironmentRoutes } from './routes/environments.js';
-import { createScheduleRoutes } from './routes/schedules.js';
 import { createHeatingRoutes } from './routes/heating.js';
+import { createScheduleRoutes } from './routes/schedules.js';
+import { createStatisticsRoutes } from './routes/statistics.js';
 
 /** Each takes the fake backend and returns its feature's route handlers. */
 export const routeFactories = [
@@ -9,4 +10,5 @@ export const routeFactories = [
   createEnvironmentRoutes,
   createHeatingRoutes,
   createScheduleRoutes,
+  createStatisticsRoutes,
 ];

@@ -14,7 +14,7 @@ const INITIAL_TEMP_C = 18;
  * Runs the room model on `heater`'s present settings and schedule, with the weather of the past.
  * @returns {import('../simulator/energyMeter.js').EnergySample[]} From `startMs` until `endMs`.
  */
-export function simulateSamples(heater, startMs, endMs) {
+function simulateSamples(heater, startMs, endMs) {
   const { mode, setpointC } = heater.getState();
   const meter = new EnergyMeter();
   let tempC = INITIAL_TEMP_C;

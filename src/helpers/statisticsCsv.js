@@ -67,6 +67,10 @@ export function createStatisticsCsv(statistics, { path, unit, decimalSeparator, 
   ];
   const delimiter = hasDecimalComma ? ';' : ',';
   return (
-    BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { delimiter, escapeFormulae: FORMULA_PATTERN })
+    BYTE_ORDER_MARK +
+    Papa.unparse(
+      { fields, data },
+      { delimiter, escapeFormulae: FORMULA_PATTERN, quotes: (cell) => cell.includes(';') },
+    )
   );
 }

@@ -7,7 +7,6 @@ import FormError from '../../components/FormError.jsx';
 import NameField from '../../components/NameField.jsx';
 import Screen from '../../components/Screen.jsx';
 import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.jsx';
-import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useDeleteInstallation } from '../../hooks/useInstallations.js';
 import { useToast } from '../../hooks/useToast.js';
 import DeleteInstallationRow from './DeleteInstallationRow.jsx';
@@ -20,9 +19,9 @@ import { useInstallationForm } from './useInstallationForm.js';
 export default function InstallationForm({ installation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
   const { showSuccess } = useToast();
-  const { control, isDirty, submitForm, saveMutation } = useInstallationForm(installation);
+  const { control, isDirty, submitForm, errorMessage, saveMutation } =
+    useInstallationForm(installation);
   const deleteMutation = useDeleteInstallation(installation?.id);
 
   const isNew = installation === null;
@@ -48,7 +47,7 @@ export default function InstallationForm({ installation }) {
       onClose={() => navigation.goBack()}
       footer={
         <>
-          <FormError message={saveMutation.error && getErrorMessage(saveMutation.error)} />
+          <FormError message={errorMessage} />
           <Button
             label={isNew ? t('installations.create') : t('installationForm.save')}
             loading={saveMutation.isPending || saveMutation.isSuccess}

@@ -19,7 +19,7 @@ function createOption(timeZone) {
 export default function TimeZoneField({ control }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { field } = useController({ control, name: 'timeZone' });
+  const { field, fieldState } = useController({ control, name: 'timeZone' });
   const { data: timeZones = [], error, refetch } = useTimeZones();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -35,7 +35,7 @@ export default function TimeZoneField({ control }) {
       <SelectField
         label={t('installationForm.timeZone')}
         value={formatTimeZone(field.value)}
-        error={isOpen && error ? getErrorMessage(error) : undefined}
+        error={isOpen && error ? getErrorMessage(error) : fieldState.error?.message}
         onPress={handleOpen}
       />
       <OptionDialog

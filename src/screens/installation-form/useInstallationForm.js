@@ -1,9 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import { getCalendars, getLocales } from 'expo-localization';
-import { useForm, useFormState } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 
 import { MAX_PRICE_DECIMALS, parsePrice } from '../../helpers/price.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useCreateInstallation, useUpdateInstallation } from '../../hooks/useInstallations.js';
+import { useMutationForm } from '../../hooks/useMutationForm.js';
 
 const PRICE_FORMAT = {
   minimumFractionDigits: 2,
@@ -30,22 +32,17 @@ export function useInstallationForm(installation) {
   const { formatNumber } = useFormatters();
   const createMutation = useCreateInstallation();
   const updateMutation = useUpdateInstallation(installation?.id);
-  const saveMutation = installation ? updateMutation : createMutation;
+  const { mutateAsync: saveInstallation } = installation ? updateMutation : createMutation;
+  const saveMutation = useMutation({
+    mutationFn: ({ name, price, ...fields }) =>
+      saveInstallation({ ...fields, name: name.trim(), pricePerKWh: parsePrice(price) }),
+  });
 
-  const { control, handleSubmit } = useForm({
+  const { control, submitForm, errorMessage } = useMutationForm(saveMutation, {
     defaultValues: getInitialValues(installation, formatNumber),
+    fieldsByErrorCode: { unknown_time_zone: 'timeZone' },
   });
   const { isDirty } = useFormState({ control });
 
-  const submitForm = handleSubmit(({ name, type, timeZone, price, currency }) =>
-    saveMutation.mutate({
-      name: name.trim(),
-      type,
-      timeZone,
-      pricePerKWh: parsePrice(price),
-      currency,
-    }),
-  );
-
-  return { control, isDirty, submitForm, saveMutation };
+  return { control, isDirty, submitForm, errorMessage, saveMutation };
 }

@@ -1,0 +1,50 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeBackend } from '../../../dev/fakes/backend.js';
+import { buildInstallation } from '../../../dev/fakes/records.js';
+import { submitForm } from '../../../dev/testing/forms.js';
+import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
+
+function renderEditForm(fields) {
+  const backend = createFakeBackend({ installations: [buildInstallation(fields)] });
+  return renderApp({ path: '/installation-form?installationId=installation-1', backend });
+}
+
+test('invalid fields show their errors and nothing is created', async () => {
+  const { backend } = await renderApp({ path: '/installation-form' });
+
+  await submitForm({ Name: '  ', 'Price per kWh': '0,2,5' }, 'Create installation');
+
+  expect(screen.getAllByRole('alert')).toHaveLength(2);
+  expect(screen.getByText('Enter a price such as 0.25.')).toBeOnTheScreen();
+  expect(backend.installations).toEqual([]);
+});
+
+test('a blank price removes the price', async () => {
+  const { backend } = await renderEditForm({ pricePerKWh: 0.28, currency: 'EUR' });
+
+  await submitForm({ 'Price per kWh': '' }, 'Save changes');
+
+  expect(await screen.findByText('Installation saved')).toBeOnTheScreen();
+  expect(backend.installations[0].pricePerKWh).toBeNull();
+});
+
+test('a failed save shows the reason and keeps the typed name', async () => {
+  const { backend } = await renderEditForm();
+  await screen.findByLabelText('Name');
+  backend.isReachable = false;
+
+  await submitForm({ Name: 'Chalet' }, 'Save changes');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/connection/);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Chalet');
+});
+
+test('closing with a typed name asks first', async () => {
+  await renderEditForm();
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Chalet');
+
+  await pressByRole('button', 'Close');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
