@@ -1,4 +1,5 @@
 import cloneDeep from 'lodash/cloneDeep.js';
+import omit from 'lodash/omit.js';
 
 import { findById } from '../../src/helpers/collections.js';
 import { applyCommand } from '../../src/helpers/commands.js';
@@ -6,6 +7,15 @@ import { createFakeHttpAdapter } from './httpAdapter.js';
 import { routeFactories } from './routeFactories.js';
 import { createFakeSocket } from './socket.js';
 
+const IDENTITY_FIELDS = [
+  'serial',
+  'model',
+  'installationId',
+  'zoneId',
+  'name',
+  'firmware',
+  'ratedPowerW',
+];
 const TARGET_TYPES = ['device', 'zone', 'installation'];
 
 /**
@@ -30,7 +40,7 @@ export function createFakeBackend(records = {}) {
   function reportState(deviceId, changes) {
     const device = findById(backend.devices, deviceId);
     Object.assign(device, { ...changes, version: device.version + 1 });
-    const { id, currentTempC, lastSeen, ...fields } = device;
+    const { id, currentTempC, lastSeen, ...fields } = omit(device, IDENTITY_FIELDS);
     emitToApp('state', { ...fields, deviceId: id, tempC: currentTempC, ts: lastSeen });
   }
 

@@ -26,3 +26,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// A screen transition ends on a timer, outside of `act`.
+jest.mock('../../src/navigation/useStackOptions.js', () => ({
+  useStackOptions: () => ({ headerShown: false, animation: 'none' }),
+}));
+
+// @react-navigation/stack reads the deprecated InteractionManager when it is imported.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
+  return {
+    __esModule: true,
+    default: (key, message) => key !== 'interaction-manager-deprecated' && warnOnce(key, message),
+  };
+});

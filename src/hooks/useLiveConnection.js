@@ -5,6 +5,7 @@ import { useServices } from './useServices.js';
 
 const silentQueries = Object.values(recordQueries).map((query) => ({
   ...query,
+  refetchOnMount: 'always',
   notifyOnChangeProps: [],
 }));
 

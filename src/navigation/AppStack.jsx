@@ -19,7 +19,7 @@ import ZoneDetailScreen from '../screens/zone-detail/ZoneDetailScreen.jsx';
 import { useAuthenticationStore } from '../stores/authentication.js';
 import MainTabs from './MainTabs.jsx';
 import SessionHost from './SessionHost.jsx';
-import { stackOptions } from './stackOptions.js';
+import { useStackOptions } from './useStackOptions.js';
 
 const Stack = createStackNavigator();
 
@@ -27,6 +27,7 @@ const Stack = createStackNavigator();
 const noBackSwipe = { gestureEnabled: false };
 
 export default function AppStack() {
+  const stackOptions = useStackOptions();
   const isSignedIn = useAuthenticationStore((state) => state.tokens !== null);
 
   return (

@@ -1,11 +1,12 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import DashboardScreen from '../screens/dashboard/DashboardScreen.jsx';
 import InstallationsScreen from '../screens/installations/InstallationsScreen.jsx';
-import { stackOptions } from './stackOptions.js';
+import { useStackOptions } from './useStackOptions.js';
 
 const Stack = createStackNavigator();
 
 export default function HomeStack() {
+  const stackOptions = useStackOptions();
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Installations" component={InstallationsScreen} />

@@ -1,10 +1,13 @@
 import { io } from 'socket.io-client';
 import { getTokens } from '../stores/authentication.js';
 
+const CONNECT_TIMEOUT_MS = 8000;
+
 /** Creates the app's socket, not yet connected. Each attempt sends the latest access token. */
 export function createSocket(apiUrl) {
   return io(apiUrl, {
     transports: ['websocket'],
+    timeout: CONNECT_TIMEOUT_MS,
     autoConnect: false,
     auth: (sendCredentials) => sendCredentials({ token: getTokens()?.accessToken }),
   });
