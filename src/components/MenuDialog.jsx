@@ -30,6 +30,7 @@ export default function MenuDialog({ visible, title, items, onDismiss }) {
           <ListRow
             key={item.label}
             icon={item.icon}
+            iconColor={item.iconColor}
             title={item.label}
             subtitle={item.description}
             danger={item.danger}

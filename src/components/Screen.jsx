@@ -1,9 +1,9 @@
-import { useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../theme.js';
 import KeyboardSafeView from './KeyboardSafeView.jsx';
+import PullToRefresh from './PullToRefresh.jsx';
 import ScreenHeader from './ScreenHeader.jsx';
 
 /**
@@ -29,12 +29,18 @@ export default function Screen({
       {backdrop && <View style={styles.backdrop}>{backdrop}</View>}
       <ScreenHeader {...headerProps} style={[columnStyle, { marginTop: insets.top }]} />
       {scroll ? (
-        <ScrollingContent
-          style={[columnStyle, styles.content, { paddingBottom: bottomInset + spacing.gutter }]}
-          onRefresh={onRefresh}
+        <ScrollView
+          contentContainerStyle={[
+            columnStyle,
+            styles.content,
+            { paddingBottom: bottomInset + spacing.gutter },
+          ]}
+          keyboardShouldPersistTaps="handled"
+          indicatorStyle="white"
+          refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
         >
           {children}
-        </ScrollingContent>
+        </ScrollView>
       ) : (
         <View style={[columnStyle, styles.fixedContent, { paddingBottom: bottomInset }]}>
           {children}
@@ -44,36 +50,6 @@ export default function Screen({
         <View style={[columnStyle, styles.footer, { marginBottom: insets.bottom }]}>{footer}</View>
       )}
     </KeyboardSafeView>
-  );
-}
-
-function ScrollingContent({ style, onRefresh, children }) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function handleRefresh() {
-    setIsRefreshing(true);
-    Promise.resolve(onRefresh()).finally(() => setIsRefreshing(false));
-  }
-
-  return (
-    <ScrollView
-      contentContainerStyle={style}
-      keyboardShouldPersistTaps="handled"
-      indicatorStyle="white"
-      refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={handleRefresh}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.raised}
-          />
-        )
-      }
-    >
-      {children}
-    </ScrollView>
   );
 }
 

@@ -14,6 +14,8 @@ import {
 import { setPreferences } from '../stores/preferences.js';
 import { showError } from '../stores/toast.js';
 
+const MAX_RETRY_COUNT = 1;
+
 /** Keeps the phone's preferences and the account's equal while mounted. */
 export function usePreferenceSync() {
   useAccountPreferences();
@@ -38,6 +40,7 @@ function usePendingPreferenceUpload() {
     mutationFn: (sentChanges) => savePreferences(sentChanges, push),
     // Mutations of one scope run in order, so the last change wins.
     scope: { id: 'preferences' },
+    retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isOutageError(error),
     onSuccess: handleSaveSuccess,
     onError: handleSaveError,
   });
@@ -54,12 +57,15 @@ async function savePreferences(changes, push) {
   return updateAccount({ ...changes, notificationsEnabled });
 }
 
-/** Resolves to false when registration fails, so that the other preferences are still saved. */
+/** Resolves to false when registration is refused, so the other preferences are still saved. */
 async function registerPush(push) {
   try {
     await push.register();
     return true;
-  } catch {
+  } catch (error) {
+    if (isOutageError(error)) {
+      throw error;
+    }
     showError({ code: 'push_registration_failed' });
     return false;
   }

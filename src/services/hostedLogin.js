@@ -1,6 +1,8 @@
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
+import { ApiError } from '../api/errors.js';
+
 // Hands the redirect to the opener when the app runs in a browser. It does nothing on a phone.
 maybeCompleteAuthSession();
 
@@ -21,7 +23,7 @@ export async function requestAuthorizationCode({ apiUrl, locale }) {
   );
 
   if (result.type === 'error') {
-    throw result.error;
+    throw new ApiError({ code: 'invalid_authorization_code', message: result.error.message });
   }
   if (result.type !== 'success') {
     return null;

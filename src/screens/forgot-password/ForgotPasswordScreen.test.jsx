@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+
+import { submitForm } from '../../../dev/testing/forms.js';
+import { renderApp } from '../../../dev/testing/render.jsx';
+
+test('requests a link for the address typed on Sign in', async () => {
+  const { backend } = await renderApp({ path: '/sign-in', isSignedIn: false });
+  await submitForm({ 'E-mail': 'name@example.com' }, 'Forgot password?');
+
+  await submitForm({}, 'Send link');
+
+  expect(await screen.findByText(/If name@example.com has an account/)).toBeOnTheScreen();
+  expect(backend.requests).toMatchObject([
+    { path: '/auth/forgot-password', body: { email: 'name@example.com' } },
+  ]);
+});
+
+test('reports a request that did not reach the server', async () => {
+  const { backend } = await renderApp({ path: '/forgot-password', isSignedIn: false });
+  backend.isReachable = false;
+
+  await submitForm({ 'E-mail': 'name@example.com' }, 'Send link');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/needs a connection/);
+});
