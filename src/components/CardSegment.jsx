@@ -7,7 +7,11 @@ import RowDivider from './RowDivider.jsx';
 export default function CardSegment({ isFirst, isLast, children }) {
   return (
     <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <RowDivider />}
+      {!isFirst && (
+        <View style={styles.divider}>
+          <RowDivider />
+        </View>
+      )}
       {children}
     </View>
   );
@@ -15,6 +19,8 @@ export default function CardSegment({ isFirst, isLast, children }) {
 
 const styles = StyleSheet.create({
   segment: { backgroundColor: colors.surface },
+  // FlashList ignores a height difference of 1, so a divider in the flow would leave a gap.
+  divider: { position: 'absolute', left: 0, right: 0 },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: {
     marginBottom: spacing.gap,

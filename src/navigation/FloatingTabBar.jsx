@@ -1,9 +1,12 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText.jsx';
 import Icon from '../components/Icon.jsx';
 import Touchable from '../components/Touchable.jsx';
-import { colors, radii, sizes, spacing } from '../theme.js';
+import { applyOpacity, colors, radii, sizes, spacing } from '../theme.js';
+
+const FADE_COLORS = [applyOpacity(colors.background, 0), colors.background];
 
 const TAB_ICONS = {
   Home: 'home-variant',
@@ -25,6 +28,7 @@ export default function FloatingTabBar({ state, navigation, insets }) {
 
   return (
     <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.gap) }]}>
+      <LinearGradient colors={FADE_COLORS} style={styles.fade} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
@@ -50,7 +54,15 @@ export default function FloatingTabBar({ state, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', paddingHorizontal: spacing.gutter, paddingTop: spacing.tiny },
+  container: { alignItems: 'center', paddingHorizontal: spacing.gutter },
+  fade: {
+    position: 'absolute',
+    top: -spacing.gutter,
+    left: 0,
+    right: 0,
+    height: spacing.gutter,
+    pointerEvents: 'none',
+  },
   bar: {
     flexDirection: 'row',
     width: '100%',
