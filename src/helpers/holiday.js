@@ -5,7 +5,7 @@ import { DateTime } from 'luxon';
  * @typedef {{date: string, time: string}} LocalTime `YYYY-MM-DD` and `HH:mm`, with no time zone.
  */
 
-const DEFAULT_DURATION = { days: 7 };
+const DEFAULT_DAY_COUNT = 7;
 
 function serializeInstant(dateTime) {
   return dateTime.toUTC().toISO();
@@ -29,7 +29,7 @@ export function convertToInstant({ date, time }, timeZone) {
 /** @returns {Holiday} One week, from the current minute. */
 export function createDefaultHoliday(now, timeZone) {
   const start = DateTime.fromJSDate(now, { zone: timeZone }).startOf('minute');
-  const end = start.plus(DEFAULT_DURATION).startOf('hour');
+  const end = start.plus({ days: DEFAULT_DAY_COUNT }).startOf('hour');
   return { startsAt: serializeInstant(start), endsAt: serializeInstant(end) };
 }
 
@@ -39,6 +39,12 @@ export function moveHolidayStart(holiday, startsAt, timeZone) {
   return start < new Date(holiday.endsAt)
     ? { ...holiday, startsAt }
     : createDefaultHoliday(start, timeZone);
+}
+
+/** @returns {string} The end of `holiday`, at the same local time, `dayCount` days after its start. */
+export function getEndAfterDays({ startsAt, endsAt }, dayCount, timeZone) {
+  const date = DateTime.fromISO(startsAt, { zone: timeZone }).plus({ days: dayCount }).toISODate();
+  return convertToInstant({ ...convertToLocalTime(endsAt, timeZone), date }, timeZone);
 }
 
 /** @returns {'end_in_past' | 'end_before_start' | null} The code that the server would refuse with. */

@@ -55,8 +55,8 @@ export function getScreenAppearance(color, brightnessPct) {
     MIN_BACKLIGHT_LEVEL,
     (brightnessPct / 100) ** (1 / DISPLAY_GAMMA),
   );
-  const { h, s, v } = colord(color).toHsv();
-  const dimmed = colord({ h, s, v: v * backlightLevel });
+  const { r, g, b } = colord(color).toRgb();
+  const dimmed = colord({ r: r * backlightLevel, g: g * backlightLevel, b: b * backlightLevel });
 
   if (dimmed.contrast(DARK_DIGIT_COLOR) >= dimmed.contrast(LIGHT_DIGIT_COLOR)) {
     const lighter = dimmed.lighten(GRADIENT_LIGHTNESS_STEP);

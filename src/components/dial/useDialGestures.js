@@ -57,7 +57,6 @@ export function useDialGestures({ thumbAngle, range, isEnabled, onDrag, onSelect
 
   // The thumb moves under the finger, so its drag is measured in window coordinates.
   const thumbGesture = Gesture.Pan()
-    .withTestId('dial-thumb-pan')
     .enabled(isEnabled)
     .minDistance(THUMB_ACTIVATION_DISTANCE)
     .onBegin(({ absoluteX, absoluteY }) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import RowGroup from '../../components/RowGroup.jsx';
 import SwitchRow from '../../components/SwitchRow.jsx';
 import { FLOOR_LIMIT_C } from '../../helpers/temperature.js';
-import { useDeviceControl } from '../../hooks/useDeviceControl.js';
+import { useControl } from '../../hooks/useControl.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useHotelRangeText } from '../../hooks/useHotelRangeText.js';
 import CorrectionRow from './CorrectionRow.jsx';
@@ -11,55 +11,47 @@ import CorrectionRow from './CorrectionRow.jsx';
 export default function FunctionSwitches({ device }) {
   const { t } = useTranslation();
   const { formatDegrees, formatSetpoint } = useFormatters();
-  const { sendCommand } = useDeviceControl(device);
+  const { sendCommand } = useControl({ targetType: 'device', targetId: device.id });
   const hotelRange = useHotelRangeText();
 
-  const floorValues = {
-    limit: formatSetpoint(FLOOR_LIMIT_C),
-    temperature: formatDegrees(device.floorTempC),
-  };
-  const hasFloorReading = device.floorProbe && device.floorTempC !== null;
-
-  const getSwitchProps = (field) => ({
-    title: t(`advanced.${field}.title`),
-    value: device[field],
-    disabled: !device.online,
-    onValueChange: (isOn) => sendCommand({ [field]: isOn }),
-  });
+  const limit = formatSetpoint(FLOOR_LIMIT_C);
+  const floorHint =
+    device.floorProbe && device.floorTempC !== null
+      ? t('advanced.floorProbe.reading', { limit, temperature: formatDegrees(device.floorTempC) })
+      : t('advanced.floorProbe.hint', { limit });
+  const switches = [
+    { field: 'lock', icon: 'lock-outline', hint: t('advanced.lock.hint') },
+    {
+      field: 'hotelMode',
+      icon: 'bed-outline',
+      hint: t('advanced.hotelMode.hint', { range: hotelRange }),
+    },
+    { field: 'earlyStart', icon: 'clock-fast', hint: t('advanced.earlyStart.hint') },
+    device.model === 'thermostat_ct' && {
+      field: 'floorProbe',
+      icon: 'heating-coil',
+      hint: floorHint,
+    },
+    {
+      field: 'openWindowDetection',
+      icon: 'window-open-variant',
+      hint: t('advanced.openWindowDetection.hint'),
+    },
+  ].filter(Boolean);
 
   return (
     <RowGroup>
-      <SwitchRow
-        icon="lock-outline"
-        subtitle={t('advanced.lock.hint')}
-        {...getSwitchProps('lock')}
-      />
-      <SwitchRow
-        icon="bed-outline"
-        subtitle={t('advanced.hotelMode.hint', { range: hotelRange })}
-        {...getSwitchProps('hotelMode')}
-      />
-      <SwitchRow
-        icon="clock-fast"
-        subtitle={t('advanced.earlyStart.hint')}
-        {...getSwitchProps('earlyStart')}
-      />
-      {device.model === 'thermostat_ct' && (
+      {switches.map(({ field, icon, hint }) => (
         <SwitchRow
-          icon="heating-coil"
-          subtitle={
-            hasFloorReading
-              ? t('advanced.floorProbe.reading', floorValues)
-              : t('advanced.floorProbe.hint', floorValues)
-          }
-          {...getSwitchProps('floorProbe')}
+          key={field}
+          icon={icon}
+          title={t(`advanced.${field}.title`)}
+          subtitle={hint}
+          value={device[field]}
+          disabled={!device.online}
+          onValueChange={(isOn) => sendCommand({ [field]: isOn })}
         />
-      )}
-      <SwitchRow
-        icon="window-open-variant"
-        subtitle={t('advanced.openWindowDetection.hint')}
-        {...getSwitchProps('openWindowDetection')}
-      />
+      ))}
       <CorrectionRow
         device={device}
         onChange={(temperatureOffsetC) => sendCommand({ temperatureOffsetC })}

@@ -23,12 +23,7 @@ export default function RenameDeviceDialog({ device, onDismiss }) {
       onConfirm={submitForm}
       onDismiss={onDismiss}
     >
-      <NameField
-        control={control}
-        requiredMessage={t('advanced.nameRequired')}
-        autoFocus
-        onSubmitEditing={submitForm}
-      />
+      <NameField control={control} autoFocus onSubmitEditing={submitForm} />
     </ConfirmDialog>
   );
 }

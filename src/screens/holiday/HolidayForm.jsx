@@ -18,6 +18,7 @@ import { useControl } from '../../hooks/useControl.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useNow } from '../../hooks/useNow.js';
 import { colors, spacing } from '../../theme.js';
+import DurationChips from './DurationChips.jsx';
 import HolidayIntroduction from './HolidayIntroduction.jsx';
 import InstantFields from './InstantFields.jsx';
 
@@ -41,6 +42,10 @@ export default function HolidayForm({ installation, navigation }) {
       navigation.goBack();
     }
   }, [isSubmitted, navigation]);
+
+  function handleEndChange(endsAt) {
+    setHoliday({ ...holiday, endsAt });
+  }
 
   function submitHoliday(value) {
     sendCommand({ holiday: value });
@@ -86,8 +91,9 @@ export default function HolidayForm({ installation, navigation }) {
         minimum={now.toISOString()}
         timeZone={timeZone}
         error={errorCode && t(`errors.${errorCode}`)}
-        onChange={(endsAt) => setHoliday({ ...holiday, endsAt })}
+        onChange={handleEndChange}
       />
+      <DurationChips holiday={holiday} timeZone={timeZone} onSelect={handleEndChange} />
       <AppText variant="caption" color={colors.textSecondary} style={styles.note}>
         {t('holiday.timeZoneNote', { name, time: formatTime(now, timeZone) })}
       </AppText>

@@ -9,7 +9,7 @@ import { ANTIFROST_TARGET_C } from '../../helpers/temperature.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { colors, modeColors, modeIcons, spacing } from '../../theme.js';
 
-const SCENE_HEIGHT = 150;
+const SCENE_HEIGHT = 168;
 
 export default function HolidayIntroduction({ installationType }) {
   const { t } = useTranslation();

@@ -1,13 +1,15 @@
-import { LinearGradient } from 'expo-linear-gradient';
+import range from 'lodash/range.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import Icon from '../../../components/Icon.jsx';
 import Touchable from '../../../components/Touchable.jsx';
-import { HUE_SPECTRUM, SCREEN_COLORS } from '../../../helpers/screenColor.js';
+import { getCustomScreenColor, MAX_HUE, SCREEN_COLORS } from '../../../helpers/screenColor.js';
 import { colors, opacities, radii, sizes } from '../../../theme.js';
 
 const COLOR_NAMES = [...Object.keys(SCREEN_COLORS), 'custom'];
+const WHEEL_HUES = range(0, MAX_HUE, 6);
 
 export default function ColorSwatches({ selectedName, selectedColor, disabled, onSelect }) {
   const { t } = useTranslation();
@@ -36,23 +38,32 @@ export default function ColorSwatches({ selectedName, selectedColor, disabled, o
 }
 
 function Swatch({ name, isSelected }) {
-  if (name === 'custom') {
-    return (
-      <LinearGradient
-        colors={HUE_SPECTRUM}
-        start={{ x: 0.1, y: 0.1 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.swatch}
-      >
-        <Icon name={isSelected ? 'check' : 'plus'} size={20} color={colors.textOnColor} />
-      </LinearGradient>
-    );
-  }
+  const isCustom = name === 'custom';
 
   return (
     <View style={[styles.swatch, { backgroundColor: SCREEN_COLORS[name] }]}>
-      {isSelected && <Icon name="check" size={20} color={colors.textOnColor} />}
+      {isCustom && <HueWheel />}
+      {(isSelected || isCustom) && (
+        <Icon name={isSelected ? 'check' : 'plus'} size={20} color={colors.textOnColor} />
+      )}
     </View>
+  );
+}
+
+/** SVG has no conic gradient, so the wheel is drawn as overlapping wedges. */
+function HueWheel() {
+  return (
+    <Svg viewBox="-10 -10 20 20" style={StyleSheet.absoluteFill}>
+      {WHEEL_HUES.map((hue) => (
+        <Path
+          key={hue}
+          d="M0 0L-1.2 -11H1.2z"
+          transform={`rotate(${hue})`}
+          fill={getCustomScreenColor(hue)}
+        />
+      ))}
+      <Circle r={10} fill={colors.thumb} fillOpacity={0.2} />
+    </Svg>
   );
 }
 
@@ -73,5 +84,11 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radii.round,
   },
-  swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  swatch: {
+    flex: 1,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
 });

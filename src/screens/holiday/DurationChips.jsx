@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Chip from '../../components/Chip.jsx';
+import { getEndAfterDays } from '../../helpers/holiday.js';
+import { spacing } from '../../theme.js';
+
+const DAY_COUNTS = [2, 7, 14, 30];
+
+/** Shortcuts for the end of `holiday`. `onSelect` receives the new `endsAt`. */
+export default function DurationChips({ holiday, timeZone, onSelect }) {
+  const { t } = useTranslation();
+
+  return (
+    <View role="radiogroup" aria-label={t('holiday.duration')} style={styles.row}>
+      {DAY_COUNTS.map((dayCount) => {
+        const endsAt = getEndAfterDays(holiday, dayCount, timeZone);
+        return (
+          <Chip
+            key={dayCount}
+            label={t('holiday.dayCount', { count: dayCount })}
+            selected={Date.parse(endsAt) === Date.parse(holiday.endsAt)}
+            onPress={() => onSelect(endsAt)}
+            style={styles.chip}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
+  chip: { flexGrow: 1 },
+});
