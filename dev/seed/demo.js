@@ -1,10 +1,10 @@
 import pWaitFor from 'p-wait-for';
 
+import { signUp } from '../client/account.js';
 import { seedHistory } from './history.js';
 import { HOME_PLAN } from './home.js';
 import { HOTEL_PLAN } from './hotel.js';
 import { seedInstallation } from './installation.js';
-import { signUp } from '../client/account.js';
 
 export const DEMO_CREDENTIALS = { email: 'demo@example.com', password: 'tepore-demo' };
 

@@ -1,8 +1,8 @@
 import pick from 'lodash/pick.js';
 
-import { DEMO_CREDENTIALS, seedDemo } from './demo.js';
 import { signIn } from '../client/account.js';
 import { SETTING_NAMES } from '../simulator/settings.js';
+import { DEMO_CREDENTIALS, seedDemo } from './demo.js';
 
 async function findDemoAccount(serverUrl) {
   try {

@@ -1,5 +1,5 @@
-import { HOUR_MS } from './clock.js';
 import { findNextChange } from '../../src/helpers/schedule.js';
+import { HOUR_MS } from './clock.js';
 
 const WARMING_RATE_C_PER_HOUR = 2;
 const MAX_LEAD_TIME_MS = 2 * HOUR_MS;

@@ -1,3 +1,6 @@
+import { getSlotMode, SLOTS_PER_WEEK } from '../../src/helpers/schedule.js';
+import { resolveTarget } from '../../src/helpers/target.js';
+import { FLOOR_LIMIT_C, stepSetpoint } from '../../src/helpers/temperature.js';
 import { DAY_MS, floorTime, HOUR_MS, MINUTE_MS } from './clock.js';
 import { shouldPreheat } from './earlyStart.js';
 import { EnergyMeter } from './energyMeter.js';
@@ -9,9 +12,6 @@ import {
   removeEndedOverrides,
 } from './settings.js';
 import { WindowDetector } from './windowDetector.js';
-import { getSlotMode, SLOTS_PER_WEEK } from '../../src/helpers/schedule.js';
-import { resolveTarget } from '../../src/helpers/target.js';
-import { FLOOR_LIMIT_C, stepSetpoint } from '../../src/helpers/temperature.js';
 
 const FACTORY_SCHEDULE = { slots: Array(SLOTS_PER_WEEK).fill('eco'), timeZone: 'UTC' };
 const FLOOR_RESUME_C = FLOOR_LIMIT_C - 0.5;

@@ -1,5 +1,5 @@
-import { shouldHeat } from './room.js';
 import { createTestFirmware } from '../testing/firmware.js';
+import { shouldHeat } from './room.js';
 
 test('a heated room warms by about 2 °C an hour', () => {
   const { runUntil } = createTestFirmware({ room: { tempC: 18 } });

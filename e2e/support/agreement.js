@@ -1,7 +1,7 @@
 import pick from 'lodash/pick.js';
 
-import { expect } from './fixtures.js';
 import { SETTING_NAMES } from '../../dev/simulator/settings.js';
+import { expect } from './fixtures.js';
 
 const AGREEMENT_TIMEOUT_MS = 30_000;
 

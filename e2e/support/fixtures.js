@@ -1,13 +1,13 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { startMailbox } from './mailbox.js';
-import { openPreview } from './preview.js';
 import { startTemporaryBackend } from '../../dev/backend/backend.js';
 import { signUp } from '../../dev/client/account.js';
 import { installHeater } from '../../dev/client/installHeater.js';
 import { startHttpServer } from '../../dev/network.js';
 import { createSimulatorApplication } from '../../dev/simulator/httpApplication.js';
 import { createSimulator } from '../../dev/simulator/simulator.js';
+import { startMailbox } from './mailbox.js';
+import { openPreview } from './preview.js';
 
 export { expect };
 
