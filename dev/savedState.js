@@ -5,7 +5,8 @@ import path from 'node:path';
 
 export const DATA_DIRECTORY = path.join(import.meta.dirname, 'data');
 
-const STATE_FILE = path.join(DATA_DIRECTORY, 'state.json');
+// Metro treats every write to a .json file as a source change.
+const STATE_FILE = path.join(DATA_DIRECTORY, 'simulator.state');
 
 /** @returns {{progress: SeedProgress, heaters: object[]}} What the last `npm run dev` saved. */
 export function readSavedState() {

@@ -2,6 +2,7 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { execa } from 'execa';
+import open from 'open';
 
 import { createApiProcess } from './backend/apiProcess.js';
 import { buildServerEnvironment } from './backend/backend.js';
@@ -18,6 +19,7 @@ import { createSimulatorApplication } from './simulator/httpApplication.js';
 import { createSimulator } from './simulator/simulator.js';
 
 const PORTS = { api: 8000, simulator: 8100, smtp: 1025, expo: 8081 };
+const PREVIEW_URL = `http://localhost:${PORTS.expo}`;
 // A phone on the same network must reach the API and the simulator's access point.
 const ALL_INTERFACES = '0.0.0.0';
 const SAVE_INTERVAL_MS = 2000;
@@ -87,7 +89,8 @@ async function uploadHistory({ simulator, progress }) {
 }
 
 async function startExpo() {
-  const expo = execa('expo', ['start', '--web', '--port', String(PORTS.expo), 'dev'], {
+  // --offline serves the local network without contacting Expo's servers.
+  const expo = execa('expo', ['start', '--offline', '--port', String(PORTS.expo), 'dev'], {
     cwd: PROJECT_DIRECTORY,
     preferLocal: true,
     stdio: 'inherit',
@@ -106,7 +109,7 @@ function printSummary() {
   console.log(`
 Tepore is running. Press Ctrl-C to stop it.
 
-  App         http://localhost:${PORTS.expo}  (on a phone: scan the QR code)
+  App         ${PREVIEW_URL}  (on a phone: scan the QR code)
   Demo login  ${DEMO_CREDENTIALS.email} / ${DEMO_CREDENTIALS.password}
   Heaters     http://localhost:${PORTS.simulator}
   API         http://localhost:${PORTS.api}
@@ -130,6 +133,8 @@ async function startAll() {
 
   await startExpo();
   printSummary();
+  // Unlike this call, `expo start --web` exits on a machine that has no desktop.
+  await open(PREVIEW_URL);
 }
 
 ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach((signal) => process.on(signal, () => stopAll(0)));
