@@ -37,8 +37,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    left: -0.75,
-    width: 1.5,
+    left: -1,
+    width: 2,
     backgroundColor: colors.surface,
   },
 });

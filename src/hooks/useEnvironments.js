@@ -9,6 +9,8 @@ import {
 } from '../api/environments.js';
 import { refetchResources } from '../api/queryClient.js';
 import { findById } from '../helpers/collections.js';
+import { resolveEntries } from '../helpers/environments.js';
+import { useZones } from './useZones.js';
 
 const refetchEnvironments = () => refetchResources(['environments']);
 
@@ -33,11 +35,15 @@ export function useEnvironment(installationId, environmentId) {
 
 /** Updates the environment `environmentId`, or creates one when it is undefined. */
 export function useSaveEnvironment(installationId, environmentId) {
+  const { data: zones } = useZones(installationId);
   return useMutation({
-    mutationFn: (fields) =>
-      environmentId
+    mutationFn: ({ name, icon, entries }) => {
+      // Another phone can have deleted a zone since `entries` were edited.
+      const fields = { name, icon, entries: resolveEntries(entries, zones) };
+      return environmentId
         ? updateEnvironment(environmentId, fields)
-        : createEnvironment({ installationId, ...fields }),
+        : createEnvironment({ installationId, ...fields });
+    },
     onSuccess: refetchEnvironments,
   });
 }

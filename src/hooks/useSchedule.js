@@ -1,11 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useNow } from './useNow.js';
-import { useZones } from './useZones.js';
 import { refetchResources } from '../api/queryClient.js';
 import { deleteSchedule, fetchSchedule, fetchSchedules, saveSchedule } from '../api/schedules.js';
 import { findNextChange, getSlotMode } from '../helpers/schedule.js';
 import { resolveInheritedValues } from '../helpers/zoneInheritance.js';
+import { useNow } from './useNow.js';
+import { useZones } from './useZones.js';
 
 /**
  * @typedef {import('../helpers/commands.js').Target} Target

@@ -8,5 +8,6 @@ class EnvironmentLimitReachedError(ApiError):
 
 
 class EnvironmentZoneUnknownError(ApiError):
+    status_code = 404
     code = "environment_zone_unknown"
     message = "One of the zones is not in this installation."

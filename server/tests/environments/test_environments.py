@@ -57,7 +57,7 @@ def test_creation_with_zone_of_another_installation_is_refused(account, installa
 
     response = account.client.post("/environments", json=body)
 
-    assert (response.status_code, response.json()["code"]) == (422, "environment_zone_unknown")
+    assert (response.status_code, response.json()["code"]) == (404, "environment_zone_unknown")
     assert list_environments() == []
 
 

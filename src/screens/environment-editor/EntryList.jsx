@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
-import EntryRow from './EntryRow.jsx';
 import AppText from '../../components/AppText.jsx';
 import SearchField from '../../components/SearchField.jsx';
 import SectionLabel from '../../components/SectionLabel.jsx';
 import { flattenZoneTree, searchZones } from '../../helpers/zoneTree.js';
 import { colors, spacing } from '../../theme.js';
+import EntryRow from './EntryRow.jsx';
 
 const MIN_SEARCHABLE_ZONE_COUNT = 9;
 const SEARCH_DEBOUNCE_MS = 150;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import EntryControls from './EntryControls.jsx';
 import Icon from '../../components/Icon.jsx';
 import ListRow from '../../components/ListRow.jsx';
 import RowDivider from '../../components/RowDivider.jsx';
@@ -13,6 +12,7 @@ import {
 } from '../../helpers/environments.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { colors, modeColors, modeIcons, radii, spacing } from '../../theme.js';
+import EntryControls from './EntryControls.jsx';
 
 function findSharedEntry(entries) {
   return entries.every(({ mode }) => mode === entries[0].mode) ? entries[0] : undefined;

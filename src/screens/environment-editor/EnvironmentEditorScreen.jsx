@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import EnvironmentForm from './EnvironmentForm.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
@@ -8,6 +7,7 @@ import { buildEntry, ENVIRONMENT_SUGGESTIONS, resolveEntries } from '../../helpe
 import { useEnvironment } from '../../hooks/useEnvironments.js';
 import { useZones } from '../../hooks/useZones.js';
 import { sizes } from '../../theme.js';
+import EnvironmentForm from './EnvironmentForm.jsx';
 
 function buildDefaultValues(t, { environment, suggestion, zones }) {
   if (environment) {

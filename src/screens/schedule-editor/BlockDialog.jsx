@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import DayPicker from './DayPicker.jsx';
 import Banner from '../../components/Banner.jsx';
 import ConfirmDialog from '../../components/ConfirmDialog.jsx';
 import DateTimeField from '../../components/DateTimeField.jsx';
@@ -15,6 +14,7 @@ import {
   parseSlotTime,
 } from '../../helpers/scheduleEditing.js';
 import { spacing } from '../../theme.js';
+import DayPicker from './DayPicker.jsx';
 
 const INITIAL_RANGE = { startIndex: parseSlotTime('07:00'), endIndex: parseSlotTime('09:00') };
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import DayPicker from './DayPicker.jsx';
 import ConfirmDialog from '../../components/ConfirmDialog.jsx';
 import ScheduleBar from '../../components/ScheduleBar.jsx';
 import { getDaySlots } from '../../helpers/schedule.js';
 import { copyDay } from '../../helpers/scheduleEditing.js';
+import DayPicker from './DayPicker.jsx';
 
 /** `onConfirm` receives the week with the day copied. */
 export default function CopyDayDialog({ slots, dayIndex, onConfirm, onDismiss }) {

@@ -2,9 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import BlockDialog from './BlockDialog.jsx';
-import CopyDayDialog from './CopyDayDialog.jsx';
-import DayGrid from './DayGrid.jsx';
 import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
@@ -12,20 +9,27 @@ import IconButton from '../../components/IconButton.jsx';
 import { getDaySlots } from '../../helpers/schedule.js';
 import { paintBlock } from '../../helpers/scheduleEditing.js';
 import { colors, spacing } from '../../theme.js';
+import BlockDialog from './BlockDialog.jsx';
+import CopyDayDialog from './CopyDayDialog.jsx';
+import DayGrid from './DayGrid.jsx';
 
-/** The selected day, enlarged. `slots` and the argument of `onChange` are whole weeks. */
-export default function DayCard({ slots, dayIndex, paintMode, onChange }) {
+/** The selected day of `draft`, enlarged. */
+export default function DayCard({ draft, dayIndex, paintMode }) {
   const { t } = useTranslation();
   const day = t(`schedule.days.${dayIndex}`);
   const [openDialog, setOpenDialog] = useState(null);
 
+  function handlePaint(range) {
+    draft.editSlots((slots) => paintBlock(slots, { ...range, mode: paintMode }, [dayIndex]));
+  }
+
   function handleDialogConfirm(editedSlots) {
-    onChange(editedSlots);
+    draft.editSlots(() => editedSlots);
     setOpenDialog(null);
   }
 
   const dialogProps = {
-    slots,
+    slots: draft.slots,
     dayIndex,
     onConfirm: handleDialogConfirm,
     onDismiss: () => setOpenDialog(null),
@@ -52,9 +56,9 @@ export default function DayCard({ slots, dayIndex, paintMode, onChange }) {
       </View>
       <DayGrid
         label={t('schedule.gridLabel', { day })}
-        daySlots={getDaySlots(slots, dayIndex)}
+        daySlots={getDaySlots(draft.slots, dayIndex)}
         paintMode={paintMode}
-        onPaint={(range) => onChange(paintBlock(slots, { ...range, mode: paintMode }, [dayIndex]))}
+        onPaint={handlePaint}
       />
       <AppText variant="fieldLabel" color={colors.textSecondary} style={styles.hint}>
         {t('schedule.paintHint')}

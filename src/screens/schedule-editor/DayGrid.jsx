@@ -3,6 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import AppText from '../../components/AppText.jsx';
+import Icon from '../../components/Icon.jsx';
+import { SLOTS_PER_HOUR } from '../../helpers/schedule.js';
+import { formatTwoDigits } from '../../helpers/scheduleEditing.js';
+import { colors, modeColors, modeIcons, slotColors } from '../../theme.js';
 import {
   CELL_HEIGHT,
   getSelectedRange,
@@ -13,11 +18,6 @@ import {
 } from './gridGeometry.js';
 import RangeTooltip from './RangeTooltip.jsx';
 import { usePaintGesture } from './usePaintGesture.js';
-import AppText from '../../components/AppText.jsx';
-import Icon from '../../components/Icon.jsx';
-import { SLOTS_PER_HOUR } from '../../helpers/schedule.js';
-import { formatTwoDigits } from '../../helpers/scheduleEditing.js';
-import { colors, modeColors, modeIcons, slotColors } from '../../theme.js';
 
 const HOUR_GAP = 3;
 const CELL_RADIUS = 8;

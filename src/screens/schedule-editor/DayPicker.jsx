@@ -2,11 +2,10 @@ import xor from 'lodash/xor.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../components/AppText.jsx';
 import Chip from '../../components/Chip.jsx';
-import Touchable from '../../components/Touchable.jsx';
 import { DAY_INDEXES, WEEKDAY_INDEXES, WEEKEND_INDEXES } from '../../helpers/scheduleEditing.js';
-import { colors, opacities, radii, sizes, spacing } from '../../theme.js';
+import { spacing } from '../../theme.js';
+import DayOption from './DayOption.jsx';
 
 const DAY_GROUPS = { weekdays: WEEKDAY_INDEXES, weekend: WEEKEND_INDEXES, all: DAY_INDEXES };
 
@@ -20,6 +19,7 @@ export default function DayPicker({ dayIndexes, disabledDayIndex, onChange }) {
         {DAY_INDEXES.map((dayIndex) => (
           <DayOption
             key={dayIndex}
+            role="checkbox"
             dayIndex={dayIndex}
             selected={dayIndexes.includes(dayIndex)}
             disabled={dayIndex === disabledDayIndex}
@@ -45,43 +45,9 @@ export default function DayPicker({ dayIndexes, disabledDayIndex, onChange }) {
   );
 }
 
-function DayOption({ dayIndex, selected, disabled, onPress }) {
-  const { t } = useTranslation();
-
-  return (
-    <Touchable
-      role="checkbox"
-      aria-checked={selected}
-      aria-label={t(`schedule.days.${dayIndex}`)}
-      disabled={disabled}
-      style={[styles.day, selected && styles.selectedDay, disabled && styles.disabledDay]}
-      onPress={onPress}
-    >
-      <AppText
-        variant="label"
-        color={selected ? colors.textOnColor : colors.text}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {t(`schedule.shortDays.${dayIndex}`)}
-      </AppText>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   picker: { gap: spacing.tiny },
   days: { flexDirection: 'row', gap: spacing.tiny },
-  day: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: sizes.touchTarget,
-    borderRadius: radii.tile,
-    backgroundColor: colors.surface,
-  },
-  selectedDay: { backgroundColor: colors.accent },
-  disabledDay: { opacity: opacities.disabled },
   groups: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.tiny },
   group: { flexGrow: 1 },
 });

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import Animated, { clamp, useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getSelectedRange, ROW_HEIGHT, SLOTS_PER_ROW } from './gridGeometry.js';
 import AppText from '../../components/AppText.jsx';
 import { formatSlotRange } from '../../helpers/scheduleEditing.js';
 import { colors, radii } from '../../theme.js';
+import { getSelectedRange, ROW_HEIGHT, SLOTS_PER_ROW } from './gridGeometry.js';
 
 const TOOLTIP_WIDTH = 128;
 const TOOLTIP_HEIGHT = 34;

@@ -17,6 +17,7 @@ export default function SaveScheduleButton({ target, targetName, targetMode, dra
   const { sendCommand } = useControl(target);
   const saving = useSaveSchedule(target);
   const [isOfferingAuto, setIsOfferingAuto] = useState(false);
+  const hasDraftFailed = saving.isError && saving.variables === draft.slots;
 
   function handleSaved(_schedule, submittedSlots) {
     draft.markSaved(submittedSlots);
@@ -34,9 +35,7 @@ export default function SaveScheduleButton({ target, targetName, targetMode, dra
 
   return (
     <>
-      <FormError
-        message={draft.hasChanges && saving.error ? getErrorMessage(saving.error) : null}
-      />
+      <FormError message={hasDraftFailed ? getErrorMessage(saving.error) : null} />
       <Button
         label={t('schedule.save')}
         disabled={!draft.hasChanges}

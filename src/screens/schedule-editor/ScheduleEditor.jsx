@@ -1,18 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import DayCard from './DayCard.jsx';
-import SaveScheduleButton from './SaveScheduleButton.jsx';
-import ScheduleMenu from './ScheduleMenu.jsx';
-import ScheduleSource from './ScheduleSource.jsx';
-import { useScheduleDraft } from './useScheduleDraft.js';
-import WeekCard from './WeekCard.jsx';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import ModeSelector from '../../components/ModeSelector.jsx';
 import Screen from '../../components/Screen.jsx';
 import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.jsx';
 import { getDayIndex, getSlotIndex, SLOT_MODES } from '../../helpers/schedule.js';
+import DayCard from './DayCard.jsx';
+import DayTabs from './DayTabs.jsx';
+import SaveScheduleButton from './SaveScheduleButton.jsx';
+import ScheduleMenu from './ScheduleMenu.jsx';
+import ScheduleSource from './ScheduleSource.jsx';
+import { useScheduleDraft } from './useScheduleDraft.js';
+import WeekCard from './WeekCard.jsx';
+
+// Below this height the day precedes the week: a swipe that is meant to scroll a half-hidden grid
+// into view would paint it.
+const MIN_FULL_LAYOUT_HEIGHT = 740;
+
+function useIsShortWindow() {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return height - insets.top - insets.bottom < MIN_FULL_LAYOUT_HEIGHT;
+}
 
 /** `record` is the device, zone or installation that `target` names. */
 export default function ScheduleEditor({ target, record, schedule, onBack }) {
@@ -24,6 +37,8 @@ export default function ScheduleEditor({ target, record, schedule, onBack }) {
   );
   const isInherited = schedule.targetId !== target.targetId;
   const canInherit = Boolean(record.installationId);
+  const isShort = useIsShortWindow();
+  const dayCard = <DayCard draft={draft} dayIndex={dayIndex} paintMode={paintMode} />;
 
   return (
     <Screen
@@ -59,6 +74,8 @@ export default function ScheduleEditor({ target, record, schedule, onBack }) {
       }
     >
       <ConnectionBanner />
+      {isShort && <DayTabs selectedDayIndex={dayIndex} onSelectDay={setDayIndex} />}
+      {isShort && dayCard}
       <WeekCard slots={draft.slots} selectedDayIndex={dayIndex} onSelectDay={setDayIndex}>
         <ScheduleSource
           schedule={schedule}
@@ -66,12 +83,7 @@ export default function ScheduleEditor({ target, record, schedule, onBack }) {
           hasChanges={draft.hasChanges}
         />
       </WeekCard>
-      <DayCard
-        slots={draft.slots}
-        dayIndex={dayIndex}
-        paintMode={paintMode}
-        onChange={draft.setSlots}
-      />
+      {!isShort && dayCard}
       <UnsavedChangesGuard hasChanges={draft.hasChanges} />
     </Screen>
   );

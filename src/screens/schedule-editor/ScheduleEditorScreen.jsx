@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import ScheduleEditor from './ScheduleEditor.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useSchedule } from '../../hooks/useSchedule.js';
+import ScheduleEditor from './ScheduleEditor.jsx';
 
 export default function ScheduleEditorScreen({ navigation, route }) {
   const { t } = useTranslation();

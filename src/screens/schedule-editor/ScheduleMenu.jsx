@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import RemoveScheduleDialog from './RemoveScheduleDialog.jsx';
-import TemplateDialog from './TemplateDialog.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import MenuDialog from '../../components/MenuDialog.jsx';
+import RemoveScheduleDialog from './RemoveScheduleDialog.jsx';
+import TemplateDialog from './TemplateDialog.jsx';
 
 /** The actions that replace the whole week. */
 export default function ScheduleMenu({ target, targetName, draft, isRemovable }) {
@@ -25,7 +25,7 @@ export default function ScheduleMenu({ target, targetName, draft, isRemovable })
   };
 
   function handleTemplateConfirm(slots) {
-    draft.setSlots(slots);
+    draft.editSlots(() => slots);
     closeDialog();
   }
 

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     maxHeight: sizes.row,
     paddingHorizontal: spacing.small,
-    paddingVertical: spacing.tiny,
+    paddingVertical: 3,
     borderRadius: radii.tile,
   },
   selectedRow: { backgroundColor: colors.raised },

@@ -2,8 +2,8 @@ import { Gesture } from 'react-native-gesture-handler';
 import { ReduceMotion, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getSelectedRange, getSlotIndexAtPoint } from './gridGeometry.js';
 import { durations } from '../../theme.js';
+import { getSelectedRange, getSlotIndexAtPoint } from './gridGeometry.js';
 
 // After a release, the selection covers the slots until React has drawn their new mode.
 const SELECTION_HOLD_MS = 450;
@@ -38,6 +38,7 @@ export function usePaintGesture(onPaint) {
     .minDistance(0)
     .maxPointers(1)
     .onBegin((event) => {
+      'worklet';
       moveCursor(event);
       anchorIndex.set(cursorIndex.get());
       opacity.set(1);
@@ -45,6 +46,7 @@ export function usePaintGesture(onPaint) {
     .onUpdate(moveCursor)
     .onEnd(commitSelection)
     .onFinalize(() => {
+      'worklet';
       const fadeOut = withTiming(0, { duration: durations.shortMs });
       opacity.set(withDelay(SELECTION_HOLD_MS, fadeOut, ReduceMotion.Never));
     });

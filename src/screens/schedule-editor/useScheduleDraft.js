@@ -9,15 +9,20 @@ export function useScheduleDraft(savedSlots) {
   const [revisions, setRevisions] = useState([]);
   const slots = revisions.at(-1) ?? savedSlots;
 
+  // Takes a function, because the UI thread can report a second stroke before the first has rendered.
+  function editSlots(getEditedSlots) {
+    setRevisions((current) => {
+      const latestSlots = current.at(-1) ?? savedSlots;
+      const editedSlots = getEditedSlots(latestSlots);
+      return isEqual(editedSlots, latestSlots) ? current : [...current, editedSlots];
+    });
+  }
+
   return {
     slots,
     hasChanges: !isEqual(slots, savedSlots),
     canUndo: revisions.length > 0,
-    setSlots: (editedSlots) => {
-      if (!isEqual(editedSlots, slots)) {
-        setRevisions([...revisions, editedSlots]);
-      }
-    },
+    editSlots,
     undoEdit: () => setRevisions(revisions.slice(0, -1)),
     discardEdits: () => setRevisions([]),
     // Revisions made while the request was in flight stay in the draft.

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import EnvironmentMenu from './EnvironmentMenu.jsx';
 import AppText from '../../../components/AppText.jsx';
 import Badge from '../../../components/Badge.jsx';
 import Card from '../../../components/Card.jsx';
@@ -15,6 +14,7 @@ import {
 import { useApplyEnvironment } from '../../../hooks/useEnvironments.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { colors, radii, spacing } from '../../../theme.js';
+import EnvironmentMenu from './EnvironmentMenu.jsx';
 
 export const TILE_HEIGHT = 168;
 

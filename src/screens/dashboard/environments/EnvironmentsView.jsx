@@ -4,15 +4,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import EnvironmentTile, { TILE_HEIGHT } from './EnvironmentTile.jsx';
-import NewEnvironmentDialog from './NewEnvironmentDialog.jsx';
 import Button from '../../../components/Button.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
+import PullToRefresh from '../../../components/PullToRefresh.jsx';
 import QueryBoundary from '../../../components/QueryBoundary.jsx';
 import Skeleton from '../../../components/Skeleton.jsx';
 import { useEnvironments } from '../../../hooks/useEnvironments.js';
+import { useRefresh } from '../../../hooks/useRecords.js';
 import { useZones } from '../../../hooks/useZones.js';
 import { spacing } from '../../../theme.js';
+import EnvironmentTile, { TILE_HEIGHT } from './EnvironmentTile.jsx';
+import NewEnvironmentDialog from './NewEnvironmentDialog.jsx';
 
 const COLUMN_COUNT = 2;
 
@@ -20,12 +22,17 @@ export default function EnvironmentsView({ installationId }) {
   const navigation = useNavigation();
   const zonesQuery = useZones(installationId);
   const environmentsQuery = useEnvironments(installationId);
+  const refresh = useRefresh();
   const [isCreating, setIsCreating] = useState(false);
   const openEditor = (params) =>
     navigation.navigate('EnvironmentEditor', { installationId, ...params });
 
   return (
-    <ScrollView contentContainerStyle={styles.content} showsVerticalScrollIndicator={false}>
+    <ScrollView
+      contentContainerStyle={styles.content}
+      showsVerticalScrollIndicator={false}
+      refreshControl={<PullToRefresh onRefresh={refresh} />}
+    >
       <QueryBoundary
         query={zonesQuery.data ? environmentsQuery : zonesQuery}
         placeholder={<GridSkeleton />}

@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+
+import { findById } from '../../../src/helpers/collections.js';
+import { createCollectionRoutes } from './heating.js';
+
+/** @returns {import('../../../src/api/schema').Environment} */
+export function buildEnvironment(fields) {
+  return {
+    id: 'environment-1',
+    installationId: 'installation-1',
+    name: 'Night',
+    icon: 'moon',
+    entries: [{ zoneId: 'zone-1', mode: 'eco', setpointC: 20 }],
+    ...fields,
+  };
+}
+
+export function createEnvironmentRoutes(backend) {
+  backend.environments ??= [];
+
+  return {
+    ...createCollectionRoutes(backend, 'environments'),
+    'POST /environments': ({ body }) => {
+      backend.environments.push({ ...body, id: randomUUID() });
+      return backend.environments.at(-1);
+    },
+    'POST /environments/:id/apply': ({ params }) => {
+      for (const { zoneId, ...settings } of findById(backend.environments, params.id).entries) {
+        Object.assign(findById(backend.zones, zoneId), settings);
+      }
+    },
+  };
+}

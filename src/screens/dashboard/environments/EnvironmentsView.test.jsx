@@ -1,0 +1,93 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeBackend } from '../../../../dev/fakes/backend.js';
+import { Refusal } from '../../../../dev/fakes/httpAdapter.js';
+import { buildInstallation, buildZone } from '../../../../dev/fakes/records.js';
+import { buildEnvironment } from '../../../../dev/fakes/routes/environments.js';
+import { pressButton } from '../../../../dev/testing/pressButton.js';
+import { renderApp } from '../../../../dev/testing/render.jsx';
+
+async function openEnvironments(environment = buildEnvironment()) {
+  const backend = createFakeBackend({
+    installations: [buildInstallation()],
+    zones: [buildZone({ mode: 'comfort', setpointC: 21.5 })],
+    environments: [environment],
+  });
+  await renderApp({ path: '/installations/installation-1?view=environments', backend });
+  return backend;
+}
+
+function refuseRoute(backend, routeKey, refusal) {
+  backend.routes[routeKey] = () => Promise.reject(refusal);
+}
+
+test('an environment created from the current settings is active', async () => {
+  const backend = await openEnvironments();
+
+  await pressButton('New environment');
+  await pressButton('Current settings');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Evening');
+  await pressButton('Save environment');
+
+  expect(await screen.findByRole('button', { name: 'Active' })).toHaveTextContent(/Evening/);
+  expect(backend.environments[1].entries).toEqual([
+    { zoneId: 'zone-1', mode: 'comfort', setpointC: 21.5 },
+  ]);
+});
+
+test('an edited entry shows on the tile', async () => {
+  await openEnvironments();
+
+  await pressButton('Options for Night');
+  await pressButton('Edit');
+  await pressButton('Living room');
+  fireEvent.press(screen.getByRole('radio', { name: 'Off' }));
+  await pressButton('Save environment');
+
+  expect(await screen.findByText('1 Off')).toBeOnTheScreen();
+});
+
+test('a refused save shows the reason and keeps the form', async () => {
+  const backend = await openEnvironments();
+  refuseRoute(
+    backend,
+    'POST /environments',
+    new Refusal(409, 'environment_limit_reached', { limit: 100 }),
+  );
+
+  await pressButton('New environment');
+  await pressButton('Away');
+  await pressButton('Save environment');
+
+  expect(await screen.findByText(/up to 100 environments/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Away');
+});
+
+test('a refused application shows the reason and is not active', async () => {
+  const backend = await openEnvironments();
+  refuseRoute(backend, 'POST /environments/:id/apply', new Refusal(404, 'not_found'));
+
+  await pressButton('Night');
+
+  expect(await screen.findByText(/no longer exists/)).toBeOnTheScreen();
+  expect(screen.queryByText('Active')).not.toBeOnTheScreen();
+});
+
+test('deleting the last environment shows the empty state', async () => {
+  await openEnvironments();
+
+  await pressButton('Options for Night');
+  await pressButton('Delete');
+  await screen.findByText('Delete Night?');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Every room in one tap')).toBeOnTheScreen();
+});
+
+test('a tap on an environment without zones opens its editor', async () => {
+  await openEnvironments(buildEnvironment({ entries: [] }));
+
+  await pressButton('Night');
+
+  expect(await screen.findByText('Edit environment')).toBeOnTheScreen();
+});
