@@ -45,6 +45,6 @@ test('an upward swipe that starts on the ring only scrolls the screen', async ({
   const liftFinger = await dragFinger(page, (progress) => ({ x, y: y - 240 * progress }));
   await liftFinger();
 
-  await expect(page.getByRole('button', { name: 'Advanced' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Schedule' })).toBeInViewport();
   await expectDialTarget(page, '26.0 °C');
 });

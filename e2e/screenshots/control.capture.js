@@ -38,7 +38,7 @@ function setUpDevice(heaterOptions, change = () => {}) {
 }
 
 function captureDeviceState(state, capture) {
-  captureScreen(`device-detail-${state}`, { states: [], ...capture });
+  captureDialog(`device-detail-${state}`, capture);
 }
 
 function scheduleComfortInOneHour({ account, installation }) {
@@ -99,7 +99,7 @@ captureDeviceState('queued', {
   setUp: setUpDevice({}),
   prepare: async (context) => {
     await context.page.context().setOffline(true);
-    await context.page.getByText(context.t('connection.offline')).waitFor();
+    await context.page.getByRole('status').getByText(context.t('connection.offline')).waitFor();
     await pressControl('radio', 'modes.eco')(context);
   },
 });

@@ -65,7 +65,7 @@ function BoostOptions({ setpointC, roomTempC, range, nextChange, timeZone, onSta
       <AppText color={colors.textSecondary} style={styles.message}>
         {t('boost.message')}
       </AppText>
-      <Card glowTint={colors.heat} style={styles.setpointCard}>
+      <Card style={styles.setpointCard}>
         <SetpointStepper
           setpointC={boostSetpointC}
           range={range}
@@ -73,7 +73,7 @@ function BoostOptions({ setpointC, roomTempC, range, nextChange, timeZone, onSta
           style={styles.stepper}
         >
           <View aria-live="polite">
-            <TemperatureFigure temperatureC={boostSetpointC} />
+            <TemperatureFigure temperatureC={boostSetpointC} color={colors.accent} />
           </View>
         </SetpointStepper>
       </Card>

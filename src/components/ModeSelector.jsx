@@ -77,8 +77,12 @@ function ModeOption({ mode, isSelected, disabled, inset, onPress }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 5 },
   disabled: { opacity: opacities.disabled },
+  // The options are equally wide, except that a long label widens its option on a narrow phone.
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '17%',
+    paddingHorizontal: 3,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -27,8 +27,8 @@ export default function TemperatureFigure({ temperatureC, variant = 'figure', ..
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 3 },
-  // The padding offsets half of the unit's width, so the digits look centred.
-  dialRow: { paddingLeft: 14 },
+  // The padding offsets part of the unit's width, so the digits look centred.
+  dialRow: { paddingLeft: 6 },
   unit: { marginTop: 4, fontFamily: fonts.medium },
   dialUnit: { marginTop: 9 },
 });

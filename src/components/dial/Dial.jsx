@@ -68,15 +68,14 @@ export default function Dial({
       <GestureDetector gesture={ringGesture} touchAction="pan-y">
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
-      {targetC !== null && (
-        <Thumb
-          gesture={thumbGesture}
-          angle={thumbAngle}
-          color={color}
-          isDraggable={isDraggable}
-          isDragging={isDragging}
-        />
-      )}
+      <Thumb
+        gesture={thumbGesture}
+        angle={thumbAngle}
+        color={color}
+        isVisible={targetC !== null}
+        isDraggable={isDraggable}
+        isDragging={isDragging}
+      />
     </View>
   );
 }
@@ -87,7 +86,8 @@ function RoomDot({ roomTempC, isOnArc }) {
   return <View style={[styles.roomDot, { left: x, top: y, backgroundColor }]} />;
 }
 
-function Thumb({ gesture, angle, color, isDraggable, isDragging }) {
+/** Stays mounted while hidden, so a drag that a mode change interrupts still ends. */
+function Thumb({ gesture, angle, color, isVisible, isDraggable, isDragging }) {
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = getPoint(angle.get(), RING_RADIUS);
     return { transform: [{ translateX: x }, { translateY: y }] };
@@ -102,7 +102,7 @@ function Thumb({ gesture, angle, color, isDraggable, isDragging }) {
     <GestureDetector gesture={gesture}>
       <Animated.View style={[styles.thumbTouchArea, positionStyle]}>
         <Animated.View style={[styles.halo, haloStyle, scaleStyle]}>
-          <View style={[styles.thumb, !isDraggable && styles.fixedThumb]} />
+          {isVisible && <View style={[styles.thumb, !isDraggable && styles.fixedThumb]} />}
         </Animated.View>
       </Animated.View>
     </GestureDetector>
@@ -136,5 +136,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   thumb: { width: 24, height: 24, borderRadius: radii.round, backgroundColor: colors.thumb },
-  fixedThumb: { width: 10, height: 10 },
+  fixedThumb: { width: 10, height: 10, opacity: opacities.pressed },
 });

@@ -20,7 +20,7 @@ export default function DialReadout({ heading, targetC, detail, color, isQueued,
       </View>
       <View aria-hidden style={styles.figure}>
         {targetC === null ? (
-          <Icon name="power" size={typography.dial.fontSize} color={colors.textSecondary} />
+          <Icon name="radiator-off" size={56} color={colors.textSecondary} />
         ) : (
           <TemperatureFigure
             variant="dial"

@@ -58,7 +58,7 @@ function DeviceControls({ device }) {
         <DeviceReadings device={device} />
         {device.individual && <IndividualBanner device={device} />}
         {!device.zoneId && <UnassignedBanner device={device} />}
-        {device.installationId && (
+        {device.online && device.installationId && (
           <TodayScheduleCard
             status={schedule}
             mode={device.mode}

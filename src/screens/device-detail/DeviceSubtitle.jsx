@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
+import Icon from '../../components/Icon.jsx';
 import { useConnectionState } from '../../hooks/useConnectionState.js';
 import { useZone } from '../../hooks/useZones.js';
-import { colors } from '../../theme.js';
+import { colors, spacing } from '../../theme.js';
 
+const SEPARATOR = '\u00A0· ';
+
+/** Always one line: a tap on + can add "Individual", and a second line would move that button. */
 export default function DeviceSubtitle({ device }) {
   const { t } = useTranslation();
   const { data: zone } = useZone(device.zoneId);
@@ -12,25 +17,50 @@ export default function DeviceSubtitle({ device }) {
   const { isStale } = useConnectionState();
 
   return (
-    <AppText variant="caption" color={colors.textSecondary}>
-      {device.zoneId ? zone?.name : t('common.unassigned')}
-      {device.online && !isStale && (
-        <StateLabel label={t('common.online')} color={colors.success} />
+    <View style={styles.row}>
+      <AppText
+        variant="caption"
+        color={colors.textSecondary}
+        numberOfLines={1}
+        style={styles.zoneName}
+      >
+        {device.zoneId ? zone?.name : t('common.unassigned')}
+      </AppText>
+      <AppText
+        variant="caption"
+        color={colors.textSecondary}
+        numberOfLines={1}
+        style={styles.states}
+      >
+        {device.online && !isStale && (
+          <StateLabel label={t('common.online')} color={colors.success} />
+        )}
+        {!device.online && <StateLabel label={t('common.offline')} color={colors.danger} />}
+        {device.individual && <StateLabel label={t('common.individual')} color={colors.info} />}
+      </AppText>
+      {device.lock && (
+        <View accessible role="img" aria-label={t('deviceDetail.locked')} style={styles.lock}>
+          <Icon name="lock" size={13} color={colors.textSecondary} />
+        </View>
       )}
-      {!device.online && <StateLabel label={t('common.offline')} color={colors.danger} />}
-      {device.individual && <StateLabel label={t('common.individual')} color={colors.info} />}
-      {device.lock && <StateLabel label={t('deviceDetail.locked')} color={colors.textSecondary} />}
-    </AppText>
+    </View>
   );
 }
 
 function StateLabel({ label, color }) {
   return (
     <>
-      {' · '}
+      {SEPARATOR}
       <AppText variant="caption" color={color}>
         {label}
       </AppText>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  zoneName: { flexShrink: 1 },
+  states: { flexShrink: 0, maxWidth: '75%' },
+  lock: { marginLeft: spacing.tiny },
+});

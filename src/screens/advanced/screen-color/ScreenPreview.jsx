@@ -7,7 +7,7 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { getScreenColorName } from '../../../helpers/screenColor.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { applyOpacity, colors } from '../../../theme.js';
+import { applyOpacity, colors, opacities } from '../../../theme.js';
 import ControlPanel, { SCREEN_SIZE } from './ControlPanel.jsx';
 import RadiatorBody from './RadiatorBody.jsx';
 import ScreenFace from './ScreenFace.jsx';
@@ -42,7 +42,10 @@ export default function ScreenPreview({ device, color, targetC, timeZone }) {
 
   return (
     <View accessible role="img" aria-label={label} style={styles.preview}>
-      <View style={styles.drawing}>
+      <View
+        needsOffscreenAlphaCompositing
+        style={[styles.drawing, !device.online && styles.offline]}
+      >
         <Svg
           width={CANVAS_WIDTH}
           height={DRAWING_HEIGHT}
@@ -89,6 +92,7 @@ export default function ScreenPreview({ device, color, targetC, timeZone }) {
 const styles = StyleSheet.create({
   preview: { alignItems: 'center', overflow: 'hidden' },
   drawing: { width: DRAWING_WIDTH, height: DRAWING_HEIGHT },
+  offline: { opacity: opacities.disabled },
   canvas: { position: 'absolute', left: -GLOW_MARGIN },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 30 },
 });
