@@ -53,7 +53,7 @@ class SocketClient:
 
     async def _connect(self):
         outcome = asyncio.get_running_loop().create_future()
-        self._client = socketio.AsyncClient(reconnection=False, handle_sigint=False)
+        self._client = socketio.AsyncClient(reconnection=False, handle_sigint=False, request_timeout=TIMEOUT_SECONDS)
         self._client.on("*", self._handle_event, self._namespace)
         self._client.on("connect", partial(outcome.set_result, None), self._namespace)
         self._client.on("connect_error", outcome.set_result, self._namespace)
