@@ -56,6 +56,20 @@ captureDialog('delete-data', {
   prepare: ({ page, t }) => pressButton(page, t('deleteData.title')),
 });
 
+captureDialog('sign-out', {
+  setUp: async ({ account, addHeater }) => {
+    const installation = await account.createInstallation();
+    await addHeater({ installation });
+    return `/installations/${installation.id}`;
+  },
+  prepare: async ({ page, t }) => {
+    await page.context().setOffline(true);
+    await page.getByRole('radio', { name: t('modes.eco') }).click();
+    await page.getByRole('tab', { name: t('tabs.Settings') }).click();
+    await pressButton(page, t('settings.signOut'));
+  },
+});
+
 captureDialog('notification', {
   setUp: async ({ account, addHeater }) => {
     const installation = await account.createInstallation({ name: 'Casa Aurora' });

@@ -19,7 +19,7 @@ export async function signIn(credentials) {
 }
 
 /**
- * @param {{code: string, codeVerifier: string, redirectUri: string}} authorization
+ * @param {import('./schema').CodeExchangeRequest} authorization
  * @returns {Promise<Tokens>}
  */
 export async function exchangeAuthorizationCode(authorization) {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { DeviceEventEmitter, Keyboard } from 'react-native';
 
-import { renderWithServices } from '../../dev/testing/render.jsx';
+import { pressByRole, renderWithServices } from '../../dev/testing/render.jsx';
 import AccessibilityLayer from './AccessibilityLayer.jsx';
 import AppDialog from './AppDialog.jsx';
 import Button from './Button.jsx';
@@ -21,13 +21,9 @@ function NestedDialogs() {
   );
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 beforeEach(async () => {
   renderWithServices(<NestedDialogs />);
-  await pressButton('Open form');
+  await pressByRole('button', 'Open form');
 });
 
 test('hides the screen from screen readers while it is visible', () => {
@@ -35,13 +31,13 @@ test('hides the screen from screen readers while it is visible', () => {
 });
 
 test('exposes only the top dialog to screen readers', async () => {
-  await pressButton('Open picker');
+  await pressByRole('button', 'Open picker');
 
   expect(screen.getByRole('heading')).toHaveTextContent('Picker');
 });
 
 test('the back button dismisses only the top dialog', async () => {
-  await pressButton('Open picker');
+  await pressByRole('button', 'Open picker');
 
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 

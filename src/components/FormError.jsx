@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import Banner from './Banner.jsx';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import Banner from './Banner.jsx';
 
 /** The reason why a submission failed. Renders nothing without a `message`. */
 export default function FormError({ message, onRetry }) {

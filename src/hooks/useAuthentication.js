@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useServices } from './useServices.js';
 import {
   exchangeAuthorizationCode,
   requestPasswordReset,
@@ -11,6 +10,7 @@ import {
 import { requestAuthorizationCode } from '../services/hostedLogin.js';
 import { endSession, getTokens, startSession } from '../stores/authentication.js';
 import { usePreferencesStore } from '../stores/preferences.js';
+import { useServices } from './useServices.js';
 
 /** Returns a mutation that takes `{email, password}`. */
 export function useSignIn() {

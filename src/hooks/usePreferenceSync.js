@@ -1,8 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useAccount } from './useAccount.js';
-import { useServices } from './useServices.js';
 import { updateAccount } from '../api/account.js';
 import { isOutageError } from '../api/errors.js';
 import { queryClient, refetchResources } from '../api/queryClient.js';
@@ -13,6 +11,8 @@ import {
 } from '../stores/pendingPreferences.js';
 import { setPreferences } from '../stores/preferences.js';
 import { showError } from '../stores/toast.js';
+import { useAccount } from './useAccount.js';
+import { useServices } from './useServices.js';
 
 const MAX_RETRY_COUNT = 1;
 

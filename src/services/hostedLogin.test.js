@@ -1,6 +1,6 @@
 import { createHash, randomFillSync } from 'node:crypto';
 
-import { requireNativeModule } from 'expo';
+import * as Crypto from 'expo-crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { requestAuthorizationCode } from './hostedLogin.js';
@@ -8,10 +8,9 @@ import { requestAuthorizationCode } from './hostedLogin.js';
 jest.mock('expo-web-browser');
 
 // jest-expo replaces the native functions with ones that return nothing.
-const nativeCrypto = requireNativeModule('ExpoCrypto');
-jest.spyOn(nativeCrypto, 'getRandomValues').mockImplementation(randomFillSync);
+jest.spyOn(Crypto, 'getRandomValues').mockImplementation(randomFillSync);
 jest
-  .spyOn(nativeCrypto, 'digestStringAsync')
+  .spyOn(Crypto, 'digestStringAsync')
   .mockImplementation(async (algorithm, text, { encoding }) =>
     createHash(algorithm).update(text).digest(encoding),
   );

@@ -2,20 +2,15 @@ import { updateAccount } from '../api/account.js';
 import { apiClient } from '../api/client.js';
 
 /**
- * @typedef {object} PushMessage
- * @property {string} [id] Assigned on delivery.
- * @property {'device_offline' | 'low_temperature'} kind
- * @property {string | null} installationId
- * @property {string | null} installationName
- * @property {string[]} deviceIds
- * @property {string | null} deviceName Set when the message is about one device.
+ * @typedef {import('../api/schema').Notification} Notification
+ * @typedef {import('../api/schema').NotificationMessage} NotificationMessage
  *
  * @typedef {object} PushService
  * @property {(token?: string) => Promise<void>} register Enables delivery to the signed-in account.
  *   `token` is the device token, for a transport that has one.
- * @property {(handler: (message: PushMessage) => void) => () => void} onMessage Returns the
+ * @property {(handler: (message: Notification) => void) => () => void} onMessage Returns the
  *   unsubscribe function.
- * @property {(userId: string, message: PushMessage) => Promise<void>} send
+ * @property {(userId: string, message: NotificationMessage) => Promise<void>} send
  */
 
 /**

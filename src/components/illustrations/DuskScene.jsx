@@ -2,8 +2,8 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import Building from './Building.jsx';
 import { colors } from '../../theme.js';
+import Building from './Building.jsx';
 
 // The scene is wider than any screen and is cropped at both sides of the building, at x = 195.
 const SCENE_LEFT = -705;

@@ -18,7 +18,12 @@ export default function IconIllustration({ icon, color }) {
 
   return (
     <View aria-hidden style={styles.container}>
-      <Svg viewBox={`${-RADIUS} ${-RADIUS} ${SIZE} ${SIZE}`} style={StyleSheet.absoluteFill}>
+      <Svg
+        width={SIZE}
+        height={SIZE}
+        viewBox={`${-RADIUS} ${-RADIUS} ${SIZE} ${SIZE}`}
+        style={StyleSheet.absoluteFill}
+      >
         <Defs>
           <RadialGradient id={gradientId}>
             <Stop offset={0} stopColor={color} stopOpacity={opacities.glow} />

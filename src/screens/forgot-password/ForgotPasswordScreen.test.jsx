@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { submitForm } from '../../../dev/testing/forms.js';
-import { renderApp } from '../../../dev/testing/render.jsx';
+import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
+
+jest.useFakeTimers();
 
 test('requests a link for the address typed on Sign in', async () => {
   const { backend } = await renderApp({ path: '/sign-in', isSignedIn: false });
   await submitForm({ 'E-mail': 'name@example.com' }, 'Forgot password?');
 
-  await submitForm({}, 'Send link');
+  await pressByRole('button', 'Send link');
 
   expect(await screen.findByText(/If name@example.com has an account/)).toBeOnTheScreen();
   expect(backend.requests).toMatchObject([

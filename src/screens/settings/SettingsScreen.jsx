@@ -2,18 +2,18 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import AccountCard from './AccountCard.jsx';
-import DeleteDataRow from './DeleteDataRow.jsx';
-import LanguageRow from './LanguageRow.jsx';
-import NotificationsRow from './NotificationsRow.jsx';
-import SignOutRow from './SignOutRow.jsx';
-import UnitRow from './UnitRow.jsx';
 import AppText from '../../components/AppText.jsx';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
 import RowGroup from '../../components/RowGroup.jsx';
 import Screen from '../../components/Screen.jsx';
 import SectionLabel from '../../components/SectionLabel.jsx';
 import { colors, spacing } from '../../theme.js';
+import AccountCard from './AccountCard.jsx';
+import DeleteDataRow from './DeleteDataRow.jsx';
+import LanguageRow from './LanguageRow.jsx';
+import NotificationsRow from './NotificationsRow.jsx';
+import SignOutRow from './SignOutRow.jsx';
+import UnitRow from './UnitRow.jsx';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();

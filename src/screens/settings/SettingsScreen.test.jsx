@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { Refusal } from '../../../dev/fakes/httpAdapter.js';
@@ -6,18 +6,16 @@ import { createFakePushService } from '../../../dev/fakes/push.js';
 import { TEST_PASSWORD } from '../../../dev/fakes/routes/account.js';
 import { submitForm } from '../../../dev/testing/forms.js';
 import { setNetworkAvailable } from '../../../dev/testing/network.js';
-import { renderApp } from '../../../dev/testing/render.jsx';
+import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
 import { enqueueCommand } from '../../stores/pendingCommands.js';
 import { usePendingPreferencesStore } from '../../stores/pendingPreferences.js';
+
+jest.useFakeTimers();
 
 async function renderSettings(options) {
   const result = await renderApp({ path: '/settings', ...options });
   await screen.findByText('name@example.com');
   return result;
-}
-
-function pressText(text) {
-  return act(async () => fireEvent.press(screen.getByText(text)));
 }
 
 function setOnline(backend, isOnline) {
@@ -30,8 +28,8 @@ describe('preferences', () => {
     const { backend } = await renderSettings();
     await setOnline(backend, false);
 
-    await pressText('Language');
-    await pressText('Deutsch');
+    await pressByRole('button', 'Language');
+    await pressByRole('radio', 'Deutsch');
 
     expect(screen.getByText('Sprache')).toBeOnTheScreen();
   });
@@ -39,8 +37,8 @@ describe('preferences', () => {
   test('changes made offline reach the account on reconnection', async () => {
     const { backend } = await renderSettings();
     await setOnline(backend, false);
-    fireEvent.press(screen.getByRole('switch'));
-    await pressText('°F');
+    await pressByRole('switch', 'Notifications');
+    await pressByRole('radio', '°F');
 
     await setOnline(backend, true);
 
@@ -62,7 +60,7 @@ describe('preferences', () => {
     const { backend } = await renderSettings();
     backend.routes['PATCH /account'] = () => Promise.reject(new Refusal(500, 'internal_error'));
 
-    await pressText('°F');
+    await pressByRole('radio', '°F');
 
     expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: '°C' })).toBeChecked();
@@ -75,7 +73,7 @@ describe('switching notifications on', () => {
     backend.account.notificationsEnabled = false;
     const push = createFakePushService({ userId: backend.account.id, registrationError });
     await renderSettings({ backend, services: { push } });
-    fireEvent.press(screen.getByRole('switch'));
+    await pressByRole('switch', 'Notifications');
     return backend;
   }
 
@@ -98,7 +96,7 @@ describe('signing out', () => {
   test('revokes the refresh token', async () => {
     const { backend } = await renderSettings();
 
-    await pressText('Sign out');
+    await pressByRole('button', 'Sign out');
 
     await screen.findByText('Sign in');
     const request = backend.requests.find(({ path }) => path === '/auth/logout');
@@ -108,9 +106,9 @@ describe('signing out', () => {
   test('while offline discards the tokens and the pending preferences', async () => {
     const { backend, services } = await renderSettings();
     await setOnline(backend, false);
-    await pressText('°F');
+    await pressByRole('radio', '°F');
 
-    await pressText('Sign out');
+    await pressByRole('button', 'Sign out');
 
     await screen.findByText('Sign in');
     expect(await services.tokenStorage.loadTokens()).toBeNull();
@@ -122,7 +120,7 @@ describe('signing out', () => {
     await setOnline(backend, false);
     act(() => enqueueCommand({ targetType: 'device', targetId: 'device-1' }, { setpointC: 21 }));
 
-    await pressText('Sign out');
+    await pressByRole('button', 'Sign out');
 
     expect(screen.getByText('1 change hasn’t been sent yet and will be lost.')).toBeOnTheScreen();
   });
@@ -131,7 +129,7 @@ describe('signing out', () => {
 describe('deleting the data', () => {
   test('a wrong password is reported and deletes nothing', async () => {
     const { backend } = await renderSettings();
-    await pressText('Delete my data');
+    await pressByRole('button', 'Delete my data');
 
     await submitForm({ Password: 'wrong' }, 'Delete');
 
@@ -141,7 +139,7 @@ describe('deleting the data', () => {
 
   test('the right password deletes the account and signs out', async () => {
     const { backend } = await renderSettings();
-    await pressText('Delete my data');
+    await pressByRole('button', 'Delete my data');
 
     await submitForm({ Password: TEST_PASSWORD }, 'Delete');
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import ListRow from '../../components/ListRow.jsx';
 import SegmentedControl from '../../components/SegmentedControl.jsx';
@@ -24,8 +25,14 @@ export default function UnitRow() {
           options={UNIT_OPTIONS}
           value={unit}
           onChange={(value) => changePreferences({ unit: value })}
+          style={styles.control}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Yoga would otherwise give a container of growing children the whole width of the row.
+  control: { width: 112 },
+});

@@ -2,9 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '../../../dev/fakes/routes/account.js';
 import { submitForm } from '../../../dev/testing/forms.js';
-import { renderApp } from '../../../dev/testing/render.jsx';
+import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
 import { requestAuthorizationCode } from '../../services/hostedLogin.js';
 
+jest.useFakeTimers();
 jest.mock('../../services/hostedLogin.js');
 
 const CREDENTIALS = { 'E-mail': ' Name@Example.com ', Password: TEST_PASSWORD };
@@ -55,7 +56,7 @@ test('closing the browser of the hosted login shows no error', async () => {
   requestAuthorizationCode.mockResolvedValue(null);
   const { backend } = await renderSignIn();
 
-  await submitForm({}, 'Sign in with your browser');
+  await pressByRole('button', 'Sign in with your browser');
 
   await waitFor(() => expect(screen.queryByRole('button', { busy: true })).toBeNull());
   expect(requestAuthorizationCode).toHaveBeenCalledTimes(1);
