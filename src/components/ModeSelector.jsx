@@ -31,7 +31,7 @@ export default function ModeSelector({
     <View
       role="radiogroup"
       aria-label={t('thermostat.mode')}
-      style={[styles.row, disabled && styles.disabled]}
+      style={[styles.row, inset && styles.insetRow, disabled && styles.disabled]}
     >
       {modes.map((mode) => (
         <ModeOption
@@ -75,14 +75,11 @@ function ModeOption({ mode, isSelected, disabled, inset, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 5 },
+  row: { flexDirection: 'row', gap: 6 },
+  insetRow: { gap: 5, marginHorizontal: -spacing.tiny },
   disabled: { opacity: opacities.disabled },
-  // The options are equally wide, except that a long label widens its option on a narrow phone.
   option: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '17%',
-    paddingHorizontal: 3,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
@@ -92,6 +89,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   insetOption: { backgroundColor: colors.background },
-  label: { letterSpacing: -0.15 },
+  label: { letterSpacing: -0.25 },
   selectedLabel: { fontFamily: fonts.bold },
 });

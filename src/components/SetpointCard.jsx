@@ -69,7 +69,7 @@ export default function SetpointCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingTop: spacing.gap },
+  card: { gap: 10, paddingVertical: spacing.gap },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   readout: { flex: 1 },
   // As tall as the badge, so the buttons do not move when it appears.

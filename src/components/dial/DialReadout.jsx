@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, typography } from '../../theme.js';
 import AppText from '../AppText.jsx';
-import Icon from '../Icon.jsx';
 import QueuedBadge from '../QueuedBadge.jsx';
 import TemperatureFigure from '../TemperatureFigure.jsx';
 
@@ -11,6 +11,8 @@ const LINE_PROPS = { maxFontSizeMultiplier: 1.2, numberOfLines: 1, adjustsFontSi
 
 /** The text inside the ring. The Queued badge replaces `detail`. */
 export default function DialReadout({ heading, targetC, detail, color, isQueued, disabled }) {
+  const { t } = useTranslation();
+
   return (
     <View style={styles.readout}>
       <View style={styles.line}>
@@ -20,7 +22,9 @@ export default function DialReadout({ heading, targetC, detail, color, isQueued,
       </View>
       <View aria-hidden style={styles.figure}>
         {targetC === null ? (
-          <Icon name="radiator-off" size={56} color={colors.textSecondary} />
+          <AppText variant="figure" color={colors.textSecondary} allowFontScaling={false}>
+            {t('modes.off')}
+          </AppText>
         ) : (
           <TemperatureFigure
             variant="dial"

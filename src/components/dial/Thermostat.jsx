@@ -25,6 +25,28 @@ const OVERRIDE_COLORS = {
   boost: colors.heat,
 };
 
+function getHeading(t, { reason, mode, slotMode, targetC, heading }) {
+  if (reason === 'window') {
+    return t('deviceStatus.windowOpen');
+  }
+  if (reason === 'boost') {
+    return t('boost.title');
+  }
+  if (reason === 'holiday') {
+    return t('holiday.title');
+  }
+  if (heading) {
+    return heading;
+  }
+  if (mode === 'off') {
+    return t('thermostat.notHeating');
+  }
+  if (mode === 'auto' && targetC !== null) {
+    return `${t('modes.auto')} · ${t(`modes.${slotMode}`)}`;
+  }
+  return t(`modes.${mode}`);
+}
+
 /**
  * The dial with − and +, the modes and a caption, for a device or an installation.
  *
@@ -74,13 +96,7 @@ export default function Thermostat({
   const isEditable = !disabled && isSetpointEditable(mode);
   const isDraggable = isEditable && ['mode', 'schedule'].includes(editedTarget.reason);
   const color = disabled ? colors.track : (OVERRIDE_COLORS[reason] ?? modeColors[mode]);
-  const headings = {
-    window: t('deviceStatus.windowOpen'),
-    boost: t('boost.title'),
-    holiday: t('holiday.title'),
-    schedule: heading ?? `${t('modes.auto')} · ${t(`modes.${slotMode}`)}`,
-    mode: heading ?? t(`modes.${mode}`),
-  };
+  const displayedHeading = getHeading(t, { reason, mode, slotMode, targetC, heading });
 
   function handleAccessibilityAction({ nativeEvent }) {
     onSetpointChange(stepSetpoint(setpointC, STEP_COUNTS[nativeEvent.actionName], { unit, range }));
@@ -98,7 +114,7 @@ export default function Thermostat({
             targetC === null ? t('modes.off') : `${formatSetpointNumber(targetC)} ${unitSymbol}`
           }
           aria-disabled={!isEditable}
-          accessibilityHint={isQueued ? t('common.queued') : headings[reason]}
+          accessibilityHint={isQueued ? t('common.queued') : displayedHeading}
           accessibilityActions={STEP_ACTIONS}
           onAccessibilityAction={isEditable ? handleAccessibilityAction : undefined}
         >
@@ -113,7 +129,7 @@ export default function Thermostat({
           >
             {settings.hotelMode && <HotelRangeMark />}
             <DialReadout
-              heading={headings[reason]}
+              heading={displayedHeading}
               targetC={targetC}
               detail={reason === 'boost' ? formatTimeLeft(settings.boost.endsAt, now) : detail}
               color={color}

@@ -12,7 +12,7 @@ import DeviceFacts from './DeviceFacts.jsx';
 import DeviceSetupRows from './DeviceSetupRows.jsx';
 import FunctionSwitches from './FunctionSwitches.jsx';
 import RemoveDeviceRow from './RemoveDeviceRow.jsx';
-import ScreenColorCard from './screen-color/ScreenColorCard.jsx';
+import ScreenColorCard from './ScreenColorCard.jsx';
 
 export default function AdvancedScreen({ navigation, route }) {
   const { deviceId } = route.params;

@@ -1,9 +1,8 @@
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
-import Card from '../../components/Card.jsx';
 import Icon from '../../components/Icon.jsx';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { colors, opacities, sizes, spacing } from '../../theme.js';
@@ -22,7 +21,7 @@ export default function BrightnessSlider({ brightnessPct, disabled, onChange }) 
   }
 
   return (
-    <Card aria-disabled={disabled} style={[styles.card, disabled && styles.disabled]}>
+    <View aria-disabled={disabled} style={[styles.row, disabled && styles.disabled]}>
       <Icon name="brightness-6" color={colors.textSecondary} />
       <Slider
         accessibilityLabel={t('deviceDetail.brightness')}
@@ -41,12 +40,18 @@ export default function BrightnessSlider({ brightnessPct, disabled, onChange }) 
       <AppText variant="link" aria-hidden style={styles.value}>
         {formatPercent(brightnessPct)}
       </AppText>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.small, paddingVertical: 6 },
+  row: {
+    paddingHorizontal: spacing.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingVertical: 6,
+  },
   disabled: { opacity: opacities.disabled },
   slider: { flex: 1, height: sizes.touchTarget, marginLeft: spacing.tiny },
   value: { minWidth: 42, textAlign: 'right' },

@@ -10,7 +10,7 @@ export default function DeviceColumns({ dial, children }) {
 
   return (
     <View style={isWide ? styles.row : styles.stack}>
-      <View style={columnStyle}>{dial}</View>
+      <View style={[columnStyle, isWide && styles.dialColumn]}>{dial}</View>
       <View style={columnStyle}>{children}</View>
     </View>
   );
@@ -20,4 +20,6 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.gap },
   row: { flexDirection: 'row', gap: spacing.large },
   column: { flex: 1 },
+  // A fixed offset, because centring would move the dial whenever a banner appears beside it.
+  dialColumn: { paddingTop: 3 * spacing.large },
 });

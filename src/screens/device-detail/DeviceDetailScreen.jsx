@@ -10,11 +10,11 @@ import TodayScheduleCard from '../../components/TodayScheduleCard.jsx';
 import { useDeviceControl } from '../../hooks/useDeviceControl.js';
 import { useDevice } from '../../hooks/useDevices.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
-import BrightnessSlider from './BrightnessSlider.jsx';
 import DeviceBoostButton from './DeviceBoostButton.jsx';
 import DeviceColumns from './DeviceColumns.jsx';
 import DeviceLinks from './DeviceLinks.jsx';
 import DeviceReadings from './DeviceReadings.jsx';
+import DeviceScreenCard from './DeviceScreenCard.jsx';
 import DeviceSkeleton from './DeviceSkeleton.jsx';
 import DeviceSubtitle from './DeviceSubtitle.jsx';
 import DeviceThermostat from './DeviceThermostat.jsx';
@@ -47,7 +47,7 @@ export default function DeviceDetailScreen({ navigation, route }) {
 
 function DeviceControls({ device }) {
   const navigation = useNavigation();
-  const { target, schedule, sendDebouncedCommand } = useDeviceControl(device);
+  const { target, schedule } = useDeviceControl(device);
 
   // The banners that a tap can show or hide are below the dial, so that − and + never move.
   return (
@@ -65,11 +65,7 @@ function DeviceControls({ device }) {
             onPress={() => navigation.navigate('ScheduleEditor', target)}
           />
         )}
-        <BrightnessSlider
-          brightnessPct={device.brightnessPct}
-          disabled={!device.online}
-          onChange={(brightnessPct) => sendDebouncedCommand({ brightnessPct })}
-        />
+        <DeviceScreenCard device={device} />
         <DeviceLinks target={target} />
       </DeviceColumns>
     </>

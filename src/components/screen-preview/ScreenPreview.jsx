@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
-import { getScreenColorName } from '../../../helpers/screenColor.js';
-import { useFormatters } from '../../../hooks/useFormatters.js';
-import { useNow } from '../../../hooks/useNow.js';
-import { applyOpacity, colors, opacities } from '../../../theme.js';
+import { getScreenColorName } from '../../helpers/screenColor.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useNow } from '../../hooks/useNow.js';
+import { applyOpacity, colors, opacities } from '../../theme.js';
 import ControlPanel, { SCREEN_SIZE } from './ControlPanel.jsx';
 import RadiatorBody from './RadiatorBody.jsx';
 import ScreenFace from './ScreenFace.jsx';

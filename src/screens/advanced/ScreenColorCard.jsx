@@ -2,24 +2,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText.jsx';
-import Button from '../../../components/Button.jsx';
-import ButtonRow from '../../../components/ButtonRow.jsx';
-import Card from '../../../components/Card.jsx';
-import SwitchRow from '../../../components/SwitchRow.jsx';
+import AppText from '../../components/AppText.jsx';
+import Button from '../../components/Button.jsx';
+import ButtonRow from '../../components/ButtonRow.jsx';
+import Card from '../../components/Card.jsx';
+import ScreenPreview from '../../components/screen-preview/ScreenPreview.jsx';
+import SwitchRow from '../../components/SwitchRow.jsx';
 import {
   getCustomScreenColor,
   getHue,
   getScreenColorName,
   SCREEN_COLORS,
-} from '../../../helpers/screenColor.js';
-import { useControl } from '../../../hooks/useControl.js';
-import { useDeviceControl } from '../../../hooks/useDeviceControl.js';
-import { useZone } from '../../../hooks/useZones.js';
-import { colors, spacing } from '../../../theme.js';
+} from '../../helpers/screenColor.js';
+import { useControl } from '../../hooks/useControl.js';
+import { useDeviceControl } from '../../hooks/useDeviceControl.js';
+import { useZone } from '../../hooks/useZones.js';
+import { colors, spacing } from '../../theme.js';
 import ColorSwatches from './ColorSwatches.jsx';
 import HueSlider from './HueSlider.jsx';
-import ScreenPreview from './ScreenPreview.jsx';
 
 /** Previews a candidate colour on a drawing of the device. Only Apply sends a command. */
 export default function ScreenColorCard({ device }) {

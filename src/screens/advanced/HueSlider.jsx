@@ -3,8 +3,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { HUE_SPECTRUM, MAX_HUE } from '../../../helpers/screenColor.js';
-import { colors, radii, sizes } from '../../../theme.js';
+import { HUE_SPECTRUM, MAX_HUE } from '../../helpers/screenColor.js';
+import { colors, radii, sizes } from '../../theme.js';
 
 export default function HueSlider({ hue, disabled, onChange }) {
   const { t } = useTranslation();

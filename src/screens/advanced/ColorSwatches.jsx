@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import Icon from '../../../components/Icon.jsx';
-import Touchable from '../../../components/Touchable.jsx';
-import { getCustomScreenColor, MAX_HUE, SCREEN_COLORS } from '../../../helpers/screenColor.js';
-import { colors, opacities, radii, sizes } from '../../../theme.js';
+import Icon from '../../components/Icon.jsx';
+import Touchable from '../../components/Touchable.jsx';
+import { getCustomScreenColor, MAX_HUE, SCREEN_COLORS } from '../../helpers/screenColor.js';
+import { colors, opacities, radii, sizes } from '../../theme.js';
 
 const COLOR_NAMES = [...Object.keys(SCREEN_COLORS), 'custom'];
 const WHEEL_HUES = range(0, MAX_HUE, 6);

@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 
-import AppText from '../../../components/AppText.jsx';
-import Icon from '../../../components/Icon.jsx';
-import { getScreenAppearance } from '../../../helpers/screenColor.js';
-import { fonts } from '../../../theme.js';
+import { getScreenAppearance } from '../../helpers/screenColor.js';
+import { fonts } from '../../theme.js';
+import AppText from '../AppText.jsx';
+import Icon from '../Icon.jsx';
 import { SCREEN_SIZE } from './ControlPanel.jsx';
 
 /** The lit screen of the drawing. Its text is part of the picture and ignores the system's size. */
