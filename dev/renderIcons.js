@@ -25,7 +25,8 @@ const IMAGES = [
 function createHtml(logoSvg, { logoScale, background = 'none', filter = 'none' }) {
   return `<!doctype html>
     <style>
-      body { display: grid; place-items: center; height: 100vh; margin: 0; background: ${background} }
+      html { background: ${background} }
+      body { display: grid; place-items: center; height: 100vh; margin: 0 }
       svg { width: ${logoScale * 100}%; filter: ${filter} }
     </style>
     ${logoSvg}`;

@@ -7,7 +7,7 @@ import IconButton from './IconButton.jsx';
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-/** A masked form field. `isNew` enforces the minimum length and lets autofill suggest a password. */
+/** A masked field. `isNew` enforces the minimum length and lets autofill suggest a password. */
 export default function PasswordField({ isNew = false, ...fieldProps }) {
   const { t } = useTranslation();
   const [isMasked, setIsMasked] = useState(true);
