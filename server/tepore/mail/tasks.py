@@ -43,6 +43,7 @@ def requeue_undelivered_mails() -> None:
 
 
 async def _send_message(message: EmailMessage, recipient: str) -> None:
+    uses_implicit_tls = settings.smtp_port == IMPLICIT_TLS_PORT
     await aiosmtplib.send(
         message,
         recipients=[recipient],
@@ -50,6 +51,8 @@ async def _send_message(message: EmailMessage, recipient: str) -> None:
         port=settings.smtp_port,
         username=settings.smtp_username,
         password=settings.smtp_password,
-        use_tls=settings.smtp_port == IMPLICIT_TLS_PORT,
+        use_tls=uses_implicit_tls,
+        # None uses STARTTLS if the server offers it. A password is never sent without it.
+        start_tls=True if settings.smtp_password and not uses_implicit_tls else None,
         timeout=SMTP_TIMEOUT_SECONDS,
     )
