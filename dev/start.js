@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
+import axios from 'axios';
 import { execa } from 'execa';
 import open from 'open';
 
@@ -51,6 +52,7 @@ async function startBackend() {
   await createDatabase(databaseUrl);
   await migrateDatabase({ environment });
 
+  console.log('Starting the server and the simulated heaters');
   const mailSink = await startMailSink({ port: PORTS.smtp, onMail: printMail });
   const worker = startWorker({ environment, beatScheduleFile: path.join(DATA_DIRECTORY, 'beat') });
   const api = createApiProcess({ host: ALL_INTERFACES, port: PORTS.api, environment });
@@ -102,7 +104,14 @@ async function startExpo() {
   });
   // Expo reads the terminal in raw mode, so Ctrl-C reaches only Expo.
   expo.then(({ exitCode }) => stopAll(exitCode));
-  await waitForUrl(`http://127.0.0.1:${PORTS.expo}/status`, expo);
+  await waitForUrl(`${PREVIEW_URL}/status`, expo);
+}
+
+/** Waits for the first bundle, so that the preview opens ready and the summary is printed last. */
+async function buildPreview() {
+  const { data: html } = await axios.get(PREVIEW_URL);
+  const [, bundlePath] = html.match(/<script src="([^"]+)"/);
+  await axios.get(`${PREVIEW_URL}${bundlePath}`, { validateStatus: null });
 }
 
 function printSummary() {
@@ -132,6 +141,7 @@ async function startAll() {
   }
 
   await startExpo();
+  await buildPreview();
   printSummary();
   // Unlike this call, `expo start --web` exits on a machine that has no desktop.
   await open(PREVIEW_URL);

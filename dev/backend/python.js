@@ -1,13 +1,32 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { execa } from 'execa';
+import { execa, execaSync } from 'execa';
+import once from 'lodash/once.js';
+import which from 'which';
 
 import { SERVER_DIRECTORY, SetupError } from '../environment.js';
 
-// server/poetry.toml keeps the virtual environment inside server/.
-const TOOL_DIRECTORY = path.join(SERVER_DIRECTORY, '.venv', 'bin');
+const INSTALL_COMMAND = 'poetry -C server install';
+
+/** Poetry is asked, because it installs into an activated virtual environment if there is one. */
+const findToolDirectory = once(() => {
+  if (!which.sync('poetry', { nothrow: true })) {
+    throw new SetupError(`Poetry is not on PATH. Install it, then run: ${INSTALL_COMMAND}`);
+  }
+  const options = { cwd: SERVER_DIRECTORY, reject: false };
+  const { failed, stdout } = execaSync('poetry', ['env', 'info', '--executable'], options);
+  return failed ? null : path.dirname(path.resolve(SERVER_DIRECTORY, stdout));
+});
+
+function findToolPath(toolName) {
+  const directory = findToolDirectory();
+  const toolPath = directory && which.sync(toolName, { path: directory, nothrow: true });
+  if (!toolPath) {
+    throw new SetupError(`The server's packages are missing. Run: ${INSTALL_COMMAND}`);
+  }
+  return toolPath;
+}
 
 /**
  * @typedef {object} ServerOptions
@@ -23,12 +42,7 @@ const TOOL_DIRECTORY = path.join(SERVER_DIRECTORY, '.venv', 'bin');
  * @param {ServerOptions} options
  */
 export function spawnServerTool(toolName, toolArguments, { environment, onOutput }) {
-  const toolPath = path.join(TOOL_DIRECTORY, toolName);
-  if (!existsSync(toolPath)) {
-    throw new SetupError("The server's packages are missing. Run: poetry -C server install");
-  }
-
-  const subprocess = execa(toolPath, toolArguments, {
+  const subprocess = execa(findToolPath(toolName), toolArguments, {
     cwd: SERVER_DIRECTORY,
     env: { PYTHONUNBUFFERED: '1', ...environment },
     stdin: 'ignore',
@@ -52,7 +66,7 @@ export async function migrateDatabase({ environment }) {
   }
 
   if (lines.some((line) => line.startsWith('ModuleNotFoundError'))) {
-    throw new SetupError(`${lines.at(-1)}. Run: poetry -C server install`);
+    throw new SetupError(`${lines.at(-1)}. Run: ${INSTALL_COMMAND}`);
   }
   throw new Error(`alembic upgrade head failed:\n${lines.join('\n')}`);
 }

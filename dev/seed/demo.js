@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import pWaitFor from 'p-wait-for';
 
 import { signUp } from '../client/account.js';
@@ -31,13 +32,13 @@ export async function seedDemo({ serverUrl, simulator }) {
 }
 
 async function sendHistory(heaters, options) {
+  heaters.filter((heater) => !heater.isNetworkEnabled).forEach((heater) => heater.connect());
   await pWaitFor(() => heaters.every((heater) => heater.isOnline), { timeout: CONNECT_TIMEOUT_MS });
   await seedHistory(heaters, options);
 }
 
 /** Connects `heaters` only for the duration of the upload. */
 async function sendOfflineHistory(heaters, options) {
-  heaters.forEach((heater) => heater.connect());
   await sendHistory(heaters, options);
   heaters.forEach((heater) => heater.disconnect());
 }
@@ -46,17 +47,10 @@ async function sendOfflineHistory(heaters, options) {
 export async function seedDemoHistory({ simulator, now, maxDayCount = Infinity }) {
   const uploads = [HOME_PLAN, HOTEL_PLAN].flatMap((plan) => {
     const options = { now, dayCount: Math.min(plan.historyDayCount, maxDayCount) };
-    const heaters = plan.heaters.map(({ serial }) => simulator.findHeater(serial));
-    return [
-      sendHistory(
-        heaters.filter((heater) => heater.isNetworkEnabled),
-        options,
-      ),
-      sendOfflineHistory(
-        heaters.filter((heater) => !heater.isNetworkEnabled),
-        options,
-      ),
-    ];
+    const [offlineHeaters, onlineHeaters] = partition(plan.heaters, 'isOffline').map((group) =>
+      group.map(({ serial }) => simulator.findHeater(serial)),
+    );
+    return [sendHistory(onlineHeaters, options), sendOfflineHistory(offlineHeaters, options)];
   });
   await Promise.all(uploads);
 }
