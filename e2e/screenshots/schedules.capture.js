@@ -31,9 +31,10 @@ async function startPainting({ page, t }) {
   );
 }
 
-async function paintSlots(context) {
-  await startPainting(context);
-  await context.page.mouse.up();
+async function paintSlots({ page, t }) {
+  await page.getByRole('radio', { name: t('modes.off'), exact: true }).click();
+  await startPainting({ page, t });
+  await page.mouse.up();
 }
 
 captureScreen('schedule-editor', { path: inheritedPath });

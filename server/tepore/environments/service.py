@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session, selectinload
 
 from tepore.commands.propagation import apply_zone_settings
@@ -58,6 +58,8 @@ def update_environment(
     if "icon" in changes.model_fields_set:
         environment.icon = changes.icon
     if "entries" in changes.model_fields_set:
+        # Left to the relationship, each replaced entry would cost its own UPDATE.
+        session.execute(delete(EnvironmentEntry).filter_by(environment_id=environment.id))
         environment.entries = _build_entries(session, environment.installation_id, changes.entries)
     publish_resource_changed(session, owner_id, Resource.ENVIRONMENTS, environment.installation_id)
 

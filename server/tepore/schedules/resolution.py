@@ -69,6 +69,6 @@ def resolve_device_schedules(session: Session, device_filter: ColumnElement[bool
     for device_id, zone_id, installation_id, time_zone, schedule in rows:
         if schedule:
             schedules[device_id] = EffectiveSchedule(schedule.encoded_slots, time_zone, schedule)
-        elif inherited_schedule := group_schedules.get(zone_id or installation_id):
-            schedules[device_id] = inherited_schedule
+        elif (group_id := zone_id or installation_id) in group_schedules:
+            schedules[device_id] = group_schedules[group_id]
     return schedules

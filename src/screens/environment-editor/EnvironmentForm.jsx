@@ -64,7 +64,7 @@ export default function EnvironmentForm({
         entries={resolveEntries(entriesField.value, zones)}
         onChange={entriesField.onChange}
       >
-        <ConnectionBanner />
+        <ConnectionBanner hint={t('schedule.offlineHint')} />
         <NameField control={control} />
         <IconPicker control={control} />
       </EntryList>

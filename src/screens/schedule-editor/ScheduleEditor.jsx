@@ -73,7 +73,7 @@ export default function ScheduleEditor({ target, record, schedule, onBack }) {
         </>
       }
     >
-      <ConnectionBanner />
+      <ConnectionBanner hint={t('schedule.offlineHint')} />
       {isShort && <DayTabs selectedDayIndex={dayIndex} onSelectDay={setDayIndex} />}
       {isShort && dayCard}
       <WeekCard slots={draft.slots} selectedDayIndex={dayIndex} onSelectDay={setDayIndex}>
