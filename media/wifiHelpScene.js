@@ -193,7 +193,7 @@ function drawRooms(time) {
     drawGroup({ x: 180, y: 30 }, drawPendantLamp()),
     drawGroup({ x: ROUTER.farX, y: FLOOR_Y + 2 }, drawSideTable()),
     drawGroup({ x: ROUTER.nearX, y: FLOOR_Y + 2 }, drawSideTable()),
-    drawGroup({ x: 122, y: FLOOR_Y + 4, scale: 0.75 }, drawPlant(time)),
+    drawGroup({ x: 115, y: FLOOR_Y + 4, scale: 0.75 }, drawPlant(time)),
   ].join('');
 }
 

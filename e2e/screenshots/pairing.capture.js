@@ -39,6 +39,7 @@ captureWizard('5-ghz', 'network.unsupportedTitle', (wizard) => wizard.selectNetw
 captureWizard('help-video', 'video.captions.password', async (wizard) => {
   await wizard.selectNetwork('Aurora Fast');
   await wizard.getButton('pairing.video.help').click();
+  await wizard.getButton('pairing.video.play').click();
 });
 
 captureWizard('send', 'send.title', async (wizard, { page }) => {

@@ -5,7 +5,7 @@ const POLL_TIMEOUT_MS = 4_000;
 
 /**
  * @param {string} installationId
- * @returns {Promise<{id: string, claimToken: string}>}
+ * @returns {Promise<import('./schema').PairingClaim>}
  */
 export async function createPairing(installationId) {
   return (await apiClient.post('/pairings', { installationId })).data;
@@ -13,7 +13,7 @@ export async function createPairing(installationId) {
 
 /**
  * @param {string} pairingId
- * @returns {Promise<{deviceId: string | null}>} `deviceId` is null until the heater registers.
+ * @returns {Promise<import('./schema').PairingStatus>} `deviceId` is null until the heater registers.
  */
 export async function fetchPairing(pairingId) {
   return (await apiClient.get(`/pairings/${pairingId}`, { timeout: POLL_TIMEOUT_MS })).data;

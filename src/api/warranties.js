@@ -27,7 +27,6 @@ export async function createWarranty({ serial, purchaseDate, seller, invoice }, 
     formData.append('invoice', invoice.formDataValue);
   }
 
-  // `postForm` sets the multipart content type, without which Android refuses to send the body.
   const response = await apiClient.postForm('/warranties', formData, {
     timeout: invoice ? INVOICE_TIMEOUT_MS : undefined,
     onUploadProgress: ({ progress = 0 }) => onProgress(Math.min(1, progress)),

@@ -22,12 +22,21 @@ export function usePairingClaim(installationId) {
     ...queryOptions,
     staleTime: RENEWAL_INTERVAL_MS,
     refetchInterval: RENEWAL_INTERVAL_MS,
+    refetchOnWindowFocus: true,
   });
 
-  return {
-    /** Resolves to the cached claim, or requests one if that is missing or too old. */
-    getClaim: () => queryClient.fetchQuery({ ...queryOptions, staleTime: MAX_USABLE_AGE_MS }),
-    /** A claim registers one serial, so each heater needs its own. */
-    replaceClaim: () => queryClient.resetQueries({ queryKey }),
-  };
+  /** Resolves to the cached claim, or requests one if that is missing or too old. */
+  async function getClaim() {
+    // `staleTime` cannot express this: react-query marks data as stale after any failed refetch.
+    const { data: claim, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+    const isUsable = claim !== undefined && Date.now() - dataUpdatedAt < MAX_USABLE_AGE_MS;
+    return isUsable ? claim : queryClient.fetchQuery(queryOptions);
+  }
+
+  /** A claim registers one serial, so each heater needs its own. */
+  function replaceClaim() {
+    queryClient.resetQueries({ queryKey });
+  }
+
+  return { getClaim, replaceClaim };
 }

@@ -24,10 +24,13 @@ export default function FinishStep({
   const { showSuccess } = useToast();
   const [isAddingAnother, setIsAddingAnother] = useState(false);
   const mutation = useUpdateDevice(device.id);
+  const modelName = t(`models.${device.model}`);
+  // The server names a new heater in English, after its model and serial.
+  const name = device.name.includes(device.serial) ? modelName : device.name;
   // A heater that is paired again keeps its zone, which can belong to another installation.
   const currentZoneId = device.installationId === installationId ? device.zoneId : null;
   const { control, submitForm, errorMessage } = useMutationForm(mutation, {
-    defaultValues: { name: device.name, installationId, zoneId: currentZoneId ?? initialZoneId },
+    defaultValues: { name, installationId, zoneId: currentZoneId ?? initialZoneId },
   });
   const { isDirty } = useFormState({ control });
 
@@ -75,7 +78,7 @@ export default function FinishStep({
         </>
       }
     >
-      <SuccessCard device={device} title={t(`models.${device.model}`)} subtitle={device.serial} />
+      <SuccessCard device={device} title={modelName} subtitle={device.serial} />
       <NameField control={control} selectTextOnFocus />
       <ZoneField control={control} installationId={installationId} />
       <UnsavedChangesGuard hasChanges={isDirty && !mutation.isSuccess} />

@@ -93,7 +93,7 @@ describe('on the access point, without the server', () => {
     await sendCredentials();
     accessPoint.isReachable = false;
 
-    await screen.findByText('Make sure this phone is back on its usual Wi-Fi');
+    await screen.findByText('Put this phone back on its usual Wi-Fi');
     expect(screen.queryByText(/offline/i)).not.toBeOnTheScreen();
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
@@ -103,6 +103,7 @@ describe('on the access point, without the server', () => {
     backend.isReachable = false;
 
     await suspendApp(10 * 60_000);
+    await advanceTime(5_000);
     await sendCredentials();
 
     expect(accessPoint.receivedCredentials).toMatchObject([{ claimToken: 'claim-1' }]);

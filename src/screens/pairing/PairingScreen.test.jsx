@@ -1,15 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { dehydrate } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useAudioPlayer } from 'expo-audio';
 
 import {
-  advanceTime,
   openWizard,
   selectNetwork,
   sendCredentials,
   submitPassword,
 } from '../../../dev/testing/pairingWizard.js';
 import { pressButton } from '../../../dev/testing/pressButton.js';
+import { persistOptions, queryClient } from '../../api/queryClient.js';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -73,11 +74,11 @@ test('keeps the Wi-Fi password out of server requests and storage', async () => 
   await sendCredentials({ password: 'correct horse' });
   registerHeater();
   await screen.findByText('Connected');
-  await advanceTime(2_000);
 
-  const storageWrites = JSON.stringify(AsyncStorage.setItem.mock.calls);
-  expect(storageWrites).toContain('TP-R-4F7K2M9Q');
-  expect(storageWrites).not.toContain('correct horse');
+  const persistedCache = dehydrate(queryClient, persistOptions.dehydrateOptions);
+  const storedText = JSON.stringify([persistedCache, AsyncStorage.setItem.mock.calls]);
+  expect(storedText).toContain('TP-R-4F7K2M9Q');
+  expect(storedText).not.toContain('correct horse');
   expect(JSON.stringify(backend.requests)).not.toContain('correct horse');
 });
 

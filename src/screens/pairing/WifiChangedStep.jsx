@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.jsx';
+import ListRow from '../../components/ListRow.jsx';
+import RowGroup from '../../components/RowGroup.jsx';
+import { colors } from '../../theme.js';
 import SuccessCard from './SuccessCard.jsx';
 import WizardPage from './WizardPage.jsx';
 
@@ -14,11 +17,19 @@ export default function WifiChangedStep({ device, ssid, onDone }) {
       message={t('pairing.wifiChanged.message')}
       footer={<Button label={t('common.done')} onPress={onDone} />}
     >
-      <SuccessCard
-        device={device}
-        title={device.name}
-        subtitle={t('pairing.wait.joined', { ssid })}
-      />
+      <SuccessCard device={device} title={device.name} subtitle={device.serial} />
+      <RowGroup>
+        <ListRow
+          icon="wifi"
+          iconColor={colors.success}
+          title={t('pairing.wait.joined', { ssid })}
+        />
+        <ListRow
+          icon="history"
+          iconColor={colors.success}
+          title={t('pairing.wifiChanged.historyKept')}
+        />
+      </RowGroup>
     </WizardPage>
   );
 }

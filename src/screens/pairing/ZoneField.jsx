@@ -6,9 +6,9 @@ import ListRow from '../../components/ListRow.jsx';
 import RowGroup from '../../components/RowGroup.jsx';
 import SelectField from '../../components/SelectField.jsx';
 import ZonePickerDialog from '../../components/ZonePickerDialog.jsx';
+import NewZoneDialog from '../../components/zones/NewZoneDialog.jsx';
 import { findById } from '../../helpers/collections.js';
 import { useZones } from '../../hooks/useZones.js';
-import NewZoneDialog from '../../components/zones/NewZoneDialog.jsx';
 
 export default function ZoneField({ control, installationId }) {
   const { t } = useTranslation();

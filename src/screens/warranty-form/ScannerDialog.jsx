@@ -8,7 +8,7 @@ import Button from '../../components/Button.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import { isValidSerial, normalizeSerial } from '../../helpers/warranty.js';
 import { useServices } from '../../hooks/useServices.js';
-import { colors, radii } from '../../theme.js';
+import { colors, radii, spacing } from '../../theme.js';
 
 export default function ScannerDialog({ onScan, onDismiss }) {
   const { t } = useTranslation();
@@ -43,17 +43,19 @@ export default function ScannerDialog({ onScan, onDismiss }) {
 
   function renderDenied({ canAskAgain, requestPermission }) {
     return (
-      <EmptyState
-        icon="camera-off-outline"
-        color={colors.warning}
-        title={t('warranties.scanner.deniedTitle')}
-        message={t('warranties.scanner.deniedMessage')}
-        actionLabel={
-          canAskAgain ? t('warranties.scanner.allow') : t('warranties.scanner.openSettings')
-        }
-        onAction={() => (canAskAgain ? requestPermission() : Linking.openSettings())}
-        style={styles.denied}
-      />
+      <>
+        <EmptyState
+          icon="camera-off-outline"
+          color={colors.warning}
+          title={t('warranties.scanner.deniedTitle')}
+          message={t('warranties.scanner.deniedMessage')}
+          style={styles.denied}
+        />
+        <Button
+          label={canAskAgain ? t('warranties.scanner.allow') : t('warranties.scanner.openSettings')}
+          onPress={() => (canAskAgain ? requestPermission() : Linking.openSettings())}
+        />
+      </>
     );
   }
 
@@ -99,5 +101,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   hint: { textAlign: 'center' },
-  denied: { paddingBottom: 0 },
+  denied: { paddingBottom: spacing.small },
 });
