@@ -40,7 +40,7 @@ test('acceptance 10: the weekly kWh total equals the sum of the samples', async 
   await page.getByRole('button', { name: 'Previous period' }).click();
 
   await expect(page.getByRole('group', { name: '6 Jan – 12 Jan' })).toContainText('92.4kWh');
-  await expect(page.getByRole('radio', { name: '13.2 kWh, 20.5°' })).toHaveCount(7);
+  await expect(page.getByRole('img', { name: '13.2 kWh, 20.5°' })).toHaveCount(7);
 });
 
 test('the ranking drills down to a product and keeps the period', async ({
@@ -77,6 +77,18 @@ test('a price typed with a decimal comma gives the estimated cost', async ({
   await page.getByRole('button', { name: 'Save changes' }).click();
 
   await expect(page.getByRole('button', { name: 'Estimated cost, €23.10' })).toBeVisible();
+});
+
+test("a tap or a drag on the chart shows a bar's figures", async ({ page, home, openApp }) => {
+  await openApp(home.path);
+
+  const getBar = (name) => page.getByRole('img', { name });
+
+  await getBar('Tue 7').click();
+  await expect(page.getByText('Tue 7')).toBeVisible();
+
+  await getBar('Tue 7').dragTo(getBar('Sat 11'), { steps: 10 });
+  await expect(page.getByText('Sat 11')).toBeVisible();
 });
 
 test('a period without samples says so', async ({ page, account, openApp }) => {

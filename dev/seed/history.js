@@ -9,12 +9,13 @@ const BATCH_DURATION_MS = MAX_SAMPLES_PER_EVENT * QUARTER_HOUR_MS;
 // Batches are simulated newest first, so each starts early enough to lose its initial temperature.
 const SETTLING_DURATION_MS = 4 * DAY_MS;
 const INITIAL_TEMP_C = 18;
+const MAX_OUTDOOR_OFFSET_C = 2;
 
 /**
  * Runs the room model on `heater`'s present settings and schedule, with the weather of the past.
  * @returns {import('../simulator/energyMeter.js').EnergySample[]} From `startMs` until `endMs`.
  */
-function simulateSamples(heater, startMs, endMs) {
+function simulateSamples(heater, { startMs, endMs, outdoorOffsetC }) {
   const { mode, setpointC } = heater.getState();
   const meter = new EnergyMeter();
   let tempC = INITIAL_TEMP_C;
@@ -30,7 +31,7 @@ function simulateSamples(heater, startMs, endMs) {
       const powerW = isHeating ? heater.identity.ratedPowerW : 0;
       meter.addInterval({ startMs: timeMs, endMs: timeMs + STEP_MS, powerW, tempC });
     }
-    const outdoorTempC = getOutdoorTempC(now);
+    const outdoorTempC = getOutdoorTempC(now) + outdoorOffsetC;
     tempC = advanceRoomTempC({ tempC, outdoorTempC, isHeating, hours: STEP_MS / HOUR_MS });
   }
   return meter.backlog;
@@ -47,8 +48,10 @@ export async function seedHistory(heaters, { dayCount, now }) {
 
   for (let endMs = historyEndMs; endMs > historyStartMs; endMs -= BATCH_DURATION_MS) {
     const startMs = Math.max(endMs - BATCH_DURATION_MS, historyStartMs);
-    for (const heater of heaters) {
-      await heater.sendSamples(simulateSamples(heater, startMs, endMs));
+    for (const [index, heater] of heaters.entries()) {
+      // Rooms differ in exposure, so equal heaters on one schedule do not tie in the ranking.
+      const outdoorOffsetC = MAX_OUTDOOR_OFFSET_C * Math.sin(index);
+      await heater.sendSamples(simulateSamples(heater, { startMs, endMs, outdoorOffsetC }));
     }
   }
 }

@@ -47,14 +47,14 @@ export function createStatisticsCsv(statistics, { path, unit, decimalSeparator, 
   const formatBucketDate = ({ periodStart }) =>
     periodStart.slice(0, BUCKET_DATE_PATTERNS[period].length).replace('T', ' ');
 
-  const fields = [
+  const header = [
     t('statistics.csv.name'),
     t('statistics.period'),
     t('statistics.csv.energy'),
     t('statistics.csv.temperature', { unit: `°${unit}` }),
     ...(cost === null ? [] : [t('statistics.csv.cost', { currency })]),
   ];
-  const data = [
+  const rows = [
     ...buckets.map((bucket) => createRow(path, formatBucketDate(bucket), bucket)),
     createRow(path, t('statistics.csv.total'), { kWh: totalKWh, avgTempC, cost }),
     ...flatRanking.map((entry) =>
@@ -65,12 +65,11 @@ export function createStatisticsCsv(statistics, { path, unit, decimalSeparator, 
       ),
     ),
   ];
-  const delimiter = hasDecimalComma ? ';' : ',';
-  return (
-    BYTE_ORDER_MARK +
-    Papa.unparse(
-      { fields, data },
-      { delimiter, escapeFormulae: FORMULA_PATTERN, quotes: (cell) => cell.includes(';') },
-    )
-  );
+  const csv = Papa.unparse([header, ...rows], {
+    delimiter: hasDecimalComma ? ';' : ',',
+    escapeFormulae: FORMULA_PATTERN,
+    // A name stays one cell even where the file is opened with the other delimiter.
+    quotes: (cell, columnIndex) => columnIndex === 0 && /[,;]/.test(cell),
+  });
+  return BYTE_ORDER_MARK + csv;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { fetchStatistics } from '../api/statistics.js';
@@ -20,10 +21,13 @@ const REFETCH_INTERVAL_MS = 5 * 60 * 1000;
  */
 export function useStatistics({ targetType, targetId }, period, date) {
   const params = { targetType, targetId, period, date };
+  const isFocused = useIsFocused();
 
   return useQuery({
     queryKey: ['statistics', params],
     queryFn: () => fetchStatistics(params),
+    // A hidden screen stops polling, and refetches when it is shown again.
+    subscribed: isFocused,
     staleTime: 0,
     refetchInterval: REFETCH_INTERVAL_MS,
   });

@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +23,8 @@ export default function RankingCard({ statistics, onOpenTarget }) {
   const hasDevices = ranking.some((entry) => entry.targetType === 'device');
   const hasZones = ranking.some((entry) => entry.targetType === 'zone');
   const entries = isFlat ? flatRanking : ranking;
+  // Among a hotel's rooms every share of the total is too small to compare.
+  const fullBarKWh = entries.length > INITIAL_ROW_COUNT ? maxBy(entries, 'kWh').kWh : totalKWh;
 
   return (
     <Card style={styles.card}>
@@ -46,7 +49,7 @@ export default function RankingCard({ statistics, onOpenTarget }) {
         <RankingRow
           key={entry.targetId ?? 'remainder'}
           entry={entry}
-          totalKWh={totalKWh}
+          fullBarKWh={fullBarKWh}
           currency={currency}
           onPress={entry.targetId ? () => onOpenTarget(entry) : undefined}
         />

@@ -12,7 +12,7 @@ import { colors, fonts, sizes, spacing } from '../../theme.js';
 const CHEVRON_SIZE = 20;
 
 /** The entry of unassigned and removed devices has no name and no `onPress`. */
-export default function RankingRow({ entry, totalKWh, currency, onPress }) {
+export default function RankingRow({ entry, fullBarKWh, currency, onPress }) {
   const { t } = useTranslation();
   const { formatKilowattHours, formatNumber } = useFormatters();
   const name = entry.name ?? t('statistics.ranking.remainder');
@@ -41,7 +41,7 @@ export default function RankingRow({ entry, totalKWh, currency, onPress }) {
         </View>
         <ProgressBar
           label={name}
-          progress={totalKWh > 0 ? entry.kWh / totalKWh : 0}
+          progress={fullBarKWh > 0 ? entry.kWh / fullBarKWh : 0}
           color={onPress ? colors.accent : colors.textSecondary}
         />
       </View>

@@ -15,6 +15,8 @@ import PeriodHeader from './PeriodHeader.jsx';
 import PeriodTotals from './PeriodTotals.jsx';
 import RankingCard from './RankingCard.jsx';
 
+const TOTALS_HEIGHT = 68;
+
 /** The content of both statistics screens. `report` is the result of `useStatisticsReport`. */
 export default function StatisticsReport({ report }) {
   const { t } = useTranslation();
@@ -35,7 +37,7 @@ export default function StatisticsReport({ report }) {
 
   return (
     <>
-      <ConnectionBanner />
+      <ConnectionBanner updatedAt={query.dataUpdatedAt} />
       <SegmentedControl
         label={t('statistics.period')}
         options={PERIODS.map((value) => ({ value, label: t(`statistics.periods.${value}`) }))}
@@ -65,6 +67,7 @@ export default function StatisticsReport({ report }) {
           }
         </QueryBoundary>
       </Card>
+      {query.isPending && <Skeleton height={TOTALS_HEIGHT} />}
       {hasSamples && (
         <PeriodTotals
           statistics={statistics}

@@ -13,7 +13,8 @@ import { useZones } from '../../hooks/useZones.js';
 import { colors, fonts, radii, sizes, spacing } from '../../theme.js';
 
 const TARGET_ICONS = {
-  installation: { icon: 'home-variant-outline', iconColor: colors.accent },
+  home: { icon: 'home-variant-outline', iconColor: colors.accent },
+  business: { icon: 'office-building-outline', iconColor: colors.accent },
   zone: { icon: 'floor-plan', iconColor: colors.info },
   device: { icon: 'radiator', iconColor: colors.textSecondary },
 };
@@ -61,7 +62,7 @@ export default function TargetPicker({ target, name, onChange }) {
           value: record.id,
           label: record.name,
           description: parentNames.join(' · '),
-          ...TARGET_ICONS[targetType],
+          ...TARGET_ICONS[targetType === 'installation' ? record.type : targetType],
         }))}
         value={target.targetId}
         onSelect={handleSelect}

@@ -50,7 +50,6 @@ export default function EnergyChart({ period, buckets }) {
       <BucketSelector
         labels={buckets.map((bucket) => Object.values(describeBucket(bucket)).join(', '))}
         width={width}
-        selectedIndex={plotProps.selectedIndex}
         onSelect={setSelectedIndex}
       />
     </View>
