@@ -12,7 +12,6 @@ import { useZones } from './useZones.js';
  * @typedef {object} ScheduleStatus
  * @property {import('../api/schema').SlotMode[]} slots
  * @property {string} timeZone
- * @property {Target} source The owner of the effective schedule.
  * @property {import('../api/schema').SlotMode} slotMode The mode of the present slot.
  * @property {ReturnType<typeof findNextChange>} nextChange
  */
@@ -25,7 +24,6 @@ function buildStatus(schedule, now) {
   return {
     slots: schedule.slots,
     timeZone: schedule.timeZone,
-    source: { targetType: schedule.targetType, targetId: schedule.targetId },
     slotMode: getSlotMode(schedule, now),
     nextChange: findNextChange(schedule, now),
   };
