@@ -1,3 +1,5 @@
+import { SCREEN_COLORS } from '../../src/helpers/screenColor.js';
+
 /** @type {import('./installation.js').InstallationPlan} */
 export const HOME_PLAN = {
   installation: { name: 'Casa Aurora', type: 'home', pricePerKWh: 0.28, currency: 'EUR' },
@@ -19,7 +21,7 @@ export const HOME_PLAN = {
       zone: 'Living room',
       serial: 'TP-R-24A10417',
       tempC: 19.6,
-      settings: { setpointC: 22, screenColor: '#4FC3F7', openWindowDetection: true },
+      settings: { setpointC: 22, screenColor: SCREEN_COLORS.skyBlue, openWindowDetection: true },
     },
     {
       name: 'Floor heating',
@@ -27,7 +29,7 @@ export const HOME_PLAN = {
       model: 'thermostat_ct',
       serial: 'TP-C-24A20863',
       tempC: 20.4,
-      settings: { lock: true, floorProbe: true, screenColor: '#FFB267' },
+      settings: { lock: true, floorProbe: true, screenColor: SCREEN_COLORS.amber },
     },
     {
       name: 'Reading corner',
@@ -35,7 +37,7 @@ export const HOME_PLAN = {
       serial: 'TP-R-24A10452',
       ratedPowerW: 1000,
       tempC: 21,
-      settings: { screenColor: '#FFB267' },
+      settings: { screenColor: SCREEN_COLORS.amber },
     },
     {
       name: 'Breakfast table',
@@ -50,7 +52,7 @@ export const HOME_PLAN = {
       model: 'towel_rail',
       serial: 'TP-T-24B30129',
       tempC: 21.3,
-      settings: { screenColor: '#7ED6A0', earlyStart: true },
+      settings: { screenColor: SCREEN_COLORS.mint, earlyStart: true },
     },
     {
       name: 'Washbasin',
@@ -65,7 +67,7 @@ export const HOME_PLAN = {
       zone: 'Bedroom',
       serial: 'TP-R-24B10746',
       tempC: 19.2,
-      settings: { screenColor: '#C9ADFF', brightnessPct: 20, earlyStart: true },
+      settings: { screenColor: SCREEN_COLORS.lavender, brightnessPct: 20, earlyStart: true },
     },
     {
       name: 'Frost guard',

@@ -1,3 +1,5 @@
+import { SCREEN_COLORS } from '../../src/helpers/screenColor.js';
+
 const FLOOR_NUMBERS = [1, 2, 3];
 const ROOMS_PER_FLOOR = 8;
 const VACANT_ROOM_NUMBERS = [103, 107, 205, 302, 304, 308];
@@ -41,7 +43,10 @@ export const HOTEL_PLAN = {
   schedule: 'home',
   historyDayCount: 35,
   zones: [
-    ...floorNames.map((name) => ({ name, settings: { hotelMode: true, screenColor: '#FFB267' } })),
+    ...floorNames.map((name) => ({
+      name,
+      settings: { hotelMode: true, screenColor: SCREEN_COLORS.amber },
+    })),
     ...roomNumbers.map(planRoomZone),
     { name: 'Lobby', settings: { lock: true } },
     { name: 'Sala Caffè', settings: { mode: 'auto', lock: true }, schedule: 'office' },

@@ -46,7 +46,8 @@ async function reachState({ state, prepare, waitForNetworkIdle, ...context }) {
   const { page, t } = context;
   const skeletons = page.getByRole('progressbar', { name: t('queryState.loading'), exact: true });
   if (state === 'loading') {
-    return expect(skeletons.first()).toBeVisible();
+    await expect(skeletons.first()).toBeVisible();
+    return;
   }
 
   await expect(page.locator('#root')).not.toHaveText('');
@@ -55,12 +56,11 @@ async function reachState({ state, prepare, waitForNetworkIdle, ...context }) {
 
   if (state === 'offline') {
     await page.context().setOffline(true);
+    await waitForNetworkIdle();
   } else if (state === 'loaded' && prepare) {
     await prepare(context);
-  } else {
-    return undefined;
+    await waitForNetworkIdle();
   }
-  return waitForNetworkIdle();
 }
 
 function registerVariant(name, capture, variant) {

@@ -1,6 +1,15 @@
 import { seedDemo, seedDemoHistory } from '../../dev/seed/demo.js';
 import { createSimulator } from '../../dev/simulator/simulator.js';
-import { test as baseTest } from './fixtures.js';
+import { test as baseTest, expect } from './fixtures.js';
+
+/** A heater that has been offline for 10 minutes raises a notification, which would cover a capture. */
+async function resetOfflineDurations(heaters) {
+  for (const heater of heaters.filter(({ isNetworkEnabled }) => !isNetworkEnabled)) {
+    heater.connect();
+    await expect.poll(() => heater.isOnline).toBe(true);
+    heater.disconnect();
+  }
+}
 
 export const test = baseTest.extend({
   /** Seeds the demo on first use. A worker's captures share it, so none may change it. */
@@ -17,6 +26,7 @@ export const test = baseTest.extend({
           await seedDemoHistory({ simulator, now, maxDayCount: historyDayCount });
           loadedDayCount = historyDayCount;
         }
+        await resetOfflineDurations(simulator.heaters);
         return demo;
       });
       simulator.stop();
