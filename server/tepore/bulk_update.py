@@ -1,8 +1,9 @@
 from collections.abc import Sequence
+from functools import cache
+from typing import Any
 
-from sqlalchemy import inspect
-from sqlalchemy.dialects.mysql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.dialects.mysql import Insert, insert
+from sqlalchemy.orm import Mapper, Session, object_mapper
 
 from tepore.database import Base
 
@@ -14,11 +15,17 @@ def save_in_bulk(session: Session, entities: Sequence[Base]) -> None:
     """
     if not entities:
         return
-    mapper = inspect(type(entities[0]))
+    mapper = object_mapper(entities[0])
     column_names = mapper.columns.keys()
     rows = [{name: getattr(entity, name) for name in column_names} for entity in entities]
     for entity in entities:
         session.expunge(entity)
-    upsert = insert(mapper)
-    assignments = {column.key: upsert.inserted[column.key] for column in mapper.columns if not column.primary_key}
-    session.connection().execute(upsert.on_duplicate_key_update(assignments), rows)
+    session.connection().execute(_build_upsert(mapper), rows)
+
+
+@cache
+def _build_upsert(mapper: Mapper[Any]) -> Insert:
+    statement = insert(mapper)
+    return statement.on_duplicate_key_update(
+        {column.key: statement.inserted[column.key] for column in mapper.columns if not column.primary_key}
+    )

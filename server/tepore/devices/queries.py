@@ -1,3 +1,4 @@
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -11,6 +12,12 @@ from tepore.errors import NotFoundError, UnauthorizedError
 from tepore.names import get_natural_sort_key
 
 
+class DeviceIdentity(NamedTuple):
+    id: UUID
+    owner_id: UUID
+    token_hash: str
+
+
 def get_owned_device(session: Session, owner_id: UUID, device_id: UUID) -> Device:
     device = session.scalar(select(Device).filter_by(id=device_id, owner_id=owner_id))
     if device is None:
@@ -18,11 +25,12 @@ def get_owned_device(session: Session, owner_id: UUID, device_id: UUID) -> Devic
     return device
 
 
-def authenticate_device_token(session: Session, device_token: str) -> Device:
-    device = session.scalar(select(Device).filter_by(token_hash=hash_secret(device_token)))
+def authenticate_device_token(session: Session, device_token: str) -> DeviceIdentity:
+    token_hash = hash_secret(device_token)
+    device = session.execute(select(Device.id, Device.owner_id).where(Device.token_hash == token_hash)).first()
     if device is None:
         raise UnauthorizedError
-    return device
+    return DeviceIdentity(device.id, device.owner_id, token_hash)
 
 
 def get_device_response(session: Session, device: Device) -> schemas.Device:

@@ -1,3 +1,4 @@
+import asyncio
 import logging
 
 from pydantic import ValidationError
@@ -8,8 +9,7 @@ from tepore.commands.locking import lock_account
 from tepore.commands.schemas import HeaterAck
 from tepore.database import run_in_transaction
 from tepore.devices.heater_events import Connected, Disconnected, HeaterEvent
-from tepore.devices.models import Device
-from tepore.devices.queries import authenticate_device_token
+from tepore.devices.queries import DeviceIdentity, authenticate_device_token
 from tepore.devices.schemas import HeaterState
 from tepore.errors import convert_exception
 from tepore.realtime.events import Payload
@@ -20,13 +20,17 @@ from tepore.statistics.schemas import EnergyReport
 
 logger = logging.getLogger(__name__)
 
+# All heaters complete a sample on the same quarter hour, and their uploads must not take every thread.
+MAX_CONCURRENT_ENERGY_REPORTS = 2
 
-class DeviceNamespace(AuthenticatedNamespace[Device]):
+
+class DeviceNamespace(AuthenticatedNamespace[DeviceIdentity]):
     """The namespace `/devices`, for heaters."""
 
     def __init__(self, event_queue: HeaterEventQueue) -> None:
         super().__init__("/devices", authenticate_device_token)
         self._event_queue = event_queue
+        self._energy_semaphore = asyncio.Semaphore(MAX_CONCURRENT_ENERGY_REPORTS)
 
     async def on_connect(self, sid: str, environ: object, auth: object) -> None:
         device = await self.add_connection(sid, auth)
@@ -45,7 +49,9 @@ class DeviceNamespace(AuthenticatedNamespace[Device]):
     async def on_energy(self, sid: str, payload: object) -> Payload:
         device = self.identities[sid]
         try:
-            await run_in_transaction(_store_energy_report, device, EnergyReport.model_validate(payload))
+            report = EnergyReport.model_validate(payload)
+            async with self._energy_semaphore:
+                await run_in_transaction(_store_energy_report, device, report)
         except Exception as exception:
             return _build_refusal(device, exception)
         return {"ok": True}
@@ -60,13 +66,13 @@ class DeviceNamespace(AuthenticatedNamespace[Device]):
         return {"ok": True}
 
 
-def _store_energy_report(session: Session, device: Device, report: EnergyReport) -> None:
+def _store_energy_report(session: Session, device: DeviceIdentity, report: EnergyReport) -> None:
     # The foreign key checks of the insert lock the zone and the installation, in another order than a command does.
     lock_account(session, device.owner_id, shared=True)
     ingest_samples(session, device.id, report.samples, get_utc_now())
 
 
-def _build_refusal(device: Device, exception: Exception) -> Payload:
+def _build_refusal(device: DeviceIdentity, exception: Exception) -> Payload:
     error = convert_exception(exception)
     logger.warning("Refused an event from device %s: %s", device.id, error)
     return {"ok": False, "error": error.to_response().model_dump()}

@@ -1,6 +1,7 @@
 """The socket.io server and the background tasks of an API process."""
 
 import asyncio
+import gc
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager, suppress
@@ -32,6 +33,7 @@ ALERT_CHECK_INTERVAL_SECONDS = 30
 # Heaters reconnect during this delay, so a server outage raises no "offline" alert.
 ALERT_CHECK_START_DELAY_SECONDS = 90
 SHUTDOWN_TIMEOUT_SECONDS = 5
+GARBAGE_COLLECTION_THRESHOLD = 50_000
 
 Job = Callable[[], Awaitable[None]]
 
@@ -44,6 +46,7 @@ async def serve_sockets(scope: Scope, receive: Receive, send: Send) -> None:
 @asynccontextmanager
 async def run_realtime(app: FastAPI) -> AsyncIterator[dict[str, ASGIApp]]:
     """The application's lifespan."""
+    _configure_garbage_collector()
     heater_event_queue = HeaterEventQueue()
     app_namespace = AppNamespace()
     device_namespace = DeviceNamespace(heater_event_queue)
@@ -77,6 +80,12 @@ async def run_realtime(app: FastAPI) -> AsyncIterator[dict[str, ASGIApp]]:
         await background_tasks
     event.remove(session_factory, "after_commit", publisher.enqueue_outbox)
     await server.shutdown()
+
+
+def _configure_garbage_collector() -> None:
+    # With the defaults, a change to 500 heaters triggers full collections that take a fifth of its time.
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
 
 
 def _create_socket_server(*namespaces: socketio.AsyncNamespace) -> socketio.AsyncServer:
