@@ -49,7 +49,6 @@ function AdvancedSkeleton() {
     <>
       <Skeleton height={282} />
       <Skeleton height={304} />
-      <Skeleton height={304} />
     </>
   );
 }
