@@ -8,6 +8,9 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: async () => {},
 }));
 
+// Its Android entry requires a native module when it is imported.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 test('the production entry opens Sign in', async () => {
   process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:8000';
   jest.requireActual('./index.js');

@@ -9,6 +9,7 @@ const sharedOptions = {
 
 const appOptions = {
   ...sharedOptions,
+  fakeTimers: { enableGlobally: true },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', './dev/testing/mockNativeModules.js'],
   setupFilesAfterEnv: ['./dev/testing/resetAppState.js'],

@@ -14,6 +14,8 @@ jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
 
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `tepore://${path.replace(/^\//, '')}`,

@@ -1,15 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { createInstance } from 'i18next';
-import merge from 'lodash/merge.js';
-
-function readLocaleFile(fileName) {
-  return JSON.parse(readFileSync(new URL(`../../src/locales/${fileName}`, import.meta.url)));
-}
 
 function readTranslations(locale) {
-  const fileNames = readdirSync(new URL('../../src/locales/parts', import.meta.url));
-  return merge({}, ...fileNames.map((fileName) => readLocaleFile(`parts/${fileName}`)[locale]));
+  return JSON.parse(readFileSync(new URL(`../../src/locales/${locale}.json`, import.meta.url)));
 }
 
 /** Returns the app's `t` function for `locale`. */

@@ -5,10 +5,11 @@ import { useDevices } from '../hooks/useDevices.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import Banner from './Banner.jsx';
 
-function StaleDataBanner({ status, queuedCount, onOpenQueue }) {
+function StaleDataBanner({ status, queuedCount, updatedAt, hint, onOpenQueue }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const { dataUpdatedAt } = useDevices();
+  const devicesQuery = useDevices();
+  const dataUpdatedAt = updatedAt || devicesQuery.dataUpdatedAt;
   const cause = status === 'offline' ? t('connection.offline') : t('connection.unreachable');
 
   return (
@@ -21,15 +22,21 @@ function StaleDataBanner({ status, queuedCount, onOpenQueue }) {
           : cause
       }
       message={
-        queuedCount > 0 ? t('connection.queued', { count: queuedCount }) : t('connection.hint')
+        queuedCount > 0
+          ? t('connection.queued', { count: queuedCount })
+          : (hint ?? t('connection.hint'))
       }
       onPress={queuedCount > 0 ? onOpenQueue : undefined}
     />
   );
 }
 
-/** Says when the data on screen is not live, and leads to the queued and failed commands. */
-export default function ConnectionBanner() {
+/**
+ * Says when the data on screen is not live, and leads to the queued and failed commands.
+ * `updatedAt` (epoch milliseconds) defaults to the age of the device list. A screen whose changes
+ * are not queued passes its own `hint`.
+ */
+export default function ConnectionBanner({ updatedAt, hint }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { status, isStale, queuedCount, failedCount } = useConnectionState();
@@ -38,7 +45,13 @@ export default function ConnectionBanner() {
   return (
     <>
       {isStale && (
-        <StaleDataBanner status={status} queuedCount={queuedCount} onOpenQueue={handleOpenQueue} />
+        <StaleDataBanner
+          status={status}
+          queuedCount={queuedCount}
+          updatedAt={updatedAt}
+          hint={hint}
+          onOpenQueue={handleOpenQueue}
+        />
       )}
       {failedCount > 0 && (
         <Banner

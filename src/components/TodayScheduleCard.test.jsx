@@ -14,8 +14,7 @@ async function renderCard({ mode = 'auto', startsAt = '2027-01-11T13:30Z' } = {}
   await screen.findByText('Schedule');
 }
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T18:00+09:00') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-11T18:00+09:00')));
 
 test.each([
   [{}, 'Eco from 22:30'],

@@ -6,8 +6,6 @@ import { stepSetpoint } from './temperature.js';
 const celsius = createFormatters({ locale: 'en', unit: 'C' });
 const fahrenheit = createFormatters({ locale: 'en', unit: 'F' });
 
-afterEach(() => jest.useRealTimers());
-
 test.each(['it', 'es', 'fr', 'de'])('%s uses a decimal comma', (locale) => {
   expect(createFormatters({ locale, unit: 'C' }).formatDegrees(20.5)).toBe('20,5°');
 });
@@ -32,7 +30,7 @@ test.each([
   ['2027-01-11T15:05:00Z', '16:05'],
   ['2027-01-10T15:05:00Z', '10 Jan, 16:05'],
 ])('on 11 January in Rome, %s reads %s', (instant, expectedText) => {
-  jest.useFakeTimers({ now: new Date('2027-01-11T17:40:00Z') });
+  jest.setSystemTime(new Date('2027-01-11T17:40:00Z'));
 
   expect(celsius.formatDateTime(instant, 'Europe/Rome')).toBe(expectedText);
 });

@@ -1,13 +1,11 @@
-import merge from 'lodash/merge.js';
-import control from './parts/control.json';
-import kit from './parts/kit.json';
-import lead from './parts/lead.json';
-import pairing from './parts/pairing.json';
-import schedules from './parts/schedules.json';
-import statistics from './parts/statistics.json';
+import de from './de.json';
+import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import it from './it.json';
 
 export const DEFAULT_LOCALE = 'en';
 
-export const translationsByLocale = merge({}, lead, kit, control, schedules, pairing, statistics);
+export const translationsByLocale = { en, it, es, fr, de };
 
 export const SUPPORTED_LOCALES = Object.keys(translationsByLocale);

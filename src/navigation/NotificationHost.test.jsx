@@ -4,8 +4,6 @@ import { createFakeBackend } from '../../dev/fakes/backend.js';
 import { buildDevice, buildInstallation } from '../../dev/fakes/records.js';
 import { renderApp } from '../../dev/testing/render.jsx';
 
-jest.useFakeTimers();
-
 const INSTALLATION = buildInstallation();
 const DEVICES = [
   buildDevice({ id: 'attic', name: 'Attic', online: false }),

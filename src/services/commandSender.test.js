@@ -10,8 +10,6 @@ import { useToastStore } from '../stores/toast.js';
 
 const MINUTE_MS = 60_000;
 
-jest.useFakeTimers();
-
 const getSentSettings = (backend) => backend.commands.map((command) => command.set);
 
 describe('while connected', () => {

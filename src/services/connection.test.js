@@ -8,8 +8,6 @@ import { refetchResources } from '../api/queryClient.js';
 import { getTokens } from '../stores/authentication.js';
 import { readConnectionStatus } from '../stores/connection.js';
 
-jest.useFakeTimers();
-
 function changeAppState(appState) {
   AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState));
 }

@@ -6,8 +6,6 @@ import { getCommands } from '../stores/pendingCommands.js';
 import { usePreferencesStore } from '../stores/preferences.js';
 import { persistLocalState } from './localState.js';
 
-jest.useFakeTimers();
-
 const TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1' };
 const STORED_COMMAND = {
   id: '7b0c5a0e-3f0b-4b53-9d0f-6a8f4f1c2d11',

@@ -4,8 +4,6 @@ import { TEST_PASSWORD } from '../../../dev/fakes/routes/account.js';
 import { submitForm } from '../../../dev/testing/forms.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
 
-jest.useFakeTimers();
-
 function submitPasswords(currentPassword, newPassword) {
   const values = { 'Current password': currentPassword, 'New password': newPassword };
   return submitForm(values, 'Save password');

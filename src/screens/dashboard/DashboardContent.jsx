@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
@@ -17,6 +18,7 @@ const LIST_VIEWS = ['zones', 'products', 'environments'];
 
 /** In the wide layout the general thermostat has its own column, and leaves the top bar. */
 export default function DashboardContent({ installation, requestedView, onViewChange }) {
+  const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const { control, switchOffDialogProps } = useInstallationControl(installation);
   const views = isWide ? LIST_VIEWS : [...LIST_VIEWS, 'thermostat'];
@@ -28,7 +30,9 @@ export default function DashboardContent({ installation, requestedView, onViewCh
       {isWide && <View style={styles.column}>{thermostat}</View>}
       <View style={styles.column}>
         <TopBar views={views} activeView={activeView} onChange={onViewChange} />
-        <ConnectionBanner />
+        <ConnectionBanner
+          hint={activeView === 'environments' ? t('environments.offlineHint') : null}
+        />
         <HolidayBanner installation={installation} />
         <View style={styles.views}>
           <RetainedView isActive={activeView === 'zones'}>

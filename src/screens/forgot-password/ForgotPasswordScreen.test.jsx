@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { submitForm } from '../../../dev/testing/forms.js';
 import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
 
-jest.useFakeTimers();
-
 test('requests a link for the address typed on Sign in', async () => {
   const { backend } = await renderApp({ path: '/sign-in', isSignedIn: false });
   await submitForm({ 'E-mail': 'name@example.com' }, 'Forgot password?');

@@ -11,9 +11,6 @@ import {
 } from '../../../dev/testing/pairingWizard.js';
 import { pressButton } from '../../../dev/testing/pressButton.js';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 /** Moves the clock without running timers, as a suspended app observes it. */
 async function suspendApp(durationMs) {
   await emitAppState('background');

@@ -12,9 +12,6 @@ import {
 import { pressButton } from '../../../dev/testing/pressButton.js';
 import { persistOptions, queryClient } from '../../api/queryClient.js';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function buildNetwork(fields) {
   return { ssid: 'Casa', frequencyMhz: 2437, rssi: -50, secured: true, ...fields };
 }

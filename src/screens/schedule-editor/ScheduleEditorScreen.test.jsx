@@ -35,7 +35,7 @@ async function openEditor() {
 
 async function dragBetween(startPoint, endPoint, finalState = State.END) {
   // Gesture Handler installs the callbacks of the latest render in an immediate.
-  await act(() => new Promise(setImmediate));
+  await act(() => jest.advanceTimersByTimeAsync(0));
   await act(async () =>
     fireGestureHandler(getByGestureTestId('paint'), [
       { state: State.BEGAN, ...startPoint },
@@ -43,6 +43,7 @@ async function dragBetween(startPoint, endPoint, finalState = State.END) {
       { state: finalState, ...endPoint },
     ]),
   );
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 async function pickTime(label, time) {

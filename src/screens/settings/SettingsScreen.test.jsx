@@ -10,8 +10,6 @@ import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
 import { enqueueCommand } from '../../stores/pendingCommands.js';
 import { usePendingPreferencesStore } from '../../stores/pendingPreferences.js';
 
-jest.useFakeTimers();
-
 async function renderSettings(options) {
   const result = await renderApp({ path: '/settings', ...options });
   await screen.findByText('name@example.com');

@@ -5,7 +5,6 @@ import { submitForm } from '../../../dev/testing/forms.js';
 import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
 import { requestAuthorizationCode } from '../../services/hostedLogin.js';
 
-jest.useFakeTimers();
 jest.mock('../../services/hostedLogin.js');
 
 const CREDENTIALS = { 'E-mail': ' Name@Example.com ', Password: TEST_PASSWORD };

@@ -4,8 +4,6 @@ import { submitForm } from '../../../dev/testing/forms.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
 import { setPreferences } from '../../stores/preferences.js';
 
-jest.useFakeTimers();
-
 const renderSignUp = () => renderApp({ path: '/sign-up', isSignedIn: false });
 
 test('the new account gets the language of the phone', async () => {

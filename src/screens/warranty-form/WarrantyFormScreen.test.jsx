@@ -8,9 +8,6 @@ import { pressButton } from '../../../dev/testing/pressButton.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
 import { apiClient } from '../../api/client.js';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function openForm(queryString = '') {
   const backend = createFakeBackend({
     devices: [buildDevice({ id: 'device-1', name: 'Bay window', serial: 'TP-R-8C3D5N1X' })],
