@@ -4,8 +4,7 @@ import { renderWithServices } from '../../dev/testing/render.jsx';
 import { HOTEL_SETPOINT_RANGE, SETPOINT_RANGE } from '../helpers/temperature.js';
 import BoostDialog from './BoostDialog.jsx';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T17:40:00Z') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-11T17:40:00Z')));
 
 function renderDialog(props) {
   const onStart = jest.fn();

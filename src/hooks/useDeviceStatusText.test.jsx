@@ -8,8 +8,7 @@ import { useDeviceStatusText } from './useDeviceStatusText.js';
 const BOOST = { setpointC: 24, endsAt: '2027-01-11T18:05:00Z' };
 const HOLIDAY = { startsAt: '2027-01-10T08:00:00Z', endsAt: '2027-01-17T16:00:00Z' };
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T17:40:00Z') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-11T17:40:00Z')));
 
 function StatusText({ fields }) {
   return <Text>{useDeviceStatusText(buildDevice(fields))}</Text>;

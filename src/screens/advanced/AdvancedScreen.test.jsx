@@ -4,9 +4,6 @@ import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { buildDevice, buildInstallation, buildZone } from '../../../dev/fakes/records.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function openAdvanced(fields) {
   const backend = createFakeBackend({
     installations: [buildInstallation()],

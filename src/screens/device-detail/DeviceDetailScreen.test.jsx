@@ -6,11 +6,10 @@ import { setNetworkAvailable } from '../../../dev/testing/network.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
 
 // 06:59 in Rome, one minute before the fake backend's schedule changes from Eco to Comfort.
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T05:59:00Z') }));
+beforeEach(() => jest.setSystemTime(new Date('2027-01-11T05:59:00Z')));
 afterEach(async () => {
   // The tap debounce is module state: it schedules no new timer until its pending one has fired.
   await act(() => jest.runOnlyPendingTimersAsync());
-  jest.useRealTimers();
 });
 
 async function openDevice(fields) {

@@ -6,8 +6,7 @@ import { renderApp } from '../../../dev/testing/render.jsx';
 
 const HOLIDAY = { startsAt: '2027-02-01T15:00:00.000Z', endsAt: '2027-02-08T23:00:00.000Z' };
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-11T17:40:00Z') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-11T17:40:00Z')));
 
 async function openHoliday() {
   const backend = createFakeBackend({
