@@ -8,7 +8,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { colors, durations, radii, sizes, spacing } from '../theme.js';
 import IconButton from './IconButton.jsx';
-import ListRow from './ListRow.jsx';
+import ListRow from './lists/ListRow.jsx';
 
 const KIND_ICONS = {
   device_offline: { icon: 'wifi-off', iconColor: colors.danger },

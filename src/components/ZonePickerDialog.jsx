@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { flattenZoneTree } from '../helpers/zoneTree.js';
-import OptionDialog from './OptionDialog.jsx';
+import OptionDialog from './dialogs/OptionDialog.jsx';
 
 const MIN_SEARCHABLE_ZONE_COUNT = 9;
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, typography } from '../../theme.js';
 import AppText from '../AppText.jsx';
-import QueuedBadge from '../QueuedBadge.jsx';
-import TemperatureFigure from '../TemperatureFigure.jsx';
+import QueuedBadge from '../controls/QueuedBadge.jsx';
+import TemperatureFigure from '../controls/TemperatureFigure.jsx';
 
 // The ring has a fixed size, which limits how far the text inside it can grow.
 const LINE_PROPS = { maxFontSizeMultiplier: 1.2, numberOfLines: 1, adjustsFontSizeToFit: true };

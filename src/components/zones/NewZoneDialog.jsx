@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCreateZone } from '../../hooks/useZones.js';
-import ConfirmDialog from '../ConfirmDialog.jsx';
+import ConfirmDialog from '../dialogs/ConfirmDialog.jsx';
+import NameField from '../fields/NameField.jsx';
 import ParentZoneField from './ParentZoneField.jsx';
 import { useZoneForm } from './useZoneForm.js';
-import NameField from '../NameField.jsx';
 
 /** Open while mounted. The optional `onSaved` receives the new zone. */
 export default function NewZoneDialog({ installationId, parentZoneId = null, onSaved, onDismiss }) {

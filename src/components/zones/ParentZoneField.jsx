@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { findById } from '../../helpers/collections.js';
 import { getSubtreeZoneIds } from '../../helpers/zoneTree.js';
 import { useZones } from '../../hooks/useZones.js';
-import SelectField from '../SelectField.jsx';
+import SelectField from '../fields/SelectField.jsx';
 import ZonePickerDialog from '../ZonePickerDialog.jsx';
 
 /** The form field `parentZoneId`. It does not offer `movedZoneId` or its descendants. */

@@ -13,8 +13,8 @@ import { useToast } from '../../hooks/useToast.js';
 import { useCreateZoneRange } from '../../hooks/useZones.js';
 import { colors, spacing } from '../../theme.js';
 import AppText from '../AppText.jsx';
-import ConfirmDialog from '../ConfirmDialog.jsx';
-import FormTextField from '../FormTextField.jsx';
+import ConfirmDialog from '../dialogs/ConfirmDialog.jsx';
+import FormTextField from '../fields/FormTextField.jsx';
 import ParentZoneField from './ParentZoneField.jsx';
 import { useZoneForm } from './useZoneForm.js';
 

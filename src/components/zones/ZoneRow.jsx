@@ -10,7 +10,7 @@ import { colors, modeColors, modeIcons, radii } from '../../theme.js';
 import AppText from '../AppText.jsx';
 import Icon from '../Icon.jsx';
 import IconTile from '../IconTile.jsx';
-import ListRow from '../ListRow.jsx';
+import ListRow from '../lists/ListRow.jsx';
 
 const NO_BREAK_SPACE = '\u00a0';
 

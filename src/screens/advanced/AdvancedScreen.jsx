@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
-import DeviceOfflineBanner from '../../components/DeviceOfflineBanner.jsx';
+import QueuedBadge from '../../components/controls/QueuedBadge.jsx';
+import DeviceOfflineBanner from '../../components/devices/DeviceOfflineBanner.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
-import QueuedBadge from '../../components/QueuedBadge.jsx';
 import Screen from '../../components/Screen.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
 import { useControl } from '../../hooks/useControl.js';

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
 import Card from '../../components/Card.jsx';
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
-import ListRow from '../../components/ListRow.jsx';
+import StepButtons from '../../components/controls/StepButtons.jsx';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
 import StatRow from '../../components/StatRow.jsx';
-import StepButtons from '../../components/StepButtons.jsx';
 import { stepSetpoint } from '../../helpers/temperature.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { spacing } from '../../theme.js';

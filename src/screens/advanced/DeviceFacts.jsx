@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import ListRow from '../../components/ListRow.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
 import { useFormatters } from '../../hooks/useFormatters.js';
 
 export default function DeviceFacts({ device }) {

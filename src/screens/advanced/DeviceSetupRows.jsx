@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import DeviceLocationDialog from '../../components/DeviceLocationDialog.jsx';
-import ListRow from '../../components/ListRow.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
+import DeviceLocationDialog from '../../components/devices/DeviceLocationDialog.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
 import { useInstallation } from '../../hooks/useInstallations.js';
 import { useZone } from '../../hooks/useZones.js';
 import RenameDeviceDialog from './RenameDeviceDialog.jsx';

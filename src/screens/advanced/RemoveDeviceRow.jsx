@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
-import ListRow from '../../components/ListRow.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
 import { useDeleteDevice } from '../../hooks/useDevices.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useToast } from '../../hooks/useToast.js';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
-import NameField from '../../components/NameField.jsx';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
+import NameField from '../../components/fields/NameField.jsx';
 import { useUpdateDevice } from '../../hooks/useDevices.js';
 import { useMutationForm } from '../../hooks/useMutationForm.js';
 

@@ -6,8 +6,8 @@ import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
 import ButtonRow from '../../components/ButtonRow.jsx';
 import Card from '../../components/Card.jsx';
+import SwitchRow from '../../components/lists/SwitchRow.jsx';
 import ScreenPreview from '../../components/screen-preview/ScreenPreview.jsx';
-import SwitchRow from '../../components/SwitchRow.jsx';
 import {
   getCustomScreenColor,
   getHue,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import ListRow from '../../components/ListRow.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
 import { normalizeSerial } from '../../helpers/warranty.js';
 import { useWarranties } from '../../hooks/useWarranties.js';
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
-import FormError from '../../components/FormError.jsx';
-import PasswordField from '../../components/PasswordField.jsx';
+import FormError from '../../components/fields/FormError.jsx';
+import PasswordField from '../../components/fields/PasswordField.jsx';
 import Screen from '../../components/Screen.jsx';
 import { useAccount, useChangePassword } from '../../hooks/useAccount.js';
 import { useMutationForm } from '../../hooks/useMutationForm.js';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import AppDialog from '../../components/AppDialog.jsx';
 import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
+import AppDialog from '../../components/dialogs/AppDialog.jsx';
 import { ANTIFROST_TARGET_C } from '../../helpers/temperature.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { colors, modeIcons, spacing } from '../../theme.js';

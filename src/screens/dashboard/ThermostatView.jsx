@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import ConfirmationCard from '../../components/ConfirmationCard.jsx';
+import ConfirmationCard from '../../components/controls/ConfirmationCard.jsx';
 import Thermostat from '../../components/dial/Thermostat.jsx';
-import TodayScheduleCard from '../../components/TodayScheduleCard.jsx';
+import TodayScheduleCard from '../../components/schedule/TodayScheduleCard.jsx';
 import { summarizeDevices } from '../../helpers/deviceSummary.js';
 import { useDevices } from '../../hooks/useDevices.js';
 import { useScheduleStatus } from '../../hooks/useSchedule.js';

@@ -1,4 +1,4 @@
-import BoostButton from '../../components/BoostButton.jsx';
+import BoostButton from '../../components/controls/BoostButton.jsx';
 import { getSetpointRange } from '../../helpers/temperature.js';
 import { useDeviceControl } from '../../hooks/useDeviceControl.js';
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { refetchResources } from '../../api/queryClient.js';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
-import DeviceOfflineBanner from '../../components/DeviceOfflineBanner.jsx';
+import DeviceOfflineBanner from '../../components/devices/DeviceOfflineBanner.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
+import TodayScheduleCard from '../../components/schedule/TodayScheduleCard.jsx';
 import Screen from '../../components/Screen.jsx';
-import TodayScheduleCard from '../../components/TodayScheduleCard.jsx';
 import { useDeviceControl } from '../../hooks/useDeviceControl.js';
 import { useDevice } from '../../hooks/useDevices.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';

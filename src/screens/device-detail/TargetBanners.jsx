@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '../../components/Banner.jsx';
-import BoostBanner from '../../components/BoostBanner.jsx';
+import BoostBanner from '../../components/controls/BoostBanner.jsx';
 import { FLOOR_LIMIT_C } from '../../helpers/temperature.js';
 import { useDeviceControl } from '../../hooks/useDeviceControl.js';
 import { useFormatters } from '../../hooks/useFormatters.js';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '../../components/Banner.jsx';
-import DeviceLocationDialog from '../../components/DeviceLocationDialog.jsx';
+import DeviceLocationDialog from '../../components/devices/DeviceLocationDialog.jsx';
 
 /** Leads to the installation picker or, for a device that has an installation, the zone picker. */
 export default function UnassignedBanner({ device }) {

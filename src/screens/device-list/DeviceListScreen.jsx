@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
-import CardSegment from '../../components/CardSegment.jsx';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
-import DeviceRow from '../../components/DeviceRow.jsx';
-import LiveDevice from '../../components/LiveDevice.jsx';
-import LiveList from '../../components/LiveList.jsx';
-import NoProducts from '../../components/NoProducts.jsx';
+import DeviceRow from '../../components/devices/DeviceRow.jsx';
+import LiveDevice from '../../components/devices/LiveDevice.jsx';
+import NoProducts from '../../components/devices/NoProducts.jsx';
+import CardSegment from '../../components/lists/CardSegment.jsx';
+import LiveList from '../../components/lists/LiveList.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
 import Skeleton from '../../components/Skeleton.jsx';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
-import ModeSelector from '../../components/ModeSelector.jsx';
-import SetpointStepper from '../../components/SetpointStepper.jsx';
+import ModeSelector from '../../components/controls/ModeSelector.jsx';
+import SetpointStepper from '../../components/controls/SetpointStepper.jsx';
 import { isSetpointEditable } from '../../helpers/setpointEditing.js';
 import { getSetpointRange } from '../../helpers/temperature.js';
 import { useFormatters } from '../../hooks/useFormatters.js';

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import AppText from '../../components/AppText.jsx';
-import SearchField from '../../components/SearchField.jsx';
-import SectionLabel from '../../components/SectionLabel.jsx';
+import SearchField from '../../components/fields/SearchField.jsx';
+import SectionLabel from '../../components/lists/SectionLabel.jsx';
 import { flattenZoneTree, searchZones } from '../../helpers/zoneTree.js';
 import { colors, spacing } from '../../theme.js';
 import EntryRow from './EntryRow.jsx';

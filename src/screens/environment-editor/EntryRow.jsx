@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../components/Icon.jsx';
-import ListRow from '../../components/ListRow.jsx';
-import RowDivider from '../../components/RowDivider.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowDivider from '../../components/lists/RowDivider.jsx';
 import {
   excludeZone,
   getEntryTemperatureC,

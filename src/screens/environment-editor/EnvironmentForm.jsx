@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.jsx';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
-import FormError from '../../components/FormError.jsx';
-import NameField from '../../components/NameField.jsx';
+import UnsavedChangesGuard from '../../components/dialogs/UnsavedChangesGuard.jsx';
+import FormError from '../../components/fields/FormError.jsx';
+import NameField from '../../components/fields/NameField.jsx';
 import Screen from '../../components/Screen.jsx';
-import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.jsx';
 import { resolveEntries } from '../../helpers/environments.js';
 import { useSaveEnvironment } from '../../hooks/useEnvironments.js';
 import { useMutationForm } from '../../hooks/useMutationForm.js';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.jsx';
-import EmailField from '../../components/EmailField.jsx';
-import FormError from '../../components/FormError.jsx';
+import EmailField from '../../components/fields/EmailField.jsx';
+import FormError from '../../components/fields/FormError.jsx';
 import PromptLink from '../../components/PromptLink.jsx';
 import WelcomeLayout from '../../components/WelcomeLayout.jsx';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';

@@ -6,8 +6,8 @@ import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
 import ButtonRow from '../../components/ButtonRow.jsx';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
+import UnsavedChangesGuard from '../../components/dialogs/UnsavedChangesGuard.jsx';
 import Screen from '../../components/Screen.jsx';
-import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.jsx';
 import {
   createDefaultHoliday,
   findHolidayErrorCode,

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import DateTimeField from '../../components/DateTimeField.jsx';
+import DateTimeField from '../../components/fields/DateTimeField.jsx';
 import { convertToInstant, convertToLocalTime } from '../../helpers/holiday.js';
 import { spacing } from '../../theme.js';
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
-import ListRow from '../../components/ListRow.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { spacing } from '../../theme.js';
 

@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.jsx';
-import FormError from '../../components/FormError.jsx';
-import NameField from '../../components/NameField.jsx';
+import UnsavedChangesGuard from '../../components/dialogs/UnsavedChangesGuard.jsx';
+import FormError from '../../components/fields/FormError.jsx';
+import NameField from '../../components/fields/NameField.jsx';
 import Screen from '../../components/Screen.jsx';
-import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.jsx';
 import { useDeleteInstallation } from '../../hooks/useInstallations.js';
 import { useToast } from '../../hooks/useToast.js';
 import DeleteInstallationRow from './DeleteInstallationRow.jsx';

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
-import FormTextField from '../../components/FormTextField.jsx';
-import OptionDialog from '../../components/OptionDialog.jsx';
-import SectionLabel from '../../components/SectionLabel.jsx';
-import SelectField from '../../components/SelectField.jsx';
+import OptionDialog from '../../components/dialogs/OptionDialog.jsx';
+import FormTextField from '../../components/fields/FormTextField.jsx';
+import SelectField from '../../components/fields/SelectField.jsx';
+import SectionLabel from '../../components/lists/SectionLabel.jsx';
 import { MAX_PRICE_PER_KWH, parsePrice } from '../../helpers/price.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { colors, spacing } from '../../theme.js';

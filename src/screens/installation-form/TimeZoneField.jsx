@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import OptionDialog from '../../components/OptionDialog.jsx';
-import SelectField from '../../components/SelectField.jsx';
+import OptionDialog from '../../components/dialogs/OptionDialog.jsx';
+import SelectField from '../../components/fields/SelectField.jsx';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useTimeZones } from '../../hooks/useTimeZones.js';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import FormTextField from '../../components/FormTextField.jsx';
-import PasswordField from '../../components/PasswordField.jsx';
+import FormTextField from '../../components/fields/FormTextField.jsx';
+import PasswordField from '../../components/fields/PasswordField.jsx';
 import { isSsidTooLong, isValidWifiPassword } from '../../helpers/wifi.js';
 
 // Both values must reach the heater exactly as typed, and autofill must not store the password.

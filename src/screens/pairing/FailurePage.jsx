@@ -3,8 +3,8 @@ import { Linking, Platform, StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button.jsx';
 import IconIllustration from '../../components/illustrations/IconIllustration.jsx';
-import ListRow from '../../components/ListRow.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
 import { colors, spacing } from '../../theme.js';
 import HelpVideoButton from './HelpVideoButton.jsx';
 import { openWifiSettings } from './systemSettings.js';

@@ -3,9 +3,9 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.jsx';
-import FormError from '../../components/FormError.jsx';
-import NameField from '../../components/NameField.jsx';
-import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.jsx';
+import UnsavedChangesGuard from '../../components/dialogs/UnsavedChangesGuard.jsx';
+import FormError from '../../components/fields/FormError.jsx';
+import NameField from '../../components/fields/NameField.jsx';
 import { useUpdateDevice } from '../../hooks/useDevices.js';
 import { useMutationForm } from '../../hooks/useMutationForm.js';
 import { useToast } from '../../hooks/useToast.js';

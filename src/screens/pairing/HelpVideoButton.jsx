@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import AppDialog from '../../components/AppDialog.jsx';
 import Button from '../../components/Button.jsx';
+import AppDialog from '../../components/dialogs/AppDialog.jsx';
 import CaptionedVideo from './CaptionedVideo.jsx';
 
 export default function HelpVideoButton({ video }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import Icon from '../../components/Icon.jsx';
-import ListRow from '../../components/ListRow.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
 import { getSignalLevel } from '../../helpers/wifi.js';
 import { colors } from '../../theme.js';
 

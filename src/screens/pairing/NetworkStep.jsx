@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
-import ListRow from '../../components/ListRow.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
-import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.jsx';
+import UnsavedChangesGuard from '../../components/dialogs/UnsavedChangesGuard.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { colors } from '../../theme.js';
 import CredentialFields from './CredentialFields.jsx';

@@ -4,8 +4,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import Card from '../../components/Card.jsx';
 import Icon from '../../components/Icon.jsx';
 import ProductIllustration from '../../components/illustrations/ProductIllustration.jsx';
-import ListRow from '../../components/ListRow.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
 import { colors, spacing } from '../../theme.js';
 import WizardPage from './WizardPage.jsx';
 

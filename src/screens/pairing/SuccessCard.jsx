@@ -1,7 +1,7 @@
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import ProductSummaryCard from '../../components/devices/ProductSummaryCard.jsx';
 import Icon from '../../components/Icon.jsx';
-import ProductSummaryCard from '../../components/ProductSummaryCard.jsx';
 import { colors, durations } from '../../theme.js';
 import { useSuccessChime } from './useSuccessChime.js';
 

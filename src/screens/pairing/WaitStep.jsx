@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import Button from '../../components/Button.jsx';
-import ListRow from '../../components/ListRow.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
 import { REGISTRATION_TIMEOUT_SECONDS } from '../../hooks/usePairingWizard.js';
 import { colors } from '../../theme.js';
 import CountdownRing from './CountdownRing.jsx';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.jsx';
-import ListRow from '../../components/ListRow.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
 import { colors } from '../../theme.js';
 import SuccessCard from './SuccessCard.jsx';
 import WizardPage from './WizardPage.jsx';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import ListRow from '../../components/ListRow.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
-import SelectField from '../../components/SelectField.jsx';
+import SelectField from '../../components/fields/SelectField.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
 import ZonePickerDialog from '../../components/ZonePickerDialog.jsx';
 import NewZoneDialog from '../../components/zones/NewZoneDialog.jsx';
 import { findById } from '../../helpers/collections.js';

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import Badge from '../../components/Badge.jsx';
 import Button from '../../components/Button.jsx';
-import ListRow from '../../components/ListRow.jsx';
-import QueuedBadge from '../../components/QueuedBadge.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
+import QueuedBadge from '../../components/controls/QueuedBadge.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { colors, spacing } from '../../theme.js';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Banner from '../../components/Banner.jsx';
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
-import DateTimeField from '../../components/DateTimeField.jsx';
-import ModeSelector from '../../components/ModeSelector.jsx';
+import ModeSelector from '../../components/controls/ModeSelector.jsx';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
+import DateTimeField from '../../components/fields/DateTimeField.jsx';
 import { SLOT_MINUTES, SLOT_MODES } from '../../helpers/schedule.js';
 import {
   crossesMidnight,

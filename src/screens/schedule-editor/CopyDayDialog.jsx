@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
-import ScheduleBar from '../../components/ScheduleBar.jsx';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
+import ScheduleBar from '../../components/schedule/ScheduleBar.jsx';
 import { getDaySlots } from '../../helpers/schedule.js';
 import { copyDay } from '../../helpers/scheduleEditing.js';
 import DayPicker from './DayPicker.jsx';

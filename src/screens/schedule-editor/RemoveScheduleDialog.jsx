@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useDeleteSchedule } from '../../hooks/useSchedule.js';
 

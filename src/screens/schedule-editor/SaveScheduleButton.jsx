@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.jsx';
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
-import FormError from '../../components/FormError.jsx';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
+import FormError from '../../components/fields/FormError.jsx';
 import { useControl } from '../../hooks/useControl.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useSaveSchedule } from '../../hooks/useSchedule.js';

@@ -4,10 +4,10 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
+import ModeSelector from '../../components/controls/ModeSelector.jsx';
+import UnsavedChangesGuard from '../../components/dialogs/UnsavedChangesGuard.jsx';
 import IconButton from '../../components/IconButton.jsx';
-import ModeSelector from '../../components/ModeSelector.jsx';
 import Screen from '../../components/Screen.jsx';
-import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.jsx';
 import { getDayIndex, getSlotIndex, SLOT_MODES } from '../../helpers/schedule.js';
 import DayCard from './DayCard.jsx';
 import DayTabs from './DayTabs.jsx';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import MenuDialog from '../../components/dialogs/MenuDialog.jsx';
 import IconButton from '../../components/IconButton.jsx';
-import MenuDialog from '../../components/MenuDialog.jsx';
 import RemoveScheduleDialog from './RemoveScheduleDialog.jsx';
 import TemplateDialog from './TemplateDialog.jsx';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import AppDialog from '../../components/AppDialog.jsx';
 import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
-import ScheduleBar from '../../components/ScheduleBar.jsx';
+import AppDialog from '../../components/dialogs/AppDialog.jsx';
+import ScheduleBar from '../../components/schedule/ScheduleBar.jsx';
 import { getDaySlots } from '../../helpers/schedule.js';
 import { buildTemplateSlots, TEMPLATE_NAMES } from '../../helpers/scheduleTemplates.js';
 import { colors, radii, spacing } from '../../theme.js';

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
 import Card from '../../components/Card.jsx';
-import HourAxis from '../../components/HourAxis.jsx';
-import ScheduleBar from '../../components/ScheduleBar.jsx';
+import HourAxis from '../../components/schedule/HourAxis.jsx';
+import ScheduleBar from '../../components/schedule/ScheduleBar.jsx';
 import Touchable from '../../components/Touchable.jsx';
 import { getDaySlots, groupIntoBlocks } from '../../helpers/schedule.js';
 import { DAY_INDEXES, formatSlotRange } from '../../helpers/scheduleEditing.js';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import FormError from '../../components/FormError.jsx';
-import ListRow from '../../components/ListRow.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
+import FormError from '../../components/fields/FormError.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
 import { useAccount } from '../../hooks/useAccount.js';
 import { sizes } from '../../theme.js';

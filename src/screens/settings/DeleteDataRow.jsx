@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
-import ListRow from '../../components/ListRow.jsx';
-import PasswordField from '../../components/PasswordField.jsx';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
+import PasswordField from '../../components/fields/PasswordField.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
 import { useDeleteAccount } from '../../hooks/useAccount.js';
 import { useMutationForm } from '../../hooks/useMutationForm.js';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ListRow from '../../components/ListRow.jsx';
-import OptionDialog from '../../components/OptionDialog.jsx';
+import OptionDialog from '../../components/dialogs/OptionDialog.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
 import { usePreferences } from '../../hooks/usePreferences.js';
 import { SUPPORTED_LOCALES } from '../../locales/index.js';
 

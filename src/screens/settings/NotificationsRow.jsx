@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import SwitchRow from '../../components/SwitchRow.jsx';
+import SwitchRow from '../../components/lists/SwitchRow.jsx';
 import { COLD_ROOM_LIMIT_C } from '../../helpers/deviceSummary.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useFormatters } from '../../hooks/useFormatters.js';

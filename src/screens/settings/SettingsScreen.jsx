@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
+import SectionLabel from '../../components/lists/SectionLabel.jsx';
 import Screen from '../../components/Screen.jsx';
-import SectionLabel from '../../components/SectionLabel.jsx';
 import { colors, spacing } from '../../theme.js';
 import AccountCard from './AccountCard.jsx';
 import DeleteDataRow from './DeleteDataRow.jsx';

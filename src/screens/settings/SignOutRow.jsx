@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
-import ListRow from '../../components/ListRow.jsx';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
 import { useSignOut } from '../../hooks/useAuthentication.js';
 import { useConnectionState } from '../../hooks/useConnectionState.js';
 

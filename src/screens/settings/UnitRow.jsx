@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import ListRow from '../../components/ListRow.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
 import SegmentedControl from '../../components/SegmentedControl.jsx';
 import { usePreferences } from '../../hooks/usePreferences.js';
 

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Button from '../../components/Button.jsx';
-import EmailField from '../../components/EmailField.jsx';
-import FormError from '../../components/FormError.jsx';
-import PasswordField from '../../components/PasswordField.jsx';
+import EmailField from '../../components/fields/EmailField.jsx';
+import FormError from '../../components/fields/FormError.jsx';
+import PasswordField from '../../components/fields/PasswordField.jsx';
 import PromptLink from '../../components/PromptLink.jsx';
 import WelcomeLayout from '../../components/WelcomeLayout.jsx';
 import { useHostedSignIn, useSignIn } from '../../hooks/useAuthentication.js';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
+import OptionDialog from '../../components/dialogs/OptionDialog.jsx';
 import Icon from '../../components/Icon.jsx';
-import OptionDialog from '../../components/OptionDialog.jsx';
 import Touchable from '../../components/Touchable.jsx';
 import { listTargets } from '../../helpers/statisticsTargets.js';
 import { useDevices } from '../../hooks/useDevices.js';

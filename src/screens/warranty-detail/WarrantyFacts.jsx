@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import ListRow from '../../components/ListRow.jsx';
-import RowGroup from '../../components/RowGroup.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
 import { parsePickerValue } from '../../helpers/pickerValue.js';
 import { INVOICE_EXTENSIONS } from '../../helpers/warranty.js';
 import { useDevice } from '../../hooks/useDevices.js';

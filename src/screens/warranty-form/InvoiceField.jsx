@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Card from '../../components/Card.jsx';
-import FormError from '../../components/FormError.jsx';
+import FormError from '../../components/fields/FormError.jsx';
 import IconButton from '../../components/IconButton.jsx';
-import ListRow from '../../components/ListRow.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
+import SectionLabel from '../../components/lists/SectionLabel.jsx';
 import ProgressBar from '../../components/ProgressBar.jsx';
-import SectionLabel from '../../components/SectionLabel.jsx';
 import {
   INVOICE_EXTENSIONS,
   isInvoiceTooLarge,

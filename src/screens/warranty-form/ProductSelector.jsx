@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import ProductSummaryCard from '../../components/devices/ProductSummaryCard.jsx';
+import OptionDialog from '../../components/dialogs/OptionDialog.jsx';
 import Icon from '../../components/Icon.jsx';
-import OptionDialog from '../../components/OptionDialog.jsx';
-import ProductSummaryCard from '../../components/ProductSummaryCard.jsx';
 import { findById } from '../../helpers/collections.js';
 import { normalizeSerial } from '../../helpers/warranty.js';
 import { useDevices } from '../../hooks/useDevices.js';

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import DateTimeField from '../../components/DateTimeField.jsx';
+import DateTimeField from '../../components/fields/DateTimeField.jsx';
 import { serializePickerValue } from '../../helpers/pickerValue.js';
 import { useNow } from '../../hooks/useNow.js';
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import AppDialog from '../../components/AppDialog.jsx';
 import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
+import AppDialog from '../../components/dialogs/AppDialog.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import { isValidSerial, normalizeSerial } from '../../helpers/warranty.js';
 import { useServices } from '../../hooks/useServices.js';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import TextField from '../../components/fields/TextField.jsx';
 import IconButton from '../../components/IconButton.jsx';
-import TextField from '../../components/TextField.jsx';
 import { isValidSerial } from '../../helpers/warranty.js';
 import ProductSelector from './ProductSelector.jsx';
 import ScannerDialog from './ScannerDialog.jsx';

@@ -4,10 +4,10 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.jsx';
-import FormError from '../../components/FormError.jsx';
-import FormTextField from '../../components/FormTextField.jsx';
+import UnsavedChangesGuard from '../../components/dialogs/UnsavedChangesGuard.jsx';
+import FormError from '../../components/fields/FormError.jsx';
+import FormTextField from '../../components/fields/FormTextField.jsx';
 import Screen from '../../components/Screen.jsx';
-import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.jsx';
 import { MAX_SELLER_LENGTH } from '../../helpers/warranty.js';
 import { useMutationForm } from '../../hooks/useMutationForm.js';
 import { useRegisterWarranty } from '../../hooks/useWarranties.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useDeleteZone, useZones, useZoneSummary } from '../../hooks/useZones.js';
 

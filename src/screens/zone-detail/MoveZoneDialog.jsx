@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
 import ParentZoneField from '../../components/zones/ParentZoneField.jsx';
 import { useZoneForm } from '../../components/zones/useZoneForm.js';
 import { useUpdateZone } from '../../hooks/useZones.js';

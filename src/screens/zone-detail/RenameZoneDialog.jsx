@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import ConfirmDialog from '../../components/ConfirmDialog.jsx';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
+import NameField from '../../components/fields/NameField.jsx';
 import { useZoneForm } from '../../components/zones/useZoneForm.js';
-import NameField from '../../components/NameField.jsx';
 import { useUpdateZone } from '../../hooks/useZones.js';
 
 export default function RenameZoneDialog({ zone, onDismiss }) {

@@ -1,4 +1,4 @@
-import BoostButton from '../../components/BoostButton.jsx';
+import BoostButton from '../../components/controls/BoostButton.jsx';
 import { getSetpointRange } from '../../helpers/temperature.js';
 import { useInstallation } from '../../hooks/useInstallations.js';
 import { useScheduleStatus } from '../../hooks/useSchedule.js';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import CardSegment from '../../components/CardSegment.jsx';
-import DeviceRow from '../../components/DeviceRow.jsx';
-import LiveDevice from '../../components/LiveDevice.jsx';
-import LiveList from '../../components/LiveList.jsx';
-import NoProducts from '../../components/NoProducts.jsx';
-import SectionLabel from '../../components/SectionLabel.jsx';
+import DeviceRow from '../../components/devices/DeviceRow.jsx';
+import LiveDevice from '../../components/devices/LiveDevice.jsx';
+import NoProducts from '../../components/devices/NoProducts.jsx';
+import CardSegment from '../../components/lists/CardSegment.jsx';
+import LiveList from '../../components/lists/LiveList.jsx';
+import SectionLabel from '../../components/lists/SectionLabel.jsx';
 import ZoneRow from '../../components/zones/ZoneRow.jsx';
 import { useDevices } from '../../hooks/useDevices.js';
 import { useZoneScheduleStatuses } from '../../hooks/useSchedule.js';

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import BoostBanner from '../../components/BoostBanner.jsx';
-import ConfirmationCard from '../../components/ConfirmationCard.jsx';
-import SetpointCard from '../../components/SetpointCard.jsx';
-import TodayScheduleCard from '../../components/TodayScheduleCard.jsx';
+import BoostBanner from '../../components/controls/BoostBanner.jsx';
+import ConfirmationCard from '../../components/controls/ConfirmationCard.jsx';
+import SetpointCard from '../../components/controls/SetpointCard.jsx';
+import TodayScheduleCard from '../../components/schedule/TodayScheduleCard.jsx';
 import { getSetpointRange } from '../../helpers/temperature.js';
 import { useScheduleStatus } from '../../hooks/useSchedule.js';
 import { spacing } from '../../theme.js';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import MenuDialog from '../../components/dialogs/MenuDialog.jsx';
 import IconButton from '../../components/IconButton.jsx';
-import MenuDialog from '../../components/MenuDialog.jsx';
 import NewZoneDialog from '../../components/zones/NewZoneDialog.jsx';
 import DeleteZoneDialog from './DeleteZoneDialog.jsx';
 import MoveZoneDialog from './MoveZoneDialog.jsx';

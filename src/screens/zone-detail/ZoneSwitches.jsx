@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import RowGroup from '../../components/RowGroup.jsx';
-import SwitchRow from '../../components/SwitchRow.jsx';
+import RowGroup from '../../components/lists/RowGroup.jsx';
+import SwitchRow from '../../components/lists/SwitchRow.jsx';
 import { useHotelRangeText } from '../../hooks/useHotelRangeText.js';
 import { useZoneSummary } from '../../hooks/useZones.js';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ConfirmDialog from '../../../components/ConfirmDialog.jsx';
+import ConfirmDialog from '../../../components/dialogs/ConfirmDialog.jsx';
+import MenuDialog from '../../../components/dialogs/MenuDialog.jsx';
 import IconButton from '../../../components/IconButton.jsx';
-import MenuDialog from '../../../components/MenuDialog.jsx';
 import { useDeleteEnvironment } from '../../../hooks/useEnvironments.js';
 import { useErrorMessage } from '../../../hooks/useErrorMessage.js';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import MenuDialog from '../../../components/dialogs/MenuDialog.jsx';
 import { ENVIRONMENT_ICONS } from '../../../components/environmentIcons.js';
-import MenuDialog from '../../../components/MenuDialog.jsx';
 import { ENVIRONMENT_SUGGESTIONS } from '../../../helpers/environments.js';
 
 /** `onSelect` receives the name of a suggestion, or nothing for the current settings. */

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Card from '../../../components/Card.jsx';
-import DeviceRow from '../../../components/DeviceRow.jsx';
-import LiveDevice from '../../../components/LiveDevice.jsx';
-import SectionLabel from '../../../components/SectionLabel.jsx';
+import DeviceRow from '../../../components/devices/DeviceRow.jsx';
+import LiveDevice from '../../../components/devices/LiveDevice.jsx';
+import SectionLabel from '../../../components/lists/SectionLabel.jsx';
 import { isHeating } from '../../../helpers/deviceSummary.js';
 import { colors, spacing } from '../../../theme.js';
 import ProductTile from './ProductTile.jsx';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText.jsx';
 import Card from '../../../components/Card.jsx';
-import DeviceMarks from '../../../components/DeviceMarks.jsx';
+import DeviceMarks from '../../../components/devices/DeviceMarks.jsx';
 import ProductIllustration from '../../../components/illustrations/ProductIllustration.jsx';
 import { isHeating } from '../../../helpers/deviceSummary.js';
 import { useDeviceStatusText } from '../../../hooks/useDeviceStatusText.js';

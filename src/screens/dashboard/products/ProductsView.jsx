@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import LiveList from '../../../components/LiveList.jsx';
-import NoProducts from '../../../components/NoProducts.jsx';
+import NoProducts from '../../../components/devices/NoProducts.jsx';
+import LiveList from '../../../components/lists/LiveList.jsx';
 import QueryBoundary from '../../../components/QueryBoundary.jsx';
 import Skeleton from '../../../components/Skeleton.jsx';
 import { deviceFilters, getListedDevices } from '../../../helpers/deviceSummary.js';

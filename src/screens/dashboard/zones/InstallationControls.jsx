@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import ConfirmationCard from '../../../components/ConfirmationCard.jsx';
-import SetpointCard from '../../../components/SetpointCard.jsx';
+import ConfirmationCard from '../../../components/controls/ConfirmationCard.jsx';
+import SetpointCard from '../../../components/controls/SetpointCard.jsx';
 import { SETPOINT_RANGE } from '../../../helpers/temperature.js';
 import { useScheduleStatus } from '../../../hooks/useSchedule.js';
 

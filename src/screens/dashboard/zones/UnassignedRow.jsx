@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import ListRow from '../../../components/ListRow.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import ListRow from '../../../components/lists/ListRow.jsx';
+import RowGroup from '../../../components/lists/RowGroup.jsx';
 import { useFilteredDevices } from '../../../hooks/useDevices.js';
 import { colors } from '../../../theme.js';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import CardSegment from '../../../components/CardSegment.jsx';
 import IconButton from '../../../components/IconButton.jsx';
+import CardSegment from '../../../components/lists/CardSegment.jsx';
 import ZoneRow from '../../../components/zones/ZoneRow.jsx';
 import { sizes } from '../../../theme.js';
 

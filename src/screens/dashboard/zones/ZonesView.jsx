@@ -5,9 +5,9 @@ import { LayoutAnimation, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useDebounce } from 'use-debounce';
 
-import LiveList from '../../../components/LiveList.jsx';
+import SearchField from '../../../components/fields/SearchField.jsx';
+import LiveList from '../../../components/lists/LiveList.jsx';
 import QueryBoundary from '../../../components/QueryBoundary.jsx';
-import SearchField from '../../../components/SearchField.jsx';
 import Skeleton from '../../../components/Skeleton.jsx';
 import { useZoneScheduleStatuses } from '../../../hooks/useSchedule.js';
 import { useZones } from '../../../hooks/useZones.js';

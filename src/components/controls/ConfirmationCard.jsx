@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { summarizeConfirmations } from '../../helpers/deviceSummary.js';
+import { useScopedDevices } from '../../hooks/useDevices.js';
+import { colors } from '../../theme.js';
+import ListRow from '../lists/ListRow.jsx';
+import RowGroup from '../lists/RowGroup.jsx';
+
+function describeProgress(t, { deviceCount, confirmedCount, waitingCount, offlineCount }, control) {
+  if (control.isPending) {
+    return {
+      icon: control.isQueued ? 'clock-outline' : 'dots-horizontal',
+      iconColor: control.isQueued ? colors.warning : colors.accent,
+      title: control.isQueued ? t('confirmation.waitingForConnection') : t('confirmation.sending'),
+      subtitle: t('common.productCount', { count: deviceCount }),
+    };
+  }
+  const details = [
+    waitingCount > 0 && t('confirmation.waiting', { count: waitingCount }),
+    offlineCount > 0 && t('confirmation.offline', { count: offlineCount }),
+  ].filter(Boolean);
+  return {
+    icon: waitingCount > 0 ? 'dots-horizontal' : 'check-all',
+    iconColor: waitingCount > 0 ? colors.accent : colors.success,
+    title: t('confirmation.progress', { confirmedCount, deviceCount }),
+    subtitle: details.length > 0 ? details.join(' · ') : t('confirmation.complete'),
+  };
+}
+
+/**
+ * Shows how many devices of `scope` (`{installationId, zoneId?}`) have confirmed their changes,
+ * and opens those that have not. `control` is the result of `useControl` for the same scope.
+ */
+export default function ConfirmationCard({ scope, control }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: progress } = useScopedDevices(scope, summarizeConfirmations);
+
+  if (!progress || progress.deviceCount === 0) {
+    return null;
+  }
+
+  const hasUnconfirmedDevices = progress.confirmedCount < progress.deviceCount;
+  const handlePress = () => navigation.navigate('DeviceList', { ...scope, filter: 'unconfirmed' });
+
+  return (
+    <RowGroup>
+      <ListRow
+        {...describeProgress(t, progress, control)}
+        onPress={hasUnconfirmedDevices ? handlePress : undefined}
+      />
+    </RowGroup>
+  );
+}
