@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, renderHook } from '@testing-library/react-native';
+import { renderHook } from '@testing-library/react-native';
 
 import { configureApiClient } from '../../src/api/client.js';
 import { queryClient } from '../../src/api/queryClient.js';
@@ -12,15 +12,10 @@ import { startSession } from '../../src/stores/authentication.js';
 import { createFakeBackend } from '../fakes/backend.js';
 import { buildDevice, buildInstallation, buildZone } from '../fakes/records.js';
 import { TEST_TOKENS } from './services.js';
+import { advanceTime } from './timers.js';
 
 export const DEVICE_TARGET = { targetType: 'device', targetId: 'device-1' };
 export const ZONE_TARGET = { targetType: 'zone', targetId: 'zone-1' };
-
-/** Runs `action`, then advances Jest's fake clock by `durationMs`. */
-export async function runAndAdvance(durationMs, action) {
-  await act(async () => action?.());
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 /**
  * Connects the app's data layer to a fake backend with one installation, zone and device. Needs
@@ -49,7 +44,7 @@ export async function openConnection(target = DEVICE_TARGET) {
     }),
     { wrapper },
   );
-  await runAndAdvance(10);
+  await advanceTime(10);
 
   return {
     backend,

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../fakes/backend.js';
 import { createFakeProvisioningClient } from '../fakes/provisioning.js';
 import { buildDevice, buildInstallation, buildZone } from '../fakes/records.js';
-import { pressButton } from './pressButton.js';
+import { pressByRole } from './interactions.js';
 import { renderApp } from './render.jsx';
+import { advanceTime } from './timers.js';
 
 /** Opens the pairing wizard. Options other than `deviceId` are fields of the fake access point. */
 export async function openWizard({ deviceId, ...accessPointFields } = {}) {
@@ -34,13 +35,13 @@ export async function openWizard({ deviceId, ...accessPointFields } = {}) {
 
 /** Goes from step 1 to step 2 and selects the network named `ssid`. */
 export async function selectNetwork(ssid) {
-  await pressButton('Continue');
+  await pressByRole('button', 'Continue');
   fireEvent.press(await screen.findByText(ssid.trim()));
 }
 
 export async function submitPassword(password) {
   fireEvent.changeText(await screen.findByLabelText('Wi-Fi password'), password);
-  await pressButton('Continue');
+  await pressByRole('button', 'Continue');
 }
 
 /** Goes from step 1 to step 4. */
@@ -48,9 +49,4 @@ export async function sendCredentials({ ssid = 'Casa', password = 'correct horse
   await selectNetwork(ssid);
   await submitPassword(password);
   await screen.findByText('Connecting…');
-}
-
-/** Requires Jest's fake timers. */
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { notifyManager } from '@tanstack/react-query';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { configureApiClient } from '../../src/api/client.js';
@@ -49,12 +49,4 @@ export function renderWithServices(
     ),
   });
   return { backend, services };
-}
-
-/** Waits for the element with `role` and the accessible `name`, then presses it. */
-export async function pressByRole(role, name) {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => {
-    fireEvent.press(element);
-  });
 }

@@ -1,10 +1,6 @@
-import {
-  DEVICE_TARGET,
-  openConnection,
-  runAndAdvance,
-  ZONE_TARGET,
-} from '../../dev/testing/connection.jsx';
+import { DEVICE_TARGET, openConnection, ZONE_TARGET } from '../../dev/testing/connection.jsx';
 import { setNetworkAvailable } from '../../dev/testing/network.js';
+import { advanceTime, runAndAdvance } from '../../dev/testing/timers.js';
 import { enqueueCommand, getCommands, retryCommand } from '../stores/pendingCommands.js';
 import { useToastStore } from '../stores/toast.js';
 
@@ -20,7 +16,7 @@ describe('while connected', () => {
       await runAndAdvance(150, () => getControl().sendDebouncedCommand({ setpointC }));
     }
     leaveScreen();
-    await runAndAdvance(1000);
+    await advanceTime(1000);
 
     expect(getSentSettings(backend)).toEqual([{ setpointC: 21 }]);
   });
@@ -122,7 +118,7 @@ describe('while offline', () => {
 
   test('a failed command is retried under a new id', async () => {
     const { backend } = await queueSetpoint(25);
-    await runAndAdvance(11 * MINUTE_MS);
+    await advanceTime(11 * MINUTE_MS);
     await runAndAdvance(10, () => setNetworkAvailable(true));
     const [failedCommand] = getCommands();
 

@@ -1,18 +1,12 @@
-import { AppState } from 'react-native';
-
 import { Refusal } from '../../dev/fakes/httpAdapter.js';
 import { buildDevice } from '../../dev/fakes/records.js';
-import { openConnection, runAndAdvance, ZONE_TARGET } from '../../dev/testing/connection.jsx';
+import { emitAppState } from '../../dev/testing/appState.js';
+import { openConnection, ZONE_TARGET } from '../../dev/testing/connection.jsx';
 import { setNetworkAvailable } from '../../dev/testing/network.js';
+import { advanceTime, runAndAdvance } from '../../dev/testing/timers.js';
 import { refetchResources } from '../api/queryClient.js';
 import { getTokens } from '../stores/authentication.js';
 import { readConnectionStatus } from '../stores/connection.js';
-
-function changeAppState(appState) {
-  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState));
-}
-
-beforeEach(() => AppState.addEventListener.mockClear());
 
 test('a state event updates the device', async () => {
   const { backend, getRecord } = await openConnection();
@@ -55,10 +49,11 @@ test('a change missed while offline is fetched on reconnect', async () => {
 
 test('a change missed in the background is fetched on return', async () => {
   const { backend, getRecord } = await openConnection();
-  changeAppState('background');
+  await emitAppState('background');
   backend.devices = [buildDevice({ setpointC: 23, version: 2 })];
 
-  await runAndAdvance(10, () => changeAppState('active'));
+  await emitAppState('active');
+  await advanceTime(10);
 
   expect(getRecord().setpointC).toBe(23);
 });
@@ -82,7 +77,7 @@ describe('when the server stops answering', () => {
     const { backend } = await openConnection();
     backend.isReachable = false;
     refetchResources();
-    await runAndAdvance(30_000);
+    await advanceTime(30_000);
     return backend;
   }
 
@@ -97,7 +92,7 @@ describe('when the server stops answering', () => {
     const backend = await startOutage();
 
     backend.isReachable = true;
-    await runAndAdvance(10_000);
+    await advanceTime(10_000);
 
     expect(readConnectionStatus()).toBe('connected');
   });

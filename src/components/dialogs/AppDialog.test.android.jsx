@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { DeviceEventEmitter, Keyboard } from 'react-native';
 
-import { pressByRole, renderWithServices } from '../../../dev/testing/render.jsx';
+import { pressByRole } from '../../../dev/testing/interactions.js';
+import { renderWithServices } from '../../../dev/testing/render.jsx';
 import AccessibilityLayer from '../AccessibilityLayer.jsx';
 import Button from '../Button.jsx';
 import AppDialog from './AppDialog.jsx';

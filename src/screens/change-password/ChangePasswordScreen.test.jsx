@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '../../../dev/fakes/routes/account.js';
-import { submitForm } from '../../../dev/testing/forms.js';
+import { submitForm } from '../../../dev/testing/interactions.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
 
 function submitPasswords(currentPassword, newPassword) {

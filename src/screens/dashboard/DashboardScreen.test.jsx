@@ -2,7 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { buildDevice, buildInstallation, buildZone } from '../../../dev/fakes/records.js';
-import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
+import { pressByRole } from '../../../dev/testing/interactions.js';
+import { renderApp } from '../../../dev/testing/render.jsx';
 
 async function openDashboard(view) {
   const backend = createFakeBackend({

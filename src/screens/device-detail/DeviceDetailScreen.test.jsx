@@ -4,6 +4,7 @@ import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { buildDevice, buildInstallation, buildZone } from '../../../dev/fakes/records.js';
 import { setNetworkAvailable } from '../../../dev/testing/network.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
+import { advanceTime } from '../../../dev/testing/timers.js';
 
 // 06:59 in Rome, one minute before the fake backend's schedule changes from Eco to Comfort.
 beforeEach(() => jest.setSystemTime(new Date('2027-01-11T05:59:00Z')));
@@ -24,7 +25,6 @@ async function openDevice(fields) {
 }
 
 const pressControl = (label) => fireEvent.press(screen.getByLabelText(label));
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const getSentSettings = (backend) => backend.commands.map(({ set }) => set);
 
 function expectTarget(text) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { submitForm } from '../../../dev/testing/forms.js';
-import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
+import { pressByRole, submitForm } from '../../../dev/testing/interactions.js';
+import { renderApp } from '../../../dev/testing/render.jsx';
 
 test('requests a link for the address typed on Sign in', async () => {
   const { backend } = await renderApp({ path: '/sign-in', isSignedIn: false });

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { buildInstallation } from '../../../dev/fakes/records.js';
-import { submitForm } from '../../../dev/testing/forms.js';
-import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
+import { pressByRole, submitForm } from '../../../dev/testing/interactions.js';
+import { renderApp } from '../../../dev/testing/render.jsx';
 
 function renderEditForm(fields) {
   const backend = createFakeBackend({ installations: [buildInstallation(fields)] });

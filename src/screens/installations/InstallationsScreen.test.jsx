@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { buildDevice, buildInstallation } from '../../../dev/fakes/records.js';
-import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
+import { pressByRole } from '../../../dev/testing/interactions.js';
+import { renderApp } from '../../../dev/testing/render.jsx';
 
 function renderInstallations(devices) {
   return renderApp({

@@ -1,15 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { emitAppState } from '../../../dev/testing/appState.js';
+import { pressByRole } from '../../../dev/testing/interactions.js';
 import { setNetworkAvailable } from '../../../dev/testing/network.js';
 import {
-  advanceTime,
   openWizard,
   selectNetwork,
   sendCredentials,
   submitPassword,
 } from '../../../dev/testing/pairingWizard.js';
-import { pressButton } from '../../../dev/testing/pressButton.js';
+import { advanceTime } from '../../../dev/testing/timers.js';
 
 /** Moves the clock without running timers, as a suspended app observes it. */
 async function suspendApp(durationMs) {
@@ -33,7 +33,7 @@ test('returns to the typed password after the network refuses it', async () => {
 
   accessPoint.status = 'wrong_password';
   await screen.findByText('Wrong Wi-Fi password');
-  await pressButton('Try again');
+  await pressByRole('button', 'Try again');
 
   expect(screen.getByLabelText('Wi-Fi password')).toHaveDisplayValue('correct hoarse');
 });
@@ -50,11 +50,11 @@ test('advises 2.4 GHz when the heater cannot find the network', async () => {
 
 test('continues on retry once an unreachable heater answers', async () => {
   const { accessPoint } = await openWizard({ isReachable: false });
-  await pressButton('Continue');
+  await pressByRole('button', 'Continue');
   await screen.findByText('We can’t reach your product');
 
   accessPoint.isReachable = true;
-  await pressButton('Try again');
+  await pressByRole('button', 'Try again');
 
   expect(await screen.findByText('Choose your Wi-Fi')).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ test('continues on retry once an unreachable heater answers', async () => {
 test('waits for the local-network prompt instead of reporting an unreachable heater', async () => {
   const { accessPoint } = await openWizard({ isReachable: false });
 
-  await pressButton('Continue');
+  await pressByRole('button', 'Continue');
   await emitAppState('inactive');
   await advanceTime(20_000);
   accessPoint.isReachable = true;
@@ -74,7 +74,7 @@ test('waits for the local-network prompt instead of reporting an unreachable hea
 test('refuses to change the Wi-Fi of a heater with another serial', async () => {
   await openWizard({ deviceId: 'device-1' });
 
-  await pressButton('Continue');
+  await pressByRole('button', 'Continue');
 
   expect(
     await screen.findByText('The product in pairing mode isn’t “Bay window”.'),

@@ -3,13 +3,13 @@ import { dehydrate } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useAudioPlayer } from 'expo-audio';
 
+import { pressByRole } from '../../../dev/testing/interactions.js';
 import {
   openWizard,
   selectNetwork,
   sendCredentials,
   submitPassword,
 } from '../../../dev/testing/pairingWizard.js';
-import { pressButton } from '../../../dev/testing/pressButton.js';
 import { persistOptions, queryClient } from '../../api/queryClient.js';
 
 function buildNetwork(fields) {
@@ -35,7 +35,7 @@ test('sends an empty password for an open network', async () => {
   const { accessPoint } = await openWizard({ networks: [buildNetwork({ secured: false })] });
 
   await selectNetwork('Casa');
-  await pressButton('Continue');
+  await pressByRole('button', 'Continue');
 
   await screen.findByText('Connecting…');
   expect(accessPoint.receivedCredentials).toMatchObject([{ ssid: 'Casa', password: '' }]);
@@ -47,7 +47,7 @@ test('sends the typed name of a hidden network without trimming it', async () =>
   await selectNetwork('Other network');
   fireEvent.changeText(screen.getByLabelText('Network name'), 'B&B Caffè ');
   fireEvent.changeText(screen.getByLabelText('Wi-Fi password (if it has one)'), ' 12345678 ');
-  await pressButton('Continue');
+  await pressByRole('button', 'Continue');
 
   await screen.findByText('Connecting…');
   expect(accessPoint.receivedCredentials).toMatchObject([
@@ -95,14 +95,14 @@ test('"Add another" keeps the network and the zone, under a new claim token', as
   const { accessPoint, registerHeater } = await openWizard();
   await sendCredentials({ ssid: 'Casa', password: 'correct horse' });
   registerHeater();
-  await pressButton('Zone, Unassigned');
+  await pressByRole('button', 'Zone, Unassigned');
   fireEvent.press(await screen.findByText('Living room'));
 
-  await pressButton('Add another');
+  await pressByRole('button', 'Add another');
   accessPoint.info.serial = 'TP-R-8C3D5N1X';
-  await pressButton('Continue');
+  await pressByRole('button', 'Continue');
   await screen.findByText('Choose your Wi-Fi');
-  await pressButton('Continue');
+  await pressByRole('button', 'Continue');
   await screen.findByText('Connecting…');
   registerHeater();
 

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { buildDevice } from '../../../dev/fakes/records.js';
-import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
+import { pressByRole } from '../../../dev/testing/interactions.js';
+import { renderApp } from '../../../dev/testing/render.jsx';
 import { usePendingCommandsStore } from '../../stores/pendingCommands.js';
 
 /** Starts the app with a command that was queued 11 minutes before, while the app was last open. */

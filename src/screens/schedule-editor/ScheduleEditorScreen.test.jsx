@@ -4,8 +4,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { buildInstallation, buildZone } from '../../../dev/fakes/records.js';
-import { pressButton } from '../../../dev/testing/pressButton.js';
+import { pressByRole } from '../../../dev/testing/interactions.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
+import { advanceTime } from '../../../dev/testing/timers.js';
 import { ROW_HEIGHT } from './gridGeometry.js';
 
 const SLOT_WIDTH = 10;
@@ -35,7 +36,7 @@ async function openEditor() {
 
 async function dragBetween(startPoint, endPoint, finalState = State.END) {
   // Gesture Handler installs the callbacks of the latest render in an immediate.
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
   await act(async () =>
     fireGestureHandler(getByGestureTestId('paint'), [
       { state: State.BEGAN, ...startPoint },
@@ -43,13 +44,13 @@ async function dragBetween(startPoint, endPoint, finalState = State.END) {
       { state: finalState, ...endPoint },
     ]),
   );
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
 }
 
 async function pickTime(label, time) {
-  await pressButton(label);
+  await pressByRole('button', label);
   fireEvent.changeText(await screen.findByTestId('date-time-picker'), time);
-  await pressButton('Done');
+  await pressByRole('button', 'Done');
 }
 
 test('a backward drag across rows paints every slot between its ends', async () => {
@@ -82,7 +83,7 @@ test('undo reverts only the last edit', async () => {
   await dragBetween(getPoint(0, 0), getPoint(3, 19));
   await dragBetween(getPoint(3, 20), getPoint(3, 23));
 
-  await pressButton('Undo');
+  await pressByRole('button', 'Undo');
 
   expect(readDay('Monday')).toBe('Off 00:00 – 23:00, Eco 23:00 – 24:00');
 });
@@ -91,9 +92,9 @@ test('a day is copied to the weekend', async () => {
   await openEditor();
   await dragBetween(getPoint(0, 0), getPoint(3, 23));
 
-  await pressButton('Copy day');
+  await pressByRole('button', 'Copy day');
   fireEvent.press(await screen.findByText('Weekend'));
-  await pressButton('Copy');
+  await pressByRole('button', 'Copy');
 
   expect(['Friday', 'Saturday', 'Sunday'].map(readDay)).toEqual([
     DEFAULT_DAY,
@@ -105,10 +106,10 @@ test('a day is copied to the weekend', async () => {
 test('a block entered by its times continues past midnight', async () => {
   await openEditor();
 
-  await pressButton('Enter times');
+  await pressByRole('button', 'Enter times');
   await pickTime(/^From/, '23:00');
   await pickTime(/^Until/, '07:00');
-  await pressButton('Add');
+  await pressByRole('button', 'Add');
 
   expect(readDay('Monday')).toMatch(/Off 23:00 – 24:00$/);
   expect(readDay('Tuesday')).toMatch(/^Off 00:00 – 07:00/);
@@ -117,9 +118,9 @@ test('a block entered by its times continues past midnight', async () => {
 test('a template replaces the week', async () => {
   await openEditor();
 
-  await pressButton('More options');
-  await pressButton('Start from a template');
-  await pressButton('Office hours');
+  await pressByRole('button', 'More options');
+  await pressByRole('button', 'Start from a template');
+  await pressByRole('button', 'Office hours');
 
   expect(readDay('Friday')).toContain('Comfort 08:00 – 18:00');
   expect(readDay('Saturday')).toBe('Anti-frost 00:00 – 24:00');
@@ -135,7 +136,7 @@ test('an edit made while a save is in flight stays in the draft', async () => {
       finishSave = () => resolve(saveSchedule(request));
     });
   await dragBetween(getPoint(0, 0), getPoint(1, 23));
-  await pressButton('Save schedule');
+  await pressByRole('button', 'Save schedule');
 
   await dragBetween(getPoint(2, 0), getPoint(3, 23));
   await act(async () => finishSave());

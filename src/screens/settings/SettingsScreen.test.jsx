@@ -4,9 +4,9 @@ import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { Refusal } from '../../../dev/fakes/httpAdapter.js';
 import { createFakePushService } from '../../../dev/fakes/push.js';
 import { TEST_PASSWORD } from '../../../dev/fakes/routes/account.js';
-import { submitForm } from '../../../dev/testing/forms.js';
+import { pressByRole, submitForm } from '../../../dev/testing/interactions.js';
 import { setNetworkAvailable } from '../../../dev/testing/network.js';
-import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
+import { renderApp } from '../../../dev/testing/render.jsx';
 import { enqueueCommand } from '../../stores/pendingCommands.js';
 import { usePendingPreferencesStore } from '../../stores/pendingPreferences.js';
 

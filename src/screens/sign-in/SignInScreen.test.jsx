@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '../../../dev/fakes/routes/account.js';
-import { submitForm } from '../../../dev/testing/forms.js';
-import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
+import { pressByRole, submitForm } from '../../../dev/testing/interactions.js';
+import { renderApp } from '../../../dev/testing/render.jsx';
 import { requestAuthorizationCode } from '../../services/hostedLogin.js';
 
 jest.mock('../../services/hostedLogin.js');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { submitForm } from '../../../dev/testing/forms.js';
+import { submitForm } from '../../../dev/testing/interactions.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
 import { setPreferences } from '../../stores/preferences.js';
 

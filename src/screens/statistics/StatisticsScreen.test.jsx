@@ -3,7 +3,8 @@ import range from 'lodash/range.js';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { buildDevice, buildInstallation } from '../../../dev/fakes/records.js';
-import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
+import { pressByRole } from '../../../dev/testing/interactions.js';
+import { renderApp } from '../../../dev/testing/render.jsx';
 
 // Sunday in UTC, but already Monday in the installation's time zone.
 jest.mock('../../hooks/useNow.js', () => ({ useNow: () => new Date('2027-01-10T23:30Z') }));

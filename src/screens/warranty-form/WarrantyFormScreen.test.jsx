@@ -4,7 +4,7 @@ import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { Refusal } from '../../../dev/fakes/httpAdapter.js';
 import { buildDevice } from '../../../dev/fakes/records.js';
 import { buildWarranty } from '../../../dev/fakes/routes/warranties.js';
-import { pressButton } from '../../../dev/testing/pressButton.js';
+import { pressByRole } from '../../../dev/testing/interactions.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
 import { apiClient } from '../../api/client.js';
 
@@ -19,9 +19,9 @@ function openForm(queryString = '') {
 async function fillForm() {
   fireEvent.changeText(screen.getByLabelText('Serial number'), ' tp-r-1234 abcd ');
   fireEvent.changeText(screen.getByLabelText('Seller'), 'Casa Calda');
-  await pressButton('Purchase date');
+  await pressByRole('button', 'Purchase date');
   fireEvent.changeText(screen.getByTestId('date-time-picker'), '2026-01-01');
-  await pressButton('Done');
+  await pressByRole('button', 'Done');
 }
 
 async function attachInvoice(services, sizeBytes) {
@@ -30,14 +30,14 @@ async function attachInvoice(services, sizeBytes) {
     sizeBytes,
     formDataValue: '%PDF',
   });
-  await pressButton(/Attach the invoice/);
+  await pressByRole('button', /Attach the invoice/);
 }
 
 test('sends the normalized serial and the calendar date', async () => {
   const { backend } = await openForm();
 
   await fillForm();
-  await pressButton('Register warranty');
+  await pressByRole('button', 'Register warranty');
 
   await screen.findByRole('heading', { name: 'Pending' });
   expect(backend.warranties[0]).toMatchObject({
@@ -49,7 +49,7 @@ test('sends the normalized serial and the calendar date', async () => {
 test('names each missing field', async () => {
   await openForm();
 
-  await pressButton('Register warranty');
+  await pressByRole('button', 'Register warranty');
 
   expect(screen.getByText('Enter or scan the serial number.')).toBeOnTheScreen();
   expect(screen.getByText('Choose the day you bought it.')).toBeOnTheScreen();
@@ -67,7 +67,7 @@ test.each([
   };
 
   await fillForm();
-  await pressButton('Register warranty');
+  await pressByRole('button', 'Register warranty');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByLabelText('Seller')).toHaveDisplayValue('Casa Calda');
@@ -78,7 +78,7 @@ test('refuses an invoice over 10 MB without uploading it', async () => {
   await fillForm();
 
   await attachInvoice(services, 10_485_761);
-  await pressButton('Register warranty');
+  await pressByRole('button', 'Register warranty');
 
   expect(screen.getByText('This file is over 10 MB. Choose a smaller one.')).toBeOnTheScreen();
   expect(backend.requests).not.toContainEqual(
@@ -91,7 +91,7 @@ test('shows the progress of the upload', async () => {
   const postForm = jest.spyOn(apiClient, 'postForm').mockReturnValueOnce(new Promise(() => {}));
   await fillForm();
   await attachInvoice(services, 188_416);
-  await pressButton('Register warranty');
+  await pressByRole('button', 'Register warranty');
 
   const [, , { onUploadProgress }] = postForm.mock.lastCall;
   act(() => onUploadProgress({ progress: 0.4 }));
@@ -111,7 +111,7 @@ test.each([
 test('fills in the serial of the chosen product', async () => {
   await openForm();
 
-  await pressButton(/Choose a product/);
+  await pressByRole('button', /Choose a product/);
   fireEvent.press(screen.getByText('Bay window'));
 
   expect(await screen.findByLabelText('Serial number')).toHaveDisplayValue('TP-R-8C3D5N1X');
@@ -120,8 +120,8 @@ test('fills in the serial of the chosen product', async () => {
 test('fills in a scanned serial', async () => {
   await openForm();
 
-  await pressButton('Scan the barcode');
-  await pressButton('TP-R-7H2K9Q4M');
+  await pressByRole('button', 'Scan the barcode');
+  await pressByRole('button', 'TP-R-7H2K9Q4M');
 
   expect(screen.getByLabelText('Serial number')).toHaveDisplayValue('TP-R-7H2K9Q4M');
 });

@@ -3,8 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { Refusal } from '../../../dev/fakes/httpAdapter.js';
 import { buildDevice, buildInstallation, buildZone } from '../../../dev/fakes/records.js';
+import { pressByRole } from '../../../dev/testing/interactions.js';
 import { setNetworkAvailable } from '../../../dev/testing/network.js';
-import { pressByRole, renderApp } from '../../../dev/testing/render.jsx';
+import { renderApp } from '../../../dev/testing/render.jsx';
 
 async function openZone(zoneId) {
   const backend = createFakeBackend({

@@ -4,7 +4,7 @@ import { createFakeBackend } from '../../../../dev/fakes/backend.js';
 import { Refusal } from '../../../../dev/fakes/httpAdapter.js';
 import { buildInstallation, buildZone } from '../../../../dev/fakes/records.js';
 import { buildEnvironment } from '../../../../dev/fakes/routes/environments.js';
-import { pressButton } from '../../../../dev/testing/pressButton.js';
+import { pressByRole } from '../../../../dev/testing/interactions.js';
 import { renderApp } from '../../../../dev/testing/render.jsx';
 
 async function openEnvironments(environment = buildEnvironment()) {
@@ -24,10 +24,10 @@ function refuseRoute(backend, routeKey, refusal) {
 test('an environment created from the current settings is active', async () => {
   const backend = await openEnvironments();
 
-  await pressButton('New environment');
-  await pressButton('Current settings');
+  await pressByRole('button', 'New environment');
+  await pressByRole('button', 'Current settings');
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Evening');
-  await pressButton('Save environment');
+  await pressByRole('button', 'Save environment');
 
   expect(await screen.findByRole('button', { name: 'Active' })).toHaveTextContent(/Evening/);
   expect(backend.environments[1].entries).toEqual([
@@ -38,11 +38,11 @@ test('an environment created from the current settings is active', async () => {
 test('an edited entry shows on the tile', async () => {
   await openEnvironments();
 
-  await pressButton('Options for Night');
-  await pressButton('Edit');
-  await pressButton('Living room');
+  await pressByRole('button', 'Options for Night');
+  await pressByRole('button', 'Edit');
+  await pressByRole('button', 'Living room');
   fireEvent.press(screen.getByRole('radio', { name: 'Off' }));
-  await pressButton('Save environment');
+  await pressByRole('button', 'Save environment');
 
   expect(await screen.findByText('1 Off')).toBeOnTheScreen();
 });
@@ -55,9 +55,9 @@ test('a refused save shows the reason and keeps the form', async () => {
     new Refusal(409, 'environment_limit_reached', { limit: 100 }),
   );
 
-  await pressButton('New environment');
-  await pressButton('Away');
-  await pressButton('Save environment');
+  await pressByRole('button', 'New environment');
+  await pressByRole('button', 'Away');
+  await pressByRole('button', 'Save environment');
 
   expect(await screen.findByText(/up to 100 environments/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Away');
@@ -67,7 +67,7 @@ test('a refused application shows the reason and is not active', async () => {
   const backend = await openEnvironments();
   refuseRoute(backend, 'POST /environments/:id/apply', new Refusal(404, 'not_found'));
 
-  await pressButton('Night');
+  await pressByRole('button', 'Night');
 
   expect(await screen.findByText(/no longer exists/)).toBeOnTheScreen();
   expect(screen.queryByText('Active')).not.toBeOnTheScreen();
@@ -76,10 +76,10 @@ test('a refused application shows the reason and is not active', async () => {
 test('deleting the last environment shows the empty state', async () => {
   await openEnvironments();
 
-  await pressButton('Options for Night');
-  await pressButton('Delete');
+  await pressByRole('button', 'Options for Night');
+  await pressByRole('button', 'Delete');
   await screen.findByText('Delete Night?');
-  await pressButton('Delete');
+  await pressByRole('button', 'Delete');
 
   expect(await screen.findByText('Every room in one tap')).toBeOnTheScreen();
 });
@@ -87,7 +87,7 @@ test('deleting the last environment shows the empty state', async () => {
 test('a tap on an environment without zones opens its editor', async () => {
   await openEnvironments(buildEnvironment({ entries: [] }));
 
-  await pressButton('Night');
+  await pressByRole('button', 'Night');
 
   expect(await screen.findByText('Edit environment')).toBeOnTheScreen();
 });

@@ -1,6 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressByRole } from './render.jsx';
+/** Waits for the element with `role` and the accessible `name`, then presses it. */
+export async function pressByRole(role, name) {
+  const element = await screen.findByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(element);
+  });
+}
 
 /** Types each value of `valuesByLabel` into its field, then presses the button `buttonName`. */
 export async function submitForm(valuesByLabel, buttonName) {
