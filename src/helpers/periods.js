@@ -1,5 +1,7 @@
 import { DateTime } from 'luxon';
 
+import { getSupportedTimeZone } from './timeZones.js';
+
 /** @typedef {import('../api/schema').Period} Period */
 
 export const PERIODS = ['day', 'week', 'month', 'year'];
@@ -12,7 +14,7 @@ const parseDate = (date) => DateTime.fromISO(date, { zone: 'utc' });
  * @returns {string} The date of `instant` in `timeZone`, as `YYYY-MM-DD`.
  */
 export function getLocalDate(instant, timeZone) {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toISODate();
+  return DateTime.fromJSDate(instant, { zone: getSupportedTimeZone(timeZone) }).toISODate();
 }
 
 /**

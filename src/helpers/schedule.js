@@ -1,5 +1,7 @@
 import { DateTime } from 'luxon';
 
+import { getSupportedTimeZone } from './timeZones.js';
+
 /**
  * @typedef {import('../api/schema').SlotMode} SlotMode
  * @typedef {{ slots: SlotMode[], timeZone: string }} WeeklySchedule
@@ -24,7 +26,9 @@ function getSlotStartMs(date) {
 }
 
 function computeSlotIndex(date, timeZone) {
-  const { weekday, hour, minute } = DateTime.fromJSDate(date, { zone: timeZone });
+  const { weekday, hour, minute } = DateTime.fromJSDate(date, {
+    zone: getSupportedTimeZone(timeZone),
+  });
   return (weekday - 1) * SLOTS_PER_DAY + hour * SLOTS_PER_HOUR + Math.floor(minute / SLOT_MINUTES);
 }
 
