@@ -6,7 +6,7 @@ from tepore.devices.models import Device
 from tepore.devices.queries import get_owned_device
 from tepore.errors import NotFoundError
 from tepore.installations.models import Installation
-from tepore.installations.queries import get_owned_installation
+from tepore.installations.queries import get_owned_installation, list_owned_installations
 from tepore.schedules import schemas
 from tepore.schedules.resolution import EffectiveSchedule, resolve_device_schedules, resolve_group_schedules
 from tepore.schedules.slots import decode_slots
@@ -42,9 +42,20 @@ def get_effective_schedule(session: Session, target: Target) -> schemas.Schedule
 
 
 def list_group_schedules(session: Session, installation: Installation) -> list[schemas.Schedule]:
-    schedules = resolve_group_schedules(session, [installation.id])
+    return _build_own_responses(resolve_group_schedules(session, [installation.id]))
+
+
+def list_account_schedules(session: Session, owner_id: UUID) -> list[schemas.Schedule]:
+    installation_ids = [installation.id for installation in list_owned_installations(session, owner_id)]
+    group_schedules = resolve_group_schedules(session, installation_ids)
+    return _build_own_responses(group_schedules | resolve_device_schedules(session, Device.owner_id == owner_id))
+
+
+def _build_own_responses(schedules_by_target_id: dict[UUID, EffectiveSchedule]) -> list[schemas.Schedule]:
     return [
-        _build_response(schedule) for group_id, schedule in schedules.items() if schedule.source.target_id == group_id
+        _build_response(schedule)
+        for target_id, schedule in schedules_by_target_id.items()
+        if schedule.source.target_id == target_id
     ]
 
 

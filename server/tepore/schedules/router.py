@@ -16,10 +16,14 @@ router = APIRouter(prefix="/schedules", tags=["schedules"])
 
 @router.get("")
 def list_schedules(
-    installation_id: Annotated[UUID, Query(alias="installationId")], user: CurrentUser, session: DatabaseSession
+    user: CurrentUser,
+    session: DatabaseSession,
+    installation_id: Annotated[UUID | None, Query(alias="installationId")] = None,
 ) -> list[Schedule]:
-    """List the own schedules of an installation and of its zones."""
-    return queries.list_group_schedules(session, get_owned_installation(session, user.id, installation_id))
+    """List the own schedules of an installation and its zones, or of every target of the account, devices included."""
+    if installation_id:
+        return queries.list_group_schedules(session, get_owned_installation(session, user.id, installation_id))
+    return queries.list_account_schedules(session, user.id)
 
 
 @router.get("/{target_type}/{target_id}")

@@ -30,6 +30,14 @@ def test_retained_schedule_can_be_edited_in_its_last_time_zone(device, delete_in
     assert (schedule["slots"], schedule["timeZone"]) == (["off"] * 672, "Europe/Rome")
 
 
+def test_retained_schedule_is_in_the_account_list(account, device, delete_installation):
+    delete_installation()
+
+    [schedule] = account.client.get("/schedules").json()
+
+    assert (schedule["targetId"], schedule["timeZone"]) == (device["id"], "Europe/Rome")
+
+
 def test_retained_schedule_cannot_be_deleted(account, device, delete_installation):
     delete_installation()
 

@@ -26,8 +26,9 @@ def test_save_statement_count_does_not_grow(installation, add_room, save_schedul
     assert count_statements(lambda: save_schedule("installation", installation["id"], "antifrost")) == expected_count
 
 
-def test_list_statement_count_does_not_grow(account, installation, add_room, count_statements):
-    path = f"/schedules?installationId={installation['id']}"
+@pytest.mark.parametrize("path_template", ["/schedules", "/schedules?installationId={id}"])
+def test_list_statement_count_does_not_grow(account, installation, add_room, count_statements, path_template):
+    path = path_template.format(id=installation["id"])
     add_room(0)
     expected_count = count_statements(lambda: account.client.get(path).raise_for_status())
 
