@@ -5,6 +5,7 @@ const networkStore = createStore(() => ({ isConnected: true }));
 /** The part of NetInfo that the app uses. */
 export const fakeNetInfo = {
   configure() {},
+  refresh: jest.fn(),
   addEventListener(listener) {
     listener(networkStore.getState());
     return networkStore.subscribe(listener);

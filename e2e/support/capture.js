@@ -17,6 +17,7 @@ import { createTranslator } from './translate.js';
  * @property {SetUp} [setUp] Replaces `path`, for data that the demo lacks or that `prepare` changes.
  * @property {SetUp} [empty] Adds the empty state.
  * @property {(context: {page, t, demo, account, simulator}) => Promise} [prepare] Runs once loaded.
+ * @property {(keyof typeof SIZES)[]} [sizes] By default all but `tablet-portrait`.
  * @property {('loading' | 'failed' | 'offline')[]} [states] By default all three, for a screen.
  * @property {RegExp} [requests] The API paths that stall or fail in those states; by default all.
  * @property {boolean} [signedIn]
@@ -24,11 +25,13 @@ import { createTranslator } from './translate.js';
  * @property {number} [historyDayCount] The days of energy history that the demo needs.
  */
 
-const LOADED_VARIANTS = [
-  { suffix: 'phone' },
-  { suffix: 'small-de', viewport: { width: 360, height: 640 }, locale: 'de' },
-  { suffix: 'tablet', viewport: { width: 1024, height: 768 } },
-];
+const SIZES = {
+  phone: {},
+  'small-de': { viewport: { width: 360, height: 640 }, locale: 'de' },
+  tablet: { viewport: { width: 1024, height: 768 } },
+  'tablet-portrait': { viewport: { width: 768, height: 1024 } },
+};
+const DEFAULT_SIZES = ['phone', 'small-de', 'tablet'];
 const FAILED_RESPONSE = {
   status: 500,
   json: { code: 'internal_error', message: 'Something went wrong.', params: {} },
@@ -104,8 +107,14 @@ function registerVariant(name, capture, variant) {
   });
 }
 
+function registerSizes(name, { sizes = DEFAULT_SIZES, ...capture }, { includesEnd }) {
+  for (const suffix of sizes) {
+    registerVariant(name, capture, { ...SIZES[suffix], suffix, includesEnd });
+  }
+}
+
 /**
- * Captures a screen at three sizes, and in its other states at phone size.
+ * Captures a screen at each of its sizes, and in its other states at phone size.
  *
  * @param {string} name The start of each file name in screenshots/.
  * @param {Capture} capture
@@ -114,9 +123,7 @@ export function captureScreen(
   name,
   { states = ['loading', 'failed', 'offline'], empty, ...capture },
 ) {
-  LOADED_VARIANTS.forEach((variant) =>
-    registerVariant(name, capture, { ...variant, includesEnd: true }),
-  );
+  registerSizes(name, capture, { includesEnd: true });
   states.forEach((state) => registerVariant(name, capture, { suffix: state, state }));
   if (empty) {
     registerVariant(name, { ...capture, setUp: empty }, { suffix: 'empty', state: 'empty' });
@@ -124,11 +131,27 @@ export function captureScreen(
 }
 
 /**
- * Captures what `prepare` opens (a dialog, a menu, a wizard step) at three sizes.
+ * Captures what `prepare` opens (a dialog, a menu, a wizard step) at each of its sizes.
  *
  * @param {string} name
  * @param {Capture} capture
  */
 export function captureDialog(name, capture) {
-  LOADED_VARIANTS.forEach((variant) => registerVariant(name, capture, variant));
+  registerSizes(name, capture, { includesEnd: false });
+}
+
+/**
+ * Returns a `prepare` that clicks, in order, the element with `role` that each key names.
+ *
+ * @param {string} role
+ * @param {...string} translationKeys
+ */
+export function clickByRole(role, ...translationKeys) {
+  return async ({ page, t }) => {
+    for (const key of translationKeys) {
+      const elements = page.getByRole(role, { name: t(key) });
+      // An open dialog is rendered after the screen below it.
+      await elements.last().click();
+    }
+  };
 }

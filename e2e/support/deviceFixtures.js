@@ -3,10 +3,6 @@ import { test as baseTest } from './fixtures.js';
 export { expect } from './fixtures.js';
 
 export const test = baseTest.extend({
-  installation: async ({ account }, provide) => {
-    await provide(await account.createInstallation());
-  },
-
   /** Like `addHeater`, always into the same zone, which is in Comfort at 20 °C. */
   addZoneHeater: async ({ account, installation, addHeater }, provide) => {
     const zone = await account.createZone({ installation, name: 'Living room' });

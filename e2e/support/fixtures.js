@@ -50,6 +50,11 @@ export const test = baseTest.extend({
     account.close();
   },
 
+  /** An empty home of `account`, in Europe/Rome. */
+  installation: async ({ account }, provide) => {
+    await provide(await account.createInstallation());
+  },
+
   simulator: async ({ accessPointDelays }, provide) => {
     const simulator = createSimulator();
     const server = await startHttpServer(
