@@ -14,7 +14,7 @@ from tepore.commands.schemas import HeaterAck
 from tepore.commands.settlement import CommandKey, settle_acknowledged_commands
 from tepore.devices.models import Device, DeviceState
 from tepore.devices.schemas import HeaterState
-from tepore.devices.states import disconnect_heater, lock_device_states, save_device_states
+from tepore.devices.states import disconnect_heater, save_device_states, try_lock_device_states
 from tepore.realtime.events import close_heater_socket
 from tepore.schedules.delivery import deliver_schedules
 
@@ -35,8 +35,17 @@ class HeaterEvent:
     message: Connected | Disconnected | HeaterState | HeaterAck
 
 
-def process_heater_events(session: Session, events: Sequence[HeaterEvent], now: datetime) -> None:
-    states = {state.device_id: state for state in lock_device_states(session, {event.device_id for event in events})}
+def process_heater_events(session: Session, events: Sequence[HeaterEvent], now: datetime) -> list[HeaterEvent]:
+    """Apply `events`, and return those that must be retried because another transaction has locked their device.
+
+    Waiting for that lock would let one account's long transaction delay the heaters of every other account.
+    """
+    states, contended_ids = try_lock_device_states(session, {event.device_id for event in events})
+    _apply_events(session, [event for event in events if event.device_id not in contended_ids], states, now)
+    return [event for event in events if event.device_id in contended_ids]
+
+
+def _apply_events(session: Session, events: list[HeaterEvent], states: dict[UUID, DeviceState], now: datetime) -> None:
     valid_token_hashes = _find_valid_token_hashes(session, events)
     changed_states: dict[UUID, DeviceState] = {}
     connected_device_ids: list[UUID] = []

@@ -22,12 +22,24 @@ _LOCK_STATES_QUERY = (
     .with_for_update()
     .execution_options(populate_existing=True)
 )
+_LOCK_AVAILABLE_STATES_QUERY = _LOCK_STATES_QUERY.with_for_update(skip_locked=True)
 
 
 def lock_device_states(session: Session, device_ids: Collection[UUID]) -> Sequence[DeviceState]:
     if not device_ids:
         return []
     return session.scalars(_LOCK_STATES_QUERY, {"device_ids": list(device_ids)}).all()
+
+
+def try_lock_device_states(session: Session, device_ids: set[UUID]) -> tuple[dict[UUID, DeviceState], set[UUID]]:
+    """Lock without waiting. Return the locked states by id, and the ids that another transaction has locked."""
+    states = session.scalars(_LOCK_AVAILABLE_STATES_QUERY, {"device_ids": list(device_ids)})
+    states_by_device_id = {state.device_id: state for state in states}
+    missing_ids = device_ids - states_by_device_id.keys()
+    if not missing_ids:
+        return states_by_device_id, set()
+    contended_ids = session.scalars(select(DeviceState.device_id).where(DeviceState.device_id.in_(missing_ids)))
+    return states_by_device_id, set(contended_ids)
 
 
 def lock_owned_device_state(session: Session, owner_id: UUID, device_id: UUID) -> DeviceState:

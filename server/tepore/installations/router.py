@@ -1,7 +1,6 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
 from tepore.auth.dependencies import CurrentUser
 from tepore.commands.locking import LockedOwnerId
@@ -10,13 +9,6 @@ from tepore.installations import queries, schemas, service, time_zones
 from tepore.installations.models import Installation
 
 router = APIRouter(tags=["installations"])
-
-
-def _get_locked_installation(installation_id: UUID, owner_id: LockedOwnerId, session: DatabaseSession) -> Installation:
-    return queries.get_owned_installation(session, owner_id, installation_id)
-
-
-LockedInstallation = Annotated[Installation, Depends(_get_locked_installation)]
 
 
 @router.get("/installations", response_model=list[schemas.Installation])
@@ -39,16 +31,17 @@ def get_installation(installation_id: UUID, user: CurrentUser, session: Database
 
 @router.patch("/installations/{installation_id}", response_model=schemas.Installation)
 def update_installation(
-    installation: LockedInstallation, changes: schemas.InstallationUpdate, session: DatabaseSession
+    installation_id: UUID, changes: schemas.InstallationUpdate, owner_id: LockedOwnerId, session: DatabaseSession
 ) -> Installation:
+    installation = queries.get_owned_installation(session, owner_id, installation_id)
     service.update_installation(session, installation, changes)
     return installation
 
 
 @router.delete("/installations/{installation_id}", status_code=204)
-def delete_installation(installation: LockedInstallation, session: DatabaseSession) -> None:
+def delete_installation(installation_id: UUID, owner_id: LockedOwnerId, session: DatabaseSession) -> None:
     """Delete an installation and unassign its devices."""
-    service.delete_installation(session, installation)
+    service.delete_installation(session, queries.get_owned_installation(session, owner_id, installation_id))
 
 
 @router.get("/time-zones")

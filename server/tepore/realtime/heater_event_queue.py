@@ -14,7 +14,7 @@ logger = logging.getLogger(__name__)
 
 MAX_QUEUE_SIZE = 20_000
 MAX_BATCH_SIZE = 1000
-REPORT_BATCH_DELAY_SECONDS = 0.05
+REPORT_BATCH_DELAY_SECONDS = 0.02
 
 
 class HeaterEventQueue:
@@ -33,18 +33,21 @@ class HeaterEventQueue:
         await self._events.join()
 
     async def process_forever(self) -> None:
+        deferred_events: list[HeaterEvent] = []
         while True:
-            batch = await self._collect_batch()
+            new_events = await self._collect_batch(may_be_empty=bool(deferred_events))
+            batch = deferred_events + new_events
             try:
-                await _commit_batch(batch)
+                deferred_events = await _commit_batch(batch)
             except Exception:
                 # Heaters recover by themselves: they report again, and unacknowledged commands are resent.
                 logger.exception("Dropped a batch of %d heater events", len(batch))
-            for _ in batch:
+                deferred_events = []
+            for _ in new_events:
                 self._events.task_done()
 
-    async def _collect_batch(self) -> list[HeaterEvent]:
-        batch = [await self._events.get()]
+    async def _collect_batch(self, *, may_be_empty: bool) -> list[HeaterEvent]:
+        batch = [] if may_be_empty else [await self._events.get()]
         # Nobody waits for a routine report, so reports accumulate briefly; an ack ends the delay.
         with suppress(TimeoutError):
             async with asyncio.timeout(REPORT_BATCH_DELAY_SECONDS):
@@ -61,5 +64,5 @@ class HeaterEventQueue:
     wait=wait_exponential(multiplier=0.1, max=2),
     before_sleep=before_sleep_log(logger, logging.WARNING),
 )
-async def _commit_batch(batch: list[HeaterEvent]) -> None:
-    await run_in_transaction(process_heater_events, batch, get_utc_now())
+async def _commit_batch(batch: list[HeaterEvent]) -> list[HeaterEvent]:
+    return await run_in_transaction(process_heater_events, batch, get_utc_now())
