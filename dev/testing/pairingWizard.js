@@ -7,13 +7,17 @@ import { pressByRole } from './interactions.js';
 import { renderApp } from './render.jsx';
 import { advanceTime } from './timers.js';
 
-/** Opens the pairing wizard. Options other than `deviceId` are fields of the fake access point. */
-export async function openWizard({ deviceId, ...accessPointFields } = {}) {
+/**
+ * Opens the pairing wizard, as Change Wi-Fi if `device` is given. Other options are fields of the
+ * fake access point.
+ */
+export async function openWizard({ device, ...accessPointFields } = {}) {
+  const deviceId = device?.id;
   const accessPoint = createFakeProvisioningClient(accessPointFields);
   const backend = createFakeBackend({
     installations: [buildInstallation()],
     zones: [buildZone()],
-    devices: [buildDevice()],
+    devices: device ? [device] : [],
   });
   const path = `/pairing?installationId=installation-1${deviceId ? `&deviceId=${deviceId}` : ''}`;
   await renderApp({ path, backend, services: { provisioning: accessPoint } });

@@ -10,17 +10,18 @@ const FINAL_JOIN_STATUSES = ['connected', ...JOIN_FAILURES];
 const POLL_OPTIONS = { refetchInterval: 1_000, retry: false, staleTime: 0, gcTime: 0 };
 
 /**
- * Follows a heater that has received its credentials. The phone reaches either the access point or
+ * Follows a heater that was sent its credentials. The phone reaches either the access point or
  * the server, and moves between them on its own, so both are polled and request errors are expected.
  *
- * @param {{pairingId: string, deadline: number} | null} attempt `deadline` is in epoch milliseconds.
+ * @param {string | null} pairingId The claim that was sent to the heater.
+ * @param {number | null} deadline In epoch milliseconds; null until the heater confirms receipt.
  */
-export function useHeaterRegistration(attempt) {
+export function useHeaterRegistration(pairingId, deadline) {
   const queryClient = useQueryClient();
   const { provisioning } = useServices();
 
   async function fetchRegisteredDevice() {
-    const { deviceId } = await fetchPairing(attempt.pairingId);
+    const { deviceId } = await fetchPairing(pairingId);
     if (deviceId === null) {
       return null;
     }
@@ -31,26 +32,23 @@ export function useHeaterRegistration(attempt) {
   // Polling continues past the deadline, so a late registration still completes the wizard.
   const deviceQuery = useQuery({
     ...POLL_OPTIONS,
-    queryKey: ['pairing', 'device', attempt],
+    queryKey: ['pairing', 'device', pairingId],
     queryFn: fetchRegisteredDevice,
-    enabled: ({ state }) => attempt !== null && !state.data,
+    enabled: ({ state }) => pairingId !== null && !state.data,
   });
   // Only a poll can time out: the heater may have registered while the app was in the background.
   const lastPolledAt = Math.max(deviceQuery.dataUpdatedAt, deviceQuery.errorUpdatedAt);
-  const isTimedOut = attempt !== null && lastPolledAt >= attempt.deadline;
-  const isWaiting = attempt !== null && !isTimedOut && !deviceQuery.data;
+  const isTimedOut = deadline !== null && lastPolledAt >= deadline;
+  const isWaiting = deadline !== null && !isTimedOut && !deviceQuery.data;
 
   const statusQuery = useQuery({
     ...POLL_OPTIONS,
-    queryKey: ['pairing', 'status', attempt],
+    queryKey: ['pairing', 'status', deadline],
     queryFn: () => provisioning.getStatus(),
     enabled: ({ state }) => isWaiting && !FINAL_JOIN_STATUSES.includes(state.data),
   });
 
   function getFailure() {
-    if (deviceQuery.data) {
-      return null;
-    }
     if (JOIN_FAILURES.includes(statusQuery.data)) {
       return statusQuery.data;
     }

@@ -30,7 +30,8 @@ export function usePairingWizard({ installationId, expectedSerial }) {
   const { getClaim, replaceClaim } = usePairingClaim(installationId);
   const [state, setState] = useState({ step: 'prepare' });
   const [heater, setHeater] = useState(null);
-  const registration = useHeaterRegistration(state.attempt ?? null);
+  const [sentPairingId, setSentPairingId] = useState(null);
+  const registration = useHeaterRegistration(sentPairingId, state.attempt?.deadline ?? null);
 
   function handleError(error) {
     if (!(error instanceof ApiError)) {
@@ -63,8 +64,10 @@ export function usePairingWizard({ installationId, expectedSerial }) {
     ...ACCESS_POINT_RETRY_OPTIONS,
     mutationFn: async ({ ssid, password }) => {
       const { id: pairingId, claimToken } = await getClaim();
+      // A heater that changes channel to join the network can lose its response and still register.
+      setSentPairingId(pairingId);
       await provisioning.sendCredentials({ ssid, password, serverUrl: apiUrl, claimToken });
-      return { pairingId, ssid, deadline: Date.now() + REGISTRATION_TIMEOUT_SECONDS * 1000 };
+      return { ssid, deadline: Date.now() + REGISTRATION_TIMEOUT_SECONDS * 1000 };
     },
     onMutate: () => setState({ step: 'send' }),
     onSuccess: (attempt) => setState({ step: 'wait', attempt }),
@@ -73,12 +76,13 @@ export function usePairingWizard({ installationId, expectedSerial }) {
 
   function restartWizard() {
     replaceClaim();
+    setSentPairingId(null);
     setState({ step: 'prepare' });
   }
 
   return {
     step: registration.device ? 'finish' : state.step,
-    failure: state.failure ?? registration.failure,
+    failure: registration.device ? null : (state.failure ?? registration.failure),
     attempt: state.attempt,
     heater,
     registration,

@@ -9,6 +9,8 @@ const VERBATIM_INPUT_PROPS = {
   autoCapitalize: 'none',
   autoComplete: 'off',
   autoCorrect: false,
+  // On iOS the default keyboard turns straight quotes into curly ones, even without autocorrection.
+  keyboardType: 'ascii-capable',
   spellCheck: false,
   smartInsertDelete: false,
   textContentType: 'none',

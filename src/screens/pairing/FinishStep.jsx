@@ -25,7 +25,7 @@ export default function FinishStep({
   const [isAddingAnother, setIsAddingAnother] = useState(false);
   const mutation = useUpdateDevice(device.id);
   const modelName = t(`models.${device.model}`);
-  // The server names a new heater in English, after its model and serial.
+  // The server names a new heater after its model and serial; the card already shows the serial.
   const name = device.name.includes(device.serial) ? modelName : device.name;
   // A heater that is paired again keeps its zone, which can belong to another installation.
   const currentZoneId = device.installationId === installationId ? device.zoneId : null;

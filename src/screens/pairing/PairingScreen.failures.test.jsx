@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildDevice } from '../../../dev/fakes/records.js';
 import { emitAppState } from '../../../dev/testing/appState.js';
 import { pressByRole } from '../../../dev/testing/interactions.js';
 import { setNetworkAvailable } from '../../../dev/testing/network.js';
@@ -59,6 +60,21 @@ test('continues on retry once an unreachable heater answers', async () => {
   expect(await screen.findByText('Choose your Wi-Fi')).toBeOnTheScreen();
 });
 
+test('completes when the heater registers although its response to the credentials was lost', async () => {
+  const { accessPoint, registerHeater } = await openWizard();
+  accessPoint.sendCredentials = async (credentials) => {
+    accessPoint.receivedCredentials.push(credentials);
+    throw new Error('Access point request /credentials failed: Network Error');
+  };
+  await selectNetwork('Casa');
+  await submitPassword('correct horse');
+  await screen.findByText('We can’t reach your product');
+
+  registerHeater();
+
+  expect(await screen.findByText('Connected')).toBeOnTheScreen();
+});
+
 test('waits for the local-network prompt instead of reporting an unreachable heater', async () => {
   const { accessPoint } = await openWizard({ isReachable: false });
 
@@ -72,13 +88,19 @@ test('waits for the local-network prompt instead of reporting an unreachable hea
 });
 
 test('refuses to change the Wi-Fi of a heater with another serial', async () => {
-  await openWizard({ deviceId: 'device-1' });
+  await openWizard({ device: buildDevice({ name: 'Bay window', serial: 'TP-R-8C3D5N1X' }) });
 
   await pressByRole('button', 'Continue');
 
   expect(
     await screen.findByText('The product in pairing mode isn’t “Bay window”.'),
   ).toBeOnTheScreen();
+});
+
+test.each(['lock', 'hotelMode'])('warns that %s prevents pairing mode', async (setting) => {
+  await openWizard({ device: buildDevice({ [setting]: true }) });
+
+  expect(screen.getByText('Unlock the product first')).toBeOnTheScreen();
 });
 
 describe('on the access point, without the server', () => {

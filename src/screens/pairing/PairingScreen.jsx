@@ -37,7 +37,7 @@ export default function PairingScreen({ navigation, route }) {
     case 'prepare':
       return (
         <PrepareStep
-          deviceName={existingDevice?.name}
+          device={existingDevice}
           isScanning={wizard.isScanning}
           onContinue={wizard.scanNetworks}
         />

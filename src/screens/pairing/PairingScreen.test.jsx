@@ -55,6 +55,17 @@ test('sends the typed name of a hidden network without trimming it', async () =>
   ]);
 });
 
+test.each(['Network name', 'Wi-Fi password (if it has one)'])(
+  '"%s" uses the iOS keyboard that has no smart punctuation',
+  async (label) => {
+    await openWizard();
+
+    await selectNetwork('Other network');
+
+    expect(screen.getByLabelText(label)).toHaveProp('keyboardType', 'ascii-capable');
+  },
+);
+
 test('rejects a password that is too short for WPA before sending it', async () => {
   const { accessPoint } = await openWizard();
 

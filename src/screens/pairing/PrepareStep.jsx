@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
 import ListRow from '../../components/lists/ListRow.jsx';
 import RowGroup from '../../components/lists/RowGroup.jsx';
@@ -7,7 +8,8 @@ import CaptionedVideo from './CaptionedVideo.jsx';
 import { openWifiSettings } from './systemSettings.js';
 import WizardPage from './WizardPage.jsx';
 
-export default function PrepareStep({ deviceName, isScanning, onContinue }) {
+/** `device` is the paired heater whose Wi-Fi is being changed, if any. */
+export default function PrepareStep({ device, isScanning, onContinue }) {
   const { t } = useTranslation();
 
   return (
@@ -15,12 +17,20 @@ export default function PrepareStep({ deviceName, isScanning, onContinue }) {
       step="prepare"
       title={t('pairing.prepare.title')}
       message={
-        deviceName
-          ? t('pairing.prepare.changeWifiMessage', { name: deviceName })
+        device
+          ? t('pairing.prepare.changeWifiMessage', { name: device.name })
           : t('pairing.prepare.message')
       }
       footer={<Button label={t('common.continue')} loading={isScanning} onPress={onContinue} />}
     >
+      {(device?.lock || device?.hotelMode) && (
+        <Banner
+          tone="warning"
+          icon="lock-outline"
+          title={t('pairing.prepare.lockedTitle')}
+          message={t('pairing.prepare.lockedMessage')}
+        />
+      )}
       <CaptionedVideo video="pairingMode" />
       <RowGroup>
         <ListRow icon="numeric-1-circle" title={t('pairing.prepare.power')} />
