@@ -25,12 +25,12 @@ test('a registered warranty is listed as pending, with its calendar date', async
   );
 });
 
-test('an uploaded invoice opens again byte for byte', async ({ page }) => {
+test('an uploaded invoice downloads byte for byte', async ({ page }) => {
   await attachInvoice(page, PDF_INVOICE);
   await page.getByRole('button', { name: 'Register warranty' }).click();
 
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Open the invoice' }).click();
+  await page.getByRole('button', { name: 'Save or share' }).click();
 
   const downloadedBytes = await readFile(await (await download).path());
   expect(downloadedBytes.equals(PDF_INVOICE.buffer)).toBe(true);

@@ -14,10 +14,15 @@ export async function fetchWarranties() {
  * @param {string} fields.purchaseDate `YYYY-MM-DD`.
  * @param {string} fields.seller
  * @param {import('../services/documentPicker.js').PickedDocument | null} fields.invoice
- * @param {(progress: number) => void} onProgress Receives the uploaded fraction, from 0 to 1.
+ * @param {object} options
+ * @param {(progress: number) => void} options.onProgress Receives the uploaded fraction, from 0 to 1.
+ * @param {AbortSignal} options.signal
  * @returns {Promise<import('./schema').Warranty>}
  */
-export async function createWarranty({ serial, purchaseDate, seller, invoice }, onProgress) {
+export async function createWarranty(
+  { serial, purchaseDate, seller, invoice },
+  { onProgress, signal },
+) {
   const formData = new FormData();
   formData.append('serial', serial);
   formData.append('purchaseDate', purchaseDate);
@@ -29,9 +34,17 @@ export async function createWarranty({ serial, purchaseDate, seller, invoice }, 
 
   const response = await apiClient.postForm('/warranties', formData, {
     timeout: invoice ? INVOICE_TIMEOUT_MS : undefined,
-    onUploadProgress: ({ progress = 0 }) => onProgress(Math.min(1, progress)),
+    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+    signal,
   });
   return response.data;
+}
+
+/** `responseType` applies to error responses too, whose JSON body holds the error code. */
+function parseInvoiceResponse(body, headers) {
+  return headers.hasContentType('application/json')
+    ? JSON.parse(new TextDecoder().decode(body))
+    : new Uint8Array(body);
 }
 
 /**
@@ -41,7 +54,8 @@ export async function createWarranty({ serial, purchaseDate, seller, invoice }, 
 export async function fetchInvoice(warrantyId) {
   const response = await apiClient.get(`/warranties/${warrantyId}/invoice`, {
     responseType: 'arraybuffer',
+    transformResponse: parseInvoiceResponse,
     timeout: INVOICE_TIMEOUT_MS,
   });
-  return new Uint8Array(response.data);
+  return response.data;
 }

@@ -1,3 +1,4 @@
+export const MIN_PURCHASE_DATE = '2000-01-01';
 export const MAX_SELLER_LENGTH = 80;
 export const MAX_INVOICE_MEGABYTES = 10;
 
@@ -29,7 +30,20 @@ export function isValidSerial(text) {
   return SERIAL_PATTERN.test(normalizeSerial(text));
 }
 
-/** @param {number | undefined} sizeBytes An unknown size is left to the server to check. */
+/**
+ * Returns the devices that have no warranty, or only a rejected one.
+ *
+ * @param {import('../api/schema').Device[]} devices
+ * @param {import('../api/schema').Warranty[]} warranties
+ */
+export function getRegistrableDevices(devices, warranties) {
+  const registeredSerials = new Set(
+    warranties.filter(({ status }) => status !== 'rejected').map(({ serial }) => serial),
+  );
+  return devices.filter(({ serial }) => !registeredSerials.has(normalizeSerial(serial)));
+}
+
+/** @param {number} sizeBytes */
 export function isInvoiceTooLarge(sizeBytes) {
   return sizeBytes > MAX_INVOICE_MEGABYTES * BYTES_PER_MEGABYTE;
 }

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { refetchResources, updateCachedList } from '../api/queryClient.js';
 import { createWarranty, fetchInvoice, fetchWarranties } from '../api/warranties.js';
@@ -20,12 +20,20 @@ export function useWarranty(warrantyId) {
   return useQuery({ ...warrantiesQuery, select: (warranties) => findById(warranties, warrantyId) });
 }
 
-/** A mutation with `uploadProgress`, from 0 to 1. */
+/** A mutation with `uploadProgress`, from 0 to 1. Unmounting aborts the upload. */
 export function useRegisterWarranty() {
   const [uploadProgress, setUploadProgress] = useState(0);
+  const abortControllerRef = useRef(null);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
   const mutation = useMutation({
-    mutationFn: (fields) =>
-      createWarranty({ ...fields, serial: normalizeSerial(fields.serial) }, setUploadProgress),
+    mutationFn: (fields) => {
+      abortControllerRef.current = new AbortController();
+      return createWarranty(
+        { ...fields, serial: normalizeSerial(fields.serial) },
+        { onProgress: setUploadProgress, signal: abortControllerRef.current.signal },
+      );
+    },
     onMutate: () => setUploadProgress(0),
     onSuccess: (warranty) => {
       refetchResources(['warranties']);
@@ -39,12 +47,22 @@ export function useRegisterWarranty() {
   return { ...mutation, uploadProgress };
 }
 
+/** A mutation that opens the system's document picker. Its result is null if the user cancels. */
+export function usePickInvoice() {
+  const { pickDocument } = useServices();
+  const { showError } = useToast();
+  return useMutation({
+    mutationFn: () => pickDocument(Object.keys(INVOICE_EXTENSIONS)),
+    onError: (error) => showError(error),
+  });
+}
+
 /**
  * A mutation that downloads the invoice and opens it in the system's share sheet.
  *
  * @param {import('../api/schema').Warranty} warranty
  */
-export function useOpenInvoice({ id, serial, invoiceContentType }) {
+export function useShareInvoice({ id, serial, invoiceContentType }) {
   const { shareFile } = useServices();
   const { showError } = useToast();
   return useMutation({

@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 
 /**
  * @typedef {object} PickedDocument
  * @property {string} name
- * @property {number | undefined} sizeBytes Some Android document providers report no size.
+ * @property {number} sizeBytes
  * @property {unknown} formDataValue The value to append to a `FormData` to upload the file.
  */
 
@@ -21,5 +22,6 @@ export async function pickDocument(mimeTypes) {
   const [{ name, size, uri, mimeType }] = assets;
   // React Native streams the file from `uri`; Android rejects a part that has no `type`.
   const formDataValue = { uri, name, type: mimeType ?? 'application/octet-stream' };
-  return { name, sizeBytes: size, formDataValue };
+  // Some Android document providers report no size; `uri` is the picker's copy in the cache.
+  return { name, sizeBytes: size ?? new File(uri).size, formDataValue };
 }

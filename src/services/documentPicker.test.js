@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 
 import { pickDocument } from './documentPicker.js';
 
@@ -22,6 +23,16 @@ test('uses a generic type when the provider reports none', async () => {
   const { formDataValue } = await pickDocument(['application/pdf']);
 
   expect(formDataValue.type).toBe('application/octet-stream');
+});
+
+test('measures the cached copy when the provider reports no size', async () => {
+  const cachedFile = new File(Paths.cache, '1.pdf');
+  cachedFile.write('%PDF-1.7');
+  getDocumentAsync.mockResolvedValue({ assets: [{ ...ASSET, uri: cachedFile.uri, size: null }] });
+
+  const { sizeBytes } = await pickDocument(['application/pdf']);
+
+  expect(sizeBytes).toBe(8);
 });
 
 test('resolves to null when the user cancels', async () => {

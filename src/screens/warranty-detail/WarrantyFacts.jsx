@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import Icon from '../../components/Icon.jsx';
 import ListRow from '../../components/lists/ListRow.jsx';
 import RowGroup from '../../components/lists/RowGroup.jsx';
 import { parsePickerValue } from '../../helpers/pickerValue.js';
 import { INVOICE_EXTENSIONS } from '../../helpers/warranty.js';
 import { useDevice } from '../../hooks/useDevices.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { useOpenInvoice } from '../../hooks/useWarranties.js';
+import { useShareInvoice } from '../../hooks/useWarranties.js';
 import { colors } from '../../theme.js';
 
 export default function WarrantyFacts({ warranty, onDevicePress }) {
@@ -44,16 +45,23 @@ export default function WarrantyFacts({ warranty, onDevicePress }) {
 
 function InvoiceRow({ warranty }) {
   const { t } = useTranslation();
-  const { mutate: openInvoice, isPending } = useOpenInvoice(warranty);
+  const { mutate: shareInvoice, isPending } = useShareInvoice(warranty);
+  const fileType = INVOICE_EXTENSIONS[warranty.invoiceContentType].toUpperCase();
 
   return (
     <ListRow
       icon="file-document-outline"
-      title={t('warranties.detail.openInvoice')}
-      subtitle={INVOICE_EXTENSIONS[warranty.invoiceContentType].toUpperCase()}
-      trailing={isPending ? <ActivityIndicator aria-hidden color={colors.accent} /> : undefined}
+      title={t('warranties.detail.invoice')}
+      subtitle={t('warranties.detail.shareInvoice', { fileType })}
+      trailing={
+        isPending ? (
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        ) : (
+          <Icon name="export-variant" color={colors.textSecondary} />
+        )
+      }
       disabled={isPending}
-      onPress={() => openInvoice()}
+      onPress={() => shareInvoice()}
     />
   );
 }

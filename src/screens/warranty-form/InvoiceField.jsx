@@ -8,15 +8,9 @@ import IconButton from '../../components/IconButton.jsx';
 import ListRow from '../../components/lists/ListRow.jsx';
 import SectionLabel from '../../components/lists/SectionLabel.jsx';
 import ProgressBar from '../../components/ProgressBar.jsx';
-import {
-  INVOICE_EXTENSIONS,
-  isInvoiceTooLarge,
-  MAX_INVOICE_MEGABYTES,
-  scaleFileSize,
-} from '../../helpers/warranty.js';
+import { isInvoiceTooLarge, MAX_INVOICE_MEGABYTES, scaleFileSize } from '../../helpers/warranty.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { useServices } from '../../hooks/useServices.js';
-import { useToast } from '../../hooks/useToast.js';
+import { usePickInvoice } from '../../hooks/useWarranties.js';
 import { spacing } from '../../theme.js';
 
 const SIZE_LIMIT = { maxMegabytes: MAX_INVOICE_MEGABYTES };
@@ -24,22 +18,13 @@ const SIZE_LIMIT = { maxMegabytes: MAX_INVOICE_MEGABYTES };
 /** `uploadProgress` is from 0 to 1 during an upload, and null otherwise. */
 export default function InvoiceField({ control, uploadProgress }) {
   const { t } = useTranslation();
-  const { pickDocument } = useServices();
-  const { showError } = useToast();
+  const { mutate: pickInvoice, isPending: isPicking } = usePickInvoice();
   const getSizeError = (file) =>
     isInvoiceTooLarge(file?.sizeBytes) ? t('warranties.invoice.tooLarge', SIZE_LIMIT) : undefined;
   const {
     field: { value: invoice, onChange },
     fieldState: { error },
   } = useController({ control, name: 'invoice', rules: { validate: getSizeError } });
-
-  async function handleAttach() {
-    try {
-      onChange(await pickDocument(Object.keys(INVOICE_EXTENSIONS)));
-    } catch (pickerError) {
-      showError(pickerError);
-    }
-  }
 
   return (
     <>
@@ -56,7 +41,8 @@ export default function InvoiceField({ control, uploadProgress }) {
             icon="paperclip"
             title={t('warranties.invoice.attach')}
             subtitle={t('warranties.invoice.formats', SIZE_LIMIT)}
-            onPress={handleAttach}
+            disabled={isPicking}
+            onPress={() => pickInvoice(undefined, { onSuccess: (file) => onChange(file) })}
           />
         )}
       </Card>

@@ -5,9 +5,10 @@ import ProductSummaryCard from '../../components/devices/ProductSummaryCard.jsx'
 import OptionDialog from '../../components/dialogs/OptionDialog.jsx';
 import Icon from '../../components/Icon.jsx';
 import { findById } from '../../helpers/collections.js';
-import { normalizeSerial } from '../../helpers/warranty.js';
+import { getRegistrableDevices, normalizeSerial } from '../../helpers/warranty.js';
 import { useDevices } from '../../hooks/useDevices.js';
 import { useInstallations } from '../../hooks/useInstallations.js';
+import { useWarranties } from '../../hooks/useWarranties.js';
 import { useZones } from '../../hooks/useZones.js';
 import { colors } from '../../theme.js';
 
@@ -20,9 +21,11 @@ export default function ProductSelector({ serialText, onSelect }) {
   const { data: devices = [] } = useDevices();
   const { data: installations = [] } = useInstallations();
   const { data: zones = [] } = useZones();
+  const { data: warranties = [] } = useWarranties();
   const [isOpen, setIsOpen] = useState(false);
   const serial = normalizeSerial(serialText);
-  const selectedDevice = devices.find((device) => device.serial === serial);
+  const selectedDevice = devices.find((device) => normalizeSerial(device.serial) === serial);
+  const registrableDevices = getRegistrableDevices(devices, warranties);
 
   function describeDevice({ model, zoneId, installationId }) {
     const zoneName = findById(zones, zoneId)?.name;
@@ -30,12 +33,12 @@ export default function ProductSelector({ serialText, onSelect }) {
     return [zoneName ?? t(`models.${model}`), installationName].filter(Boolean).join(' · ');
   }
 
-  if (devices.length === 0) {
+  if (registrableDevices.length === 0) {
     return (
       <ProductSummaryCard
-        device={GENERIC_DEVICE}
-        title={t('warranties.form.anyProduct')}
-        subtitle={t('warranties.form.serialHint')}
+        device={selectedDevice ?? GENERIC_DEVICE}
+        title={selectedDevice?.name ?? t('warranties.form.anyProduct')}
+        subtitle={selectedDevice ? describeDevice(selectedDevice) : t('warranties.form.serialHint')}
       />
     );
   }
@@ -55,14 +58,14 @@ export default function ProductSelector({ serialText, onSelect }) {
         <OptionDialog
           visible
           title={t('warranties.form.chooseProduct')}
-          options={devices.map((device) => ({
+          options={registrableDevices.map((device) => ({
             value: device.serial,
             label: device.name,
             description: describeDevice(device),
           }))}
-          value={serial}
+          value={selectedDevice?.serial}
           searchLabel={
-            devices.length >= MIN_SEARCHABLE_DEVICE_COUNT
+            registrableDevices.length >= MIN_SEARCHABLE_DEVICE_COUNT
               ? t('warranties.form.searchProducts')
               : undefined
           }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import DateTimeField from '../../components/fields/DateTimeField.jsx';
 import { serializePickerValue } from '../../helpers/pickerValue.js';
+import { MIN_PURCHASE_DATE } from '../../helpers/warranty.js';
 import { useNow } from '../../hooks/useNow.js';
 
 export default function PurchaseDateField({ control }) {
@@ -22,6 +23,7 @@ export default function PurchaseDateField({ control }) {
       mode="date"
       label={t('warranties.purchaseDate')}
       value={value}
+      minimum={MIN_PURCHASE_DATE}
       maximum={today}
       error={error?.message}
       onChange={onChange}

@@ -1,3 +1,4 @@
+import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import Button from '../../components/Button.jsx';
 import AppDialog from '../../components/dialogs/AppDialog.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import { isValidSerial, normalizeSerial } from '../../helpers/warranty.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useServices } from '../../hooks/useServices.js';
 import { colors, radii, spacing } from '../../theme.js';
 
@@ -14,9 +16,11 @@ export default function ScannerDialog({ onScan, onDismiss }) {
   const { t } = useTranslation();
   const { BarcodeScanner } = useServices();
   const [hasInvalidScan, setHasInvalidScan] = useState(false);
+  useAnnouncement(hasInvalidScan ? t('warranties.scanner.invalid') : null);
 
   function handleScan(text) {
     if (isValidSerial(text)) {
+      selectionAsync();
       onScan(normalizeSerial(text));
     } else {
       setHasInvalidScan(true);
@@ -30,11 +34,7 @@ export default function ScannerDialog({ onScan, onDismiss }) {
           {camera}
           <View style={styles.scanArea} />
         </View>
-        <AppText
-          aria-live="polite"
-          color={hasInvalidScan ? colors.warning : colors.textSecondary}
-          style={styles.hint}
-        >
+        <AppText color={hasInvalidScan ? colors.warning : colors.textSecondary} style={styles.hint}>
           {hasInvalidScan ? t('warranties.scanner.invalid') : t('warranties.scanner.hint')}
         </AppText>
       </>

@@ -40,6 +40,7 @@ export default function SerialField({ control }) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        keyboardType="ascii-capable"
         enterKeyHint="done"
         trailing={
           <IconButton

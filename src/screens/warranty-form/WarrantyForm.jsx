@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
 import UnsavedChangesGuard from '../../components/dialogs/UnsavedChangesGuard.jsx';
 import FormError from '../../components/fields/FormError.jsx';
@@ -23,7 +24,7 @@ const FIELDS_BY_ERROR_CODE = {
   payload_too_large: 'invoice',
 };
 
-export default function WarrantyForm({ defaultValues }) {
+export default function WarrantyForm({ defaultValues, rejectedWarranty }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const mutation = useRegisterWarranty();
@@ -56,6 +57,14 @@ export default function WarrantyForm({ defaultValues }) {
       }
       onClose={navigation.goBack}
     >
+      {rejectedWarranty && (
+        <Banner
+          tone="warning"
+          icon="shield-alert-outline"
+          title={rejectedWarranty.rejectionReason}
+          message={rejectedWarranty.invoiceUri && t('warranties.form.reattachInvoice')}
+        />
+      )}
       <SerialField control={control} />
       <PurchaseDateField control={control} />
       <FormTextField

@@ -25,5 +25,10 @@ export default function WarrantyFormScreen({ navigation, route }) {
     );
   }
 
-  return <WarrantyForm defaultValues={{ serial, purchaseDate, seller, invoice: null }} />;
+  return (
+    <WarrantyForm
+      defaultValues={{ serial, purchaseDate, seller, invoice: null }}
+      rejectedWarranty={warrantyQuery.data}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { Refusal } from '../../../dev/fakes/httpAdapter.js';
@@ -6,12 +6,26 @@ import { buildDevice } from '../../../dev/fakes/records.js';
 import { buildWarranty } from '../../../dev/fakes/routes/warranties.js';
 import { pressByRole } from '../../../dev/testing/interactions.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
+import { advanceTime } from '../../../dev/testing/timers.js';
 import { apiClient } from '../../api/client.js';
 
 function openForm(queryString = '') {
   const backend = createFakeBackend({
-    devices: [buildDevice({ id: 'device-1', name: 'Bay window', serial: 'TP-R-8C3D5N1X' })],
-    warranties: [buildWarranty({ id: 'warranty-1', status: 'rejected', seller: 'Casa Calda' })],
+    devices: [
+      buildDevice({ id: 'device-1', name: 'Bay window', serial: 'TP-R-8C3D5N1X' }),
+      buildDevice({ id: 'device-2', name: 'Hallway', serial: 'tp-r-2b6f9h3k' }),
+      buildDevice({ id: 'device-3', name: 'Attic', serial: 'TP-R-5G1J7L4P' }),
+    ],
+    warranties: [
+      buildWarranty({
+        id: 'warranty-1',
+        seller: 'Casa Calda',
+        invoiceUri: '/warranties/warranty-1/invoice',
+        status: 'rejected',
+        rejectionReason: 'The date differs from the invoice.',
+      }),
+      buildWarranty({ id: 'warranty-2', serial: 'TP-R-5G1J7L4P' }),
+    ],
   });
   return renderApp({ path: `/warranty-form${queryString}`, backend });
 }
@@ -31,6 +45,17 @@ async function attachInvoice(services, sizeBytes) {
     formDataValue: '%PDF',
   });
   await pressByRole('button', /Attach the invoice/);
+}
+
+/** Submits the form with an invoice, and returns the axios config of the unanswered request. */
+async function startUpload() {
+  const { services } = await openForm();
+  const postForm = jest.spyOn(apiClient, 'postForm').mockReturnValueOnce(new Promise(() => {}));
+  await fillForm();
+  await attachInvoice(services, 188_416);
+  await pressByRole('button', 'Register warranty');
+  const [, , requestConfig] = postForm.mock.lastCall;
+  return requestConfig;
 }
 
 test('sends the normalized serial and the calendar date', async () => {
@@ -87,16 +112,38 @@ test('refuses an invoice over 10 MB without uploading it', async () => {
 });
 
 test('shows the progress of the upload', async () => {
-  const { services } = await openForm();
-  const postForm = jest.spyOn(apiClient, 'postForm').mockReturnValueOnce(new Promise(() => {}));
-  await fillForm();
-  await attachInvoice(services, 188_416);
-  await pressByRole('button', 'Register warranty');
+  const { onUploadProgress } = await startUpload();
 
-  const [, , { onUploadProgress }] = postForm.mock.lastCall;
   act(() => onUploadProgress({ progress: 0.4 }));
 
   expect(await screen.findByText('Uploading… 40%')).toBeOnTheScreen();
+});
+
+test('aborts the upload when the form is discarded', async () => {
+  const { signal } = await startUpload();
+
+  await pressByRole('button', 'Close');
+  await pressByRole('button', 'Discard');
+
+  await waitFor(() => expect(signal.aborted).toBe(true));
+});
+
+test('opens one document picker on a double tap', async () => {
+  const { services } = await openForm();
+  services.pickDocument.mockReturnValue(new Promise(() => {}));
+
+  await pressByRole('button', /Attach the invoice/);
+  await advanceTime(50);
+  await pressByRole('button', /Attach the invoice/);
+
+  expect(services.pickDocument).toHaveBeenCalledTimes(1);
+});
+
+test('a resubmission shows the reason for the rejection and asks for the invoice again', async () => {
+  await openForm('?warrantyId=warranty-1');
+
+  expect(await screen.findByText('The date differs from the invoice.')).toBeOnTheScreen();
+  expect(screen.getByText(/attach the invoice again/)).toBeOnTheScreen();
 });
 
 test.each([
@@ -115,6 +162,21 @@ test('fills in the serial of the chosen product', async () => {
   fireEvent.press(screen.getByText('Bay window'));
 
   expect(await screen.findByLabelText('Serial number')).toHaveDisplayValue('TP-R-8C3D5N1X');
+});
+
+test('does not offer a product that has a warranty', async () => {
+  await openForm();
+
+  await pressByRole('button', /Choose a product/);
+
+  expect(screen.getByText('Bay window')).toBeOnTheScreen();
+  expect(screen.queryByText('Attic')).not.toBeOnTheScreen();
+});
+
+test('recognizes a product whose own serial is in lower case', async () => {
+  await openForm('?deviceId=device-2');
+
+  expect(await screen.findByText('Hallway')).toBeOnTheScreen();
 });
 
 test('fills in a scanned serial', async () => {
