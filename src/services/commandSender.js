@@ -1,4 +1,4 @@
-import { refetchResources, updateCachedList } from '../api/queryClient.js';
+import { queryClient, refetchResources, updateCachedList } from '../api/queryClient.js';
 import { findById } from '../helpers/collections.js';
 import { applyCommand, buildCommandEvent } from '../helpers/commands.js';
 import { readConnectionStatus } from '../stores/connection.js';
@@ -34,14 +34,23 @@ export function hasOverdueAck() {
   );
 }
 
-/** Zones and installations have no `state` event, so the ack itself updates their cache. */
-function cacheCommandResult(command) {
+function writeCommandToCache(command) {
   const { targetType, targetId } = command.target;
-  const resource = `${targetType}s`;
-  refetchResources([resource]);
-  updateCachedList(resource, (records) =>
+  updateCachedList(`${targetType}s`, (records) =>
     records.map((record) => (record.id === targetId ? applyCommand(record, command) : record)),
   );
+}
+
+function cacheCommandResult(command) {
+  const { targetType } = command.target;
+  if (targetType !== 'device') {
+    // Zones and installations have no `state` event.
+    refetchResources([`${targetType}s`]);
+    writeCommandToCache(command);
+  } else if (queryClient.isFetching({ queryKey: ['devices'] })) {
+    // After a reconnect, the ack can precede the refetch that makes up for a missed `state` event.
+    writeCommandToCache(command);
+  }
 }
 
 /** Removes an acknowledged command once the cache holds its result, and reports a refusal. */
@@ -52,10 +61,10 @@ export function settleCommand({ commandId, ok, error }) {
     return;
   }
   flushStateEvents();
-  if (!ok) {
-    showError(error);
-  } else if (command.target.targetType !== 'device') {
+  if (ok) {
     cacheCommandResult(command);
+  } else {
+    showError(error);
   }
   removeCommand(commandId);
 }

@@ -1,7 +1,14 @@
+import { emitAppState } from '../../dev/testing/appState.js';
 import { DEVICE_TARGET, openConnection, ZONE_TARGET } from '../../dev/testing/connection.jsx';
 import { setNetworkAvailable } from '../../dev/testing/network.js';
 import { advanceTime, runAndAdvance } from '../../dev/testing/timers.js';
-import { enqueueCommand, getCommands, retryCommand } from '../stores/pendingCommands.js';
+import { refetchResources } from '../api/queryClient.js';
+import {
+  enqueueCommand,
+  getCommands,
+  retryCommand,
+  usePendingCommandsStore,
+} from '../stores/pendingCommands.js';
 import { useToastStore } from '../stores/toast.js';
 
 const MINUTE_MS = 60_000;
@@ -17,6 +24,15 @@ describe('while connected', () => {
     }
     leaveScreen();
     await advanceTime(1000);
+
+    expect(getSentSettings(backend)).toEqual([{ setpointC: 21 }]);
+  });
+
+  test('a debounced tap is sent at once when the app leaves the foreground', async () => {
+    const { backend, getControl } = await openConnection();
+    await runAndAdvance(10, () => getControl().sendDebouncedCommand({ setpointC: 21 }));
+
+    await emitAppState('background');
 
     expect(getSentSettings(backend)).toEqual([{ setpointC: 21 }]);
   });
@@ -50,6 +66,33 @@ describe('while connected', () => {
     expect(getRecord().mode).toBe('eco');
   });
 
+  test('a cancelled refetch does not revert an acknowledged value', async () => {
+    const { backend, getRecord } = await openConnection(ZONE_TARGET);
+    backend.routes['GET /zones'] = () => new Promise(() => {});
+    refetchResources();
+    await advanceTime(10);
+    await runAndAdvance(10, () => enqueueCommand(ZONE_TARGET, { mode: 'eco' }));
+
+    refetchResources();
+    await advanceTime(10);
+
+    expect(getRecord().mode).toBe('eco');
+  });
+
+  test('a tap whose state event was missed stays shown while the refetch is slow', async () => {
+    const { backend, getRecord } = await openConnection();
+    backend.onCommand = () => {};
+    await runAndAdvance(10, () => enqueueCommand(DEVICE_TARGET, { setpointC: 21 }));
+    await runAndAdvance(10, () => setNetworkAvailable(false));
+    backend.routes['GET /devices'] = () => new Promise(() => {});
+    await runAndAdvance(10, () => setNetworkAvailable(true));
+    const [{ commandId }] = backend.commands;
+
+    await runAndAdvance(10, () => backend.emitToApp('ack', { commandId, ok: true }));
+
+    expect(getRecord().setpointC).toBe(21);
+  });
+
   test("the refusal of another phone's command shows no message", async () => {
     const { backend } = await openConnection();
 
@@ -77,6 +120,21 @@ describe('while connected', () => {
     await runAndAdvance(2000, () => enqueueCommand(DEVICE_TARGET, { setpointC: 21 }));
 
     expect(backend.devices[0].setpointC).toBe(21);
+  });
+
+  test('the later tap wins when a database outage refuses only the earlier one', async () => {
+    const { backend } = await openConnection();
+    backend.onCommand = (command) => {
+      backend.onCommand = backend.confirmCommand;
+      backend.refuseCommand(command, 'service_unavailable');
+    };
+
+    await runAndAdvance(2000, () => {
+      enqueueCommand(DEVICE_TARGET, { mode: 'off' });
+      enqueueCommand(DEVICE_TARGET, { mode: 'eco' });
+    });
+
+    expect(backend.devices[0].mode).toBe('eco');
   });
 });
 
@@ -116,6 +174,15 @@ describe('while offline', () => {
     expect(getRecord().setpointC).toBe(20);
   });
 
+  test('a failed command stays listed after a new tap on the same control', async () => {
+    await queueSetpoint(25);
+    await advanceTime(11 * MINUTE_MS);
+
+    await runAndAdvance(10, () => enqueueCommand(DEVICE_TARGET, { setpointC: 22 }));
+
+    expect(getCommands()).toMatchObject([{ status: 'failed' }, { status: 'queued' }]);
+  });
+
   test('a failed command is retried under a new id', async () => {
     const { backend } = await queueSetpoint(25);
     await advanceTime(11 * MINUTE_MS);
@@ -126,5 +193,32 @@ describe('while offline', () => {
 
     expect(getSentSettings(backend)).toEqual([{ setpointC: 25 }]);
     expect(backend.commands[0].commandId).not.toBe(failedCommand.id);
+  });
+});
+
+describe('after a restart', () => {
+  function restoreUnacknowledgedCommand(ageMs) {
+    const createdAt = Date.now() - ageMs;
+    const command = { id: 'stored', target: DEVICE_TARGET, payload: { setpointC: 25 }, createdAt };
+    usePendingCommandsStore.setState({
+      commands: [{ ...command, status: 'sent', sentAt: createdAt }],
+    });
+  }
+
+  test('a command of 9 minutes ago is resent under its id', async () => {
+    restoreUnacknowledgedCommand(9 * MINUTE_MS);
+
+    const { backend } = await openConnection();
+
+    expect(backend.commands).toMatchObject([{ commandId: 'stored' }]);
+  });
+
+  test('a command of 11 minutes ago is failed, and never sent', async () => {
+    restoreUnacknowledgedCommand(11 * MINUTE_MS);
+
+    const { backend } = await openConnection();
+
+    expect(getCommands()).toMatchObject([{ status: 'failed' }]);
+    expect(backend.commands).toEqual([]);
   });
 });

@@ -2,14 +2,19 @@ import throttle from 'lodash/throttle.js';
 import { isOutageError } from '../api/errors.js';
 import { isServerQuery, queryClient, refetchResources } from '../api/queryClient.js';
 import { readConnectionStatus, setConnectionStatus } from '../stores/connection.js';
-import { requeueSentCommands, usePendingCommandsStore } from '../stores/pendingCommands.js';
+import {
+  releaseHeldCommand,
+  renewIdsAfterCommand,
+  requeueSentCommands,
+  usePendingCommandsStore,
+} from '../stores/pendingCommands.js';
 import { hasOverdueAck, sendQueuedCommands, settleCommand } from './commandSender.js';
 import { clearLiveUpdates, handleResourceChangedEvent, handleStateEvent } from './liveUpdates.js';
-import { subscribeToNetwork, subscribeToResume } from './phoneEvents.js';
-import { waitForServer } from './serverProbe.js';
+import { subscribeToNetwork, subscribeToPause, subscribeToResume } from './phoneEvents.js';
+import { startServerProbe, stopServerProbe } from './serverProbe.js';
 
 const QUEUE_CHECK_INTERVAL_MS = 5000;
-const MIN_RECOVERY_INTERVAL_MS = 1000;
+const MIN_RECOVERY_INTERVAL_MS = 3000;
 
 /**
  * Keeps `socket` connected, the query cache current and the command queue moving.
@@ -32,21 +37,19 @@ export function createConnection(socket) {
   }
 
   function handleConnect() {
-    requeueSentCommands();
+    stopServerProbe();
     setConnectionStatus('connected');
     sendQueuedCommands(socket);
     refetchResources();
   }
 
   /** Covers what socket.io does not retry: a refused or expired token, and a database outage. */
-  const recoverConnection = throttle(async () => {
-    if (!(await waitForServer()) || !hasNetwork()) {
-      return;
-    }
-    if (socket.connected) {
-      handleConnect();
-    } else {
-      reconnectSocket();
+  const recoverConnection = throttle(() => {
+    if (hasNetwork() && readConnectionStatus() !== 'connected') {
+      startServerProbe({
+        onFailure: () => setConnectionStatus('unreachable'),
+        onSuccess: reconnectSocket,
+      });
     }
   }, MIN_RECOVERY_INTERVAL_MS);
 
@@ -78,19 +81,23 @@ export function createConnection(socket) {
 
   function handleAck(ack) {
     if (!ack.ok && isOutageError(ack.error)) {
+      renewIdsAfterCommand(ack.commandId);
       handleOutage();
     } else {
       settleCommand(ack);
     }
   }
 
+  /** A failed first load shows its own error with a retry; a failed refetch would go unnoticed. */
   function handleQueryEvent({ query, action }) {
-    if (action?.type === 'error' && isServerQuery(query) && isOutageError(action.error)) {
+    const isFailedRefetch = action?.type === 'error' && query.state.data !== undefined;
+    if (isFailedRefetch && isServerQuery(query) && isOutageError(action.error)) {
       handleOutage();
     }
   }
 
   function handleNetworkChange(isNetworkAvailable) {
+    stopServerProbe();
     setConnectionStatus(isNetworkAvailable ? 'connecting' : 'offline');
     socket.disconnect();
     reconnectSocket();
@@ -117,6 +124,7 @@ export function createConnection(socket) {
       subscribe('resource_changed', handleResourceChangedEvent),
       usePendingCommandsStore.subscribe(() => sendQueuedCommands(socket)),
       queryClient.getQueryCache().subscribe(handleQueryEvent),
+      subscribeToPause(releaseHeldCommand),
       subscribeToResume(reconnectSocket),
       subscribeToNetwork(handleNetworkChange),
     ];
@@ -125,6 +133,7 @@ export function createConnection(socket) {
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       clearInterval(queueTimer);
       recoverConnection.cancel();
+      stopServerProbe();
       socket.disconnect();
       clearLiveUpdates();
       setConnectionStatus('connecting');

@@ -1,10 +1,14 @@
+import NetInfo from '@react-native-community/netinfo';
+import { cleanupAsync } from '@testing-library/react-native';
+
 import { Refusal } from '../../dev/fakes/httpAdapter.js';
 import { buildDevice } from '../../dev/fakes/records.js';
 import { emitAppState } from '../../dev/testing/appState.js';
 import { openConnection, ZONE_TARGET } from '../../dev/testing/connection.jsx';
 import { setNetworkAvailable } from '../../dev/testing/network.js';
 import { advanceTime, runAndAdvance } from '../../dev/testing/timers.js';
-import { refetchResources } from '../api/queryClient.js';
+import { ApiError } from '../api/errors.js';
+import { queryClient, refetchResources } from '../api/queryClient.js';
 import { getTokens } from '../stores/authentication.js';
 import { readConnectionStatus } from '../stores/connection.js';
 
@@ -58,6 +62,18 @@ test('a change missed in the background is fetched on return', async () => {
   expect(getRecord().setpointC).toBe(23);
 });
 
+test('a network that returned in the background is found on resume', async () => {
+  await openConnection();
+  await runAndAdvance(10, () => setNetworkAvailable(false));
+  await emitAppState('background');
+  NetInfo.refresh.mockImplementationOnce(() => setNetworkAvailable(true));
+
+  await emitAppState('active');
+  await advanceTime(10);
+
+  expect(readConnectionStatus()).toBe('connected');
+});
+
 test('a socket closed for an expired token reconnects after a refresh', async () => {
   const { backend } = await openConnection();
   backend.routes['POST /auth/refresh'] = () => ({ accessToken: 'new', refreshToken: 'new' });
@@ -70,6 +86,25 @@ test('a socket closed for an expired token reconnects after a refresh', async ()
 
   expect(getTokens().accessToken).toBe('new');
   expect(readConnectionStatus()).toBe('connected');
+});
+
+test('the status is unreachable when the server closes the socket and stops answering', async () => {
+  const { backend } = await openConnection();
+  backend.isReachable = false;
+
+  await runAndAdvance(10, () => backend.socket.disconnect('io server disconnect'));
+
+  expect(readConnectionStatus()).toBe('unreachable');
+});
+
+test('the timeout of a first load is left to the retry button of its screen', async () => {
+  const { backend } = await openConnection();
+  const queryFn = () => Promise.reject(new ApiError({ code: 'timeout' }));
+  backend.requests = [];
+
+  await runAndAdvance(10, () => queryClient.prefetchQuery({ queryKey: ['statistics'], queryFn }));
+
+  expect(backend.requests).toEqual([]);
 });
 
 describe('when the server stops answering', () => {
@@ -86,6 +121,30 @@ describe('when the server stops answering', () => {
 
     expect(readConnectionStatus()).toBe('unreachable');
     expect(getTokens()).not.toBeNull();
+  });
+
+  test('many failed attempts lead to one new socket', async () => {
+    const backend = await startOutage();
+    await runAndAdvance(5000, backend.socket.connect);
+    await runAndAdvance(5000, backend.socket.connect);
+    const connectSpy = jest.spyOn(backend.socket, 'connect');
+
+    backend.isReachable = true;
+    await advanceTime(10_000);
+
+    expect(connectSpy).toHaveBeenCalledTimes(1);
+  });
+
+  test('closing the connection stops its probes', async () => {
+    const backend = await startOutage();
+    await cleanupAsync();
+    backend.requests = [];
+
+    backend.isReachable = true;
+    await advanceTime(10_000);
+
+    expect(backend.requests).toEqual([]);
+    expect(backend.socket.connected).toBe(false);
   });
 
   test('the connection recovers unaided once it answers again', async () => {

@@ -10,13 +10,20 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
  */
 export function subscribeToNetwork(onChange) {
   let previousState = {};
-  return NetInfo.addEventListener((state) => {
+  const unsubscribeFromNetwork = NetInfo.addEventListener((state) => {
     if (state.isConnected !== previousState.isConnected || state.type !== previousState.type) {
       previousState = state;
       // `isConnected` is null while unknown.
       onChange(state.isConnected !== false);
     }
   });
+  // iOS does not report a change that happens while the app is in the background.
+  const unsubscribeFromResume = subscribeToResume(() => NetInfo.refresh());
+
+  return () => {
+    unsubscribeFromNetwork();
+    unsubscribeFromResume();
+  };
 }
 
 /**
@@ -31,6 +38,19 @@ export function subscribeToResume(onResume) {
     } else if (appState === 'active' && wasInBackground) {
       wasInBackground = false;
       onResume();
+    }
+  });
+  return () => subscription.remove();
+}
+
+/**
+ * Calls `onPause` whenever the app leaves the foreground. Timers can stop from then on.
+ * @returns {() => void} Unsubscribes.
+ */
+export function subscribeToPause(onPause) {
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState !== 'active') {
+      onPause();
     }
   });
   return () => subscription.remove();

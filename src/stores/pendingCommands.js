@@ -27,8 +27,8 @@ export function getCommands() {
 
 function updateCommands(isSelected, changes) {
   if (getCommands().some(isSelected)) {
-    const commands = getCommands().map((command, index) =>
-      isSelected(command, index) ? { ...command, ...changes } : command,
+    const commands = getCommands().map((command) =>
+      isSelected(command) ? { ...command, ...changes } : command,
     );
     usePendingCommandsStore.setState({ commands });
   }
@@ -36,18 +36,23 @@ function updateCommands(isSelected, changes) {
 
 function isSupersededBy(command, newerCommand) {
   return (
-    command.status !== 'sent' &&
+    command.status === 'queued' &&
+    command.sentAt === null &&
     isSameTarget(command.target, newerCommand.target) &&
     Object.keys(command.payload).every((field) => field in newerCommand.payload)
   );
 }
 
-/** Appends a command. It replaces the previous one if that is unsent and sets the same fields. */
-export function enqueueCommand(target, payload, { isHeld = false } = {}) {
+/**
+ * Appends a command. It replaces the previous one if that has never been sent and sets the same
+ * fields. `expectedSettings` are the values that the server will derive from `payload`.
+ */
+export function enqueueCommand(target, payload, { isHeld = false, expectedSettings } = {}) {
   const command = {
     id: randomUUID(),
     target,
     payload,
+    expectedSettings,
     status: 'queued',
     createdAt: Date.now(),
     sentAt: null,
@@ -79,6 +84,20 @@ export function requeueSentCommands() {
   updateCommands((command) => command.status === 'sent', { status: 'queued' });
 }
 
+/**
+ * Gives new ids to the commands that were sent after `commandId`, which is about to be resent. The
+ * server can have applied them already, and must apply them again after it to keep the order.
+ */
+export function renewIdsAfterCommand(commandId) {
+  const commandIndex = getCommands().findIndex((command) => command.id === commandId);
+  if (commandIndex !== -1) {
+    const commands = getCommands().map((command, index) =>
+      index > commandIndex && command.sentAt !== null ? { ...command, id: randomUUID() } : command,
+    );
+    usePendingCommandsStore.setState({ commands });
+  }
+}
+
 export function failExpiredCommands() {
   const isExpired = (command) =>
     command.status === 'queued' && Date.now() - command.createdAt >= COMMAND_LIFETIME_MS;
@@ -91,9 +110,9 @@ export function removeCommand(commandId) {
 }
 
 /** Queues a failed command again, under a new id and with a new lifetime. */
-export function retryCommand({ id, target, payload }) {
+export function retryCommand({ id, target, payload, expectedSettings }) {
   removeCommand(id);
-  enqueueCommand(target, payload);
+  enqueueCommand(target, payload, { expectedSettings });
 }
 
 export function clearCommands() {
