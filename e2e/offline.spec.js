@@ -34,7 +34,9 @@ test('without the server the app starts in the last known state, marked "last up
   const installation = await account.createInstallation();
   await addHeater({ installation, name: 'Bay window' });
   await openApp(`/installations/${installation.id}?view=products`);
-  await page.waitForFunction(() => localStorage.getItem('tepore.queries')?.includes('Bay window'));
+  await page.waitForFunction(() =>
+    localStorage.getItem('tepore.queries.0')?.includes('Bay window'),
+  );
   await page.route(`${backend.url}/**`, (route) => route.abort());
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
 

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { sortByName } from '../helpers/text.js';
+import { chunkedStorage } from '../stores/chunkedStorage.js';
 import { readConnectionStatus } from '../stores/connection.js';
 
 const CACHE_LIFETIME_MS = 21 * 24 * 60 * 60 * 1000;
@@ -55,10 +55,10 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Options for `persistQueryClient`. Mutations hold passwords, so none is stored. */
+/** Options for storing and restoring the cache. Mutations hold passwords, so none is stored. */
 export const persistOptions = {
   queryClient,
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'tepore.queries' }),
+  persister: createAsyncStoragePersister({ storage: chunkedStorage, key: 'tepore.queries' }),
   maxAge: Infinity,
   dehydrateOptions: {
     shouldDehydrateMutation: () => false,

@@ -1,4 +1,4 @@
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { persistQueryClientRestore } from '@tanstack/react-query-persist-client';
 import { persistOptions, queryClient } from '../api/queryClient.js';
 import { useAuthenticationStore } from '../stores/authentication.js';
 import { clearCommands, usePendingCommandsStore } from '../stores/pendingCommands.js';
@@ -22,26 +22,20 @@ async function restoreTokens(tokenStorage) {
 }
 
 /**
- * Loads the cache, preferences, command queue and tokens from the phone's storage, and keeps that
- * storage current. Without tokens, nothing of an account remains in it.
+ * Loads the cache, preferences, command queue and tokens from the phone's storage, and keeps the
+ * stored tokens current. Without tokens, nothing of an account remains in storage.
  * @returns {{restored: Promise<void>, stopPersisting: () => void}}
  */
 export function persistLocalState(tokenStorage) {
-  const [unsubscribeFromCache, cacheRestored] = persistQueryClient(persistOptions);
-  const unsubscribeFromTokens = useAuthenticationStore.subscribe(({ tokens }) =>
+  const stopPersisting = useAuthenticationStore.subscribe(({ tokens }) =>
     tokens ? tokenStorage.saveTokens(tokens) : clearAccountData(tokenStorage),
   );
   const restored = Promise.allSettled([
-    cacheRestored,
+    persistQueryClientRestore(persistOptions),
     usePendingPreferencesStore.persist.rehydrate(),
     usePreferencesStore.persist.rehydrate(),
     usePendingCommandsStore.persist.rehydrate(),
   ]).then(() => restoreTokens(tokenStorage));
-
-  function stopPersisting() {
-    unsubscribeFromCache();
-    unsubscribeFromTokens();
-  }
 
   return { restored, stopPersisting };
 }
