@@ -1,5 +1,6 @@
 import { create } from 'axios';
 import { endSession, getTokens, startSession } from '../stores/authentication.js';
+import { showError } from '../stores/toast.js';
 import { convertToApiError } from './errors.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -33,6 +34,7 @@ async function rotateTokens() {
   } catch (error) {
     if (error.status === 401 && isSameSession()) {
       endSession();
+      showError(error);
     }
     throw error;
   }
@@ -53,6 +55,10 @@ function addAuthorizationHeader(request) {
   return request;
 }
 
+function addDeadline(request) {
+  return { ...request, deadline: Date.now() + request.timeout };
+}
+
 async function retryUnauthorizedRequest(error) {
   const { config: request, response } = error;
   const canRetry =
@@ -67,4 +73,5 @@ async function retryUnauthorizedRequest(error) {
 }
 
 apiClient.interceptors.request.use(addAuthorizationHeader);
+apiClient.interceptors.request.use(addDeadline);
 apiClient.interceptors.response.use(undefined, retryUnauthorizedRequest);

@@ -1,8 +1,10 @@
+import { AxiosError } from 'axios';
 import times from 'lodash/times.js';
 
 import { createFakeBackend } from '../../dev/fakes/backend.js';
 import { Refusal } from '../../dev/fakes/httpAdapter.js';
 import { endSession, getTokens, startSession } from '../stores/authentication.js';
+import { useToastStore } from '../stores/toast.js';
 import { apiClient, configureApiClient } from './client.js';
 
 const OLD_TOKENS = { accessToken: 'expired', refreshToken: 'refresh-1' };
@@ -44,11 +46,12 @@ test('a request that gets 401 again is not retried a second time', async () => {
   expect(countRequests('/zones')).toBe(2);
 });
 
-test('a refused refresh token signs the user out', async () => {
+test('a refused refresh token signs the user out, with a message', async () => {
   refuseRoute('POST /auth/refresh', 401, 'unauthorized');
 
   await expect(apiClient.get('/zones')).rejects.toMatchObject({ status: 401 });
   expect(getTokens()).toBeNull();
+  expect(useToastStore.getState().toast.error.code).toBe('unauthorized');
 });
 
 test('a 503 during the refresh keeps the user signed in', async () => {
@@ -72,4 +75,15 @@ test('an unreachable server gives the code network_error', async () => {
   backend.isReachable = false;
 
   await expect(apiClient.get('/zones')).rejects.toMatchObject({ code: 'network_error' });
+});
+
+test('a network error after 15 s gives the code timeout', async () => {
+  async function failAfterTimeout(config) {
+    jest.advanceTimersByTime(15_000);
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  }
+
+  const response = apiClient.get('/zones', { adapter: failAfterTimeout });
+
+  await expect(response).rejects.toMatchObject({ code: 'timeout' });
 });

@@ -12,9 +12,11 @@ export class ApiError extends Error {
 }
 
 /** @param {import('axios').AxiosError} error */
-export function convertToApiError({ response, code, message }) {
+export function convertToApiError({ response, code, message, config }) {
   if (!response) {
-    return new ApiError({ code: code === 'ETIMEDOUT' ? 'timeout' : 'network_error', message });
+    // Android reports a timeout as a network error.
+    const isTimeout = code === 'ETIMEDOUT' || Date.now() >= config?.deadline;
+    return new ApiError({ code: isTimeout ? 'timeout' : 'network_error', message });
   }
   if (response.data?.code) {
     return new ApiError({ ...response.data, status: response.status });
