@@ -37,7 +37,11 @@ export default function AppStack() {
           <>
             <Stack.Screen name="MainTabs" component={MainTabs} />
             <Stack.Screen name="InstallationForm" component={InstallationFormScreen} />
-            <Stack.Screen name="ZoneDetail" component={ZoneDetailScreen} />
+            <Stack.Screen
+              name="ZoneDetail"
+              component={ZoneDetailScreen}
+              getId={({ params }) => params.zoneId}
+            />
             <Stack.Screen name="DeviceList" component={DeviceListScreen} />
             <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
             <Stack.Screen name="Advanced" component={AdvancedScreen} />
