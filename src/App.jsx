@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { Portal } from 'react-native-paper';
 import AppProviders from './AppProviders.jsx';
 import AccessibilityLayer from './components/AccessibilityLayer.jsx';
 import ErrorBoundary from './components/ErrorBoundary.jsx';
@@ -35,15 +36,18 @@ export default function App({ services }) {
     <AppProviders services={services}>
       <StatusBar style="light" />
       <ErrorBoundary>
-        <AccessibilityLayer>
-          <NavigationContainer
-            theme={navigationTheme}
-            linking={linking}
-            documentTitle={{ enabled: false }}
-          >
-            <AppStack />
-          </NavigationContainer>
-        </AccessibilityLayer>
+        {/* Dialogs render here: inside the error boundary, and below the toast. */}
+        <Portal.Host>
+          <AccessibilityLayer>
+            <NavigationContainer
+              theme={navigationTheme}
+              linking={linking}
+              documentTitle={{ enabled: false }}
+            >
+              <AppStack />
+            </NavigationContainer>
+          </AccessibilityLayer>
+        </Portal.Host>
       </ErrorBoundary>
       <ToastHost />
     </AppProviders>

@@ -5,6 +5,9 @@ import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import Touchable from './Touchable.jsx';
 
+/** The touch targets of the summary and of wrapped actions overlap by twice this. */
+const VERTICAL_OVERLAP = 8;
+
 /** `tone` is warning, danger, info or success. */
 export default function Banner({ tone = 'info', icon, title, message, onPress, actions, style }) {
   const color = colors[tone];
@@ -49,6 +52,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    paddingVertical: VERTICAL_OVERLAP,
     borderRadius: radii.option,
   },
   summary: {
@@ -58,6 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.gap,
     minHeight: sizes.touchTarget,
+    marginVertical: -VERTICAL_OVERLAP,
     paddingHorizontal: 14,
     paddingVertical: spacing.gap,
   },
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexShrink: 1,
     justifyContent: 'flex-end',
+    marginVertical: -VERTICAL_OVERLAP,
     paddingRight: spacing.tiny,
   },
   action: {

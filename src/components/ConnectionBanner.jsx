@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useConnectionState } from '../hooks/useConnectionState.js';
 import { useDevices } from '../hooks/useDevices.js';
 import { useFormatters } from '../hooks/useFormatters.js';
+import { useNow } from '../hooks/useNow.js';
 import Banner from './Banner.jsx';
 
 function StaleDataBanner({ status, queuedCount, updatedAt, hint, onOpenQueue }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const now = useNow();
   const devicesQuery = useDevices();
   const dataUpdatedAt = updatedAt || devicesQuery.dataUpdatedAt;
   const cause = status === 'offline' ? t('connection.offline') : t('connection.unreachable');
@@ -18,7 +20,10 @@ function StaleDataBanner({ status, queuedCount, updatedAt, hint, onOpenQueue }) 
       icon="cloud-off-outline"
       title={
         dataUpdatedAt > 0
-          ? t('connection.lastUpdated', { cause, time: formatDateTime(dataUpdatedAt) })
+          ? t('connection.lastUpdated', {
+              cause,
+              time: formatDateTime(dataUpdatedAt, undefined, now),
+            })
           : cause
       }
       message={

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useErrorMessage } from '../hooks/useErrorMessage.js';
 import { dismissToast, useToastStore } from '../stores/toast.js';
 import { colors, radii, sizes, spacing } from '../theme.js';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
+import KeyboardSafeView from './KeyboardSafeView.jsx';
 
 const SUCCESS_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 6000;
@@ -12,20 +14,29 @@ const ERROR_DURATION_MS = 6000;
 /** Clears the tab bar, and the footer button of a screen without tabs. */
 const BOTTOM_OFFSET = 80;
 
+/** Stays mounted without a toast, because KeyboardSafeView misses a keyboard that is already open. */
 export default function ToastHost() {
   const { toast, toastCount } = useToastStore();
-  const getErrorMessage = useErrorMessage();
 
-  if (!toast) {
-    return null;
-  }
+  return (
+    <KeyboardSafeView style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <View style={styles.overlay}>{toast && <Toast key={toastCount} toast={toast} />}</View>
+    </KeyboardSafeView>
+  );
+}
+
+function Toast({ toast }) {
+  const getErrorMessage = useErrorMessage();
+  const message = toast.error ? getErrorMessage(toast.error) : toast.message;
+  useAnnouncement(message);
 
   return (
     <Snackbar
-      key={toastCount}
       visible
       duration={toast.error ? ERROR_DURATION_MS : SUCCESS_DURATION_MS}
       onDismiss={dismissToast}
+      pointerEvents="none"
+      accessibilityLiveRegion="none"
       wrapperStyle={styles.wrapper}
       style={[styles.snackbar, toast.error && styles.errorSnackbar]}
     >
@@ -36,7 +47,7 @@ export default function ToastHost() {
           color={colors.background}
         />
         <AppText variant="body" color={colors.background} style={styles.message}>
-          {toast.error ? getErrorMessage(toast.error) : toast.message}
+          {message}
         </AppText>
       </View>
     </Snackbar>
@@ -44,6 +55,7 @@ export default function ToastHost() {
 }
 
 const styles = StyleSheet.create({
+  overlay: { flex: 1, pointerEvents: 'none' },
   wrapper: { bottom: BOTTOM_OFFSET, alignSelf: 'center', maxWidth: sizes.contentWidth },
   snackbar: { marginHorizontal: spacing.gutter, borderRadius: radii.field },
   errorSnackbar: { backgroundColor: colors.danger },

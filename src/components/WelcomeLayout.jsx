@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     padding: spacing.gutter,
   },
-  titles: { paddingHorizontal: spacing.small, paddingVertical: spacing.tiny },
+  titles: { gap: spacing.tiny, paddingHorizontal: spacing.small, paddingVertical: spacing.tiny },
   backButton: { position: 'absolute', top: spacing.gap, left: spacing.gutter },
 });

@@ -1,5 +1,6 @@
 import memoize from 'lodash/memoize.js';
 import { convertDifferenceToUnit, convertToUnit } from './temperature.js';
+import { getSupportedTimeZone } from './timeZones.js';
 
 const MISSING_VALUE = '–';
 const TIME_OPTIONS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
@@ -12,7 +13,11 @@ const getNumberFormat = memoize(
   serializeArguments,
 );
 const getDateFormat = memoize(
-  (languageTag, options) => new Intl.DateTimeFormat(languageTag, options),
+  (languageTag, options) =>
+    new Intl.DateTimeFormat(languageTag, {
+      ...options,
+      timeZone: getSupportedTimeZone(options.timeZone),
+    }),
   serializeArguments,
 );
 
@@ -50,11 +55,11 @@ export function createFormatters({ locale, unit }) {
     return `${formatNumber(energyKWh, fixDecimals(decimalCount))} kWh`;
   }
 
-  /** Formats the time, preceded by the day unless `date` is today in `timeZone`. */
-  function formatDateTime(date, timeZone) {
+  /** Formats the time, preceded by the day unless `date` is on the day of `now` in `timeZone`. */
+  function formatDateTime(date, timeZone, now = Date.now()) {
     const dayOptions = { ...LONG_DATE_OPTIONS, timeZone };
     const time = formatTime(date, timeZone);
-    return formatDate(date, dayOptions) === formatDate(Date.now(), dayOptions)
+    return formatDate(date, dayOptions) === formatDate(now, dayOptions)
       ? time
       : `${formatDate(date, { day: 'numeric', month: 'short', timeZone })}, ${time}`;
   }

@@ -6,9 +6,12 @@ import AppText from '../AppText.jsx';
 import AppTextInput from './AppTextInput.jsx';
 import FieldFrame from './FieldFrame.jsx';
 
+/** While the field is empty and not focused, its label is centred and hides the placeholder. */
 export default function TextField({
   ref,
   label,
+  value,
+  placeholder,
   error,
   trailing,
   onFocus,
@@ -19,6 +22,7 @@ export default function TextField({
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => inputRef.current, []);
+  const isLabelCentered = !value && !isFocused;
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -38,12 +42,20 @@ export default function TextField({
         onPress={() => inputRef.current.focus()}
         style={styles.touchTarget}
       >
-        <AppText aria-hidden variant="fieldLabel" color={colors.textSecondary}>
+        <AppText
+          aria-hidden
+          variant={isLabelCentered ? 'input' : 'fieldLabel'}
+          color={colors.textSecondary}
+          numberOfLines={1}
+          style={isLabelCentered && styles.centeredLabel}
+        >
           {label}
         </AppText>
         <AppTextInput
           ref={inputRef}
           aria-label={label}
+          value={value}
+          placeholder={isLabelCentered ? undefined : placeholder}
           onFocus={handleFocus}
           onBlur={handleBlur}
           {...inputProps}
@@ -55,6 +67,18 @@ export default function TextField({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { flex: 1, paddingHorizontal: spacing.card, paddingVertical: spacing.small },
+  touchTarget: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.small,
+  },
+  centeredLabel: {
+    position: 'absolute',
+    left: spacing.card,
+    right: spacing.card,
+    pointerEvents: 'none',
+  },
   trailing: { marginLeft: -spacing.gap, marginRight: spacing.tiny },
 });
