@@ -26,6 +26,30 @@ test('a boost starts in two taps, and the heater ends it by itself', async ({
   expect(heater.getState()).toMatchObject({ targetC: 20, boost: null });
 });
 
+test('a zone boost reaches each heater within its range, until Cancel', async ({
+  page,
+  zone,
+  addZoneHeater,
+  openApp,
+}) => {
+  const heaters = [
+    await addZoneHeater({ tempC: 22 }),
+    await addZoneHeater({ tempC: 22, settings: { hotelMode: true } }),
+  ];
+  const getTargets = () => heaters.map((heater) => heater.getState().targetC);
+  await openApp(`/zones/${zone.id}`);
+
+  await page.getByRole('button', { name: 'Boost' }).click();
+  await page.getByRole('button', { name: '1 h' }).click();
+
+  await expect(page.getByRole('group', { name: 'Zone temperature' })).toContainText('24.0');
+  await expect.poll(getTargets).toEqual([24, 23]);
+
+  await page.getByRole('button', { name: 'Cancel boost', exact: true }).click();
+
+  await expect.poll(getTargets).toEqual([20, 20]);
+});
+
 test('a holiday holds anti-frost until End now', async ({
   page,
   installation,

@@ -1,5 +1,5 @@
 import { expect, recordCommands, test } from './support/deviceFixtures.js';
-import { dragFinger, expectDialTarget, locateRing } from './support/dial.js';
+import { dragPointer, expectDialTarget, locateRing } from './support/dial.js';
 
 // The window is short enough for Device Detail to scroll.
 test.use({ hasTouch: true, viewport: { width: 360, height: 600 } });
@@ -15,18 +15,18 @@ test.beforeEach(async ({ page, addZoneHeater, openApp }) => {
 });
 
 test('an upward drag of the thumb is previewed, and sent once on release', async ({ page }) => {
-  const liftFinger = await dragFinger(page, (progress) => getRingPoint(26, -54 * progress));
+  const releasePointer = await dragPointer(page, (progress) => getRingPoint(26, -54 * progress));
   await expectDialTarget(page, '21.0 °C');
 
-  await liftFinger();
+  await releasePointer();
 
   await expect.poll(getCommands).toEqual([{ setpointC: 21 }]);
 });
 
 test('a drag of the ring that continues through the gap stays at 30 °C', async ({ page }) => {
-  const liftFinger = await dragFinger(page, (progress) => getRingPoint(16.5, 270 * progress));
+  const releasePointer = await dragPointer(page, (progress) => getRingPoint(16.5, 270 * progress));
 
-  await liftFinger();
+  await releasePointer();
 
   await expect.poll(getCommands).toEqual([{ setpointC: 30 }]);
 });
@@ -42,8 +42,8 @@ test('a tap on the ring sets that temperature', async ({ page }) => {
 test('an upward swipe that starts on the ring only scrolls the screen', async ({ page }) => {
   const { x, y } = getRingPoint(6);
 
-  const liftFinger = await dragFinger(page, (progress) => ({ x, y: y - 240 * progress }));
-  await liftFinger();
+  const releasePointer = await dragPointer(page, (progress) => ({ x, y: y - 240 * progress }));
+  await releasePointer();
 
   await expect(page.getByRole('button', { name: 'Schedule' })).toBeInViewport();
   await expectDialTarget(page, '26.0 °C');

@@ -1,12 +1,15 @@
 import { getSlotIndex, SLOTS_PER_HOUR, SLOTS_PER_WEEK } from '../../src/helpers/schedule.js';
-import { captureDialog, captureScreen } from '../support/capture.js';
+import { captureDialog, captureScreen, clickByRole } from '../support/capture.js';
+import {
+  disconnectPhone,
+  setUpRoom,
+  startBoost,
+  startHoliday,
+} from '../support/heatingScenarios.js';
 
-const MINUTE_MS = 60_000;
-const DAY_MINUTES = 24 * 60;
 const LONG_NAME = 'Radiator under the window by the balcony';
+const PHONE_SIZES = ['phone', 'small-de'];
 
-const getFutureInstant = (minuteCount) =>
-  new Date(Date.now() + minuteCount * MINUTE_MS).toISOString();
 const getDevicePath =
   (name) =>
   ({ heaters }) =>
@@ -15,30 +18,11 @@ const getAdvancedPath =
   (name) =>
   ({ heaters }) =>
     `/products/${heaters[name].id}/advanced`;
-const pressControl =
-  (role, key) =>
-  ({ page, t }) =>
-    page.getByRole(role, { name: t(key) }).click();
-
-/** Returns a `setUp` that adds one heater to a zone, runs `change`, and opens Device Detail. */
-function setUpDevice(heaterOptions, change = () => {}) {
-  return async ({ account, addHeater }) => {
-    const installation = await account.createInstallation({ name: 'Casa Aurora' });
-    const zone = await account.createZone({ installation, name: 'Living room' });
-    const heater = await addHeater({
-      installation,
-      zone,
-      name: 'Bay window',
-      tempC: 19.6,
-      ...heaterOptions,
-    });
-    await change({ account, installation, heater });
-    return `/products/${heater.id}`;
-  };
-}
+const setUpDevice = (heaterOptions, change) =>
+  setUpRoom({ heaterOptions, change, getPath: ({ heater }) => `/products/${heater.id}` });
 
 function captureDeviceState(state, capture) {
-  captureDialog(`device-detail-${state}`, capture);
+  captureDialog(`device-detail-${state}`, { sizes: ['phone'], ...capture });
 }
 
 function scheduleComfortInOneHour({ account, installation }) {
@@ -48,26 +32,18 @@ function scheduleComfortInOneHour({ account, installation }) {
   return account.saveSchedule({ targetType: 'installation', targetId: installation.id }, slots);
 }
 
-function startBoost({ account, heater }) {
-  return account.applySettings(
-    { deviceId: heater.id },
-    { boost: { setpointC: 24, endsAt: getFutureInstant(85) } },
-  );
-}
-
-function startHoliday({ account, installation }) {
-  const holiday = { startsAt: getFutureInstant(-1), endsAt: getFutureInstant(7 * DAY_MINUTES) };
-  return account.applySettings({ installationId: installation.id }, { holiday });
-}
-
-captureScreen('device-detail', { path: getDevicePath('Bay window') });
+captureScreen('device-detail', {
+  path: getDevicePath('Bay window'),
+  sizes: [...PHONE_SIZES, 'tablet', 'tablet-portrait'],
+});
 captureDeviceState('auto', { path: getDevicePath('Towel rail') });
 captureDeviceState('product-offline', { path: getDevicePath('Washbasin') });
 captureDeviceState('off', { setUp: setUpDevice({ settings: { mode: 'off' } }) });
-captureDeviceState('boost', { setUp: setUpDevice({}, startBoost) });
+captureDeviceState('boost', { setUp: setUpDevice({}, startBoost), sizes: PHONE_SIZES });
 captureDeviceState('holiday', { setUp: setUpDevice({}, startHoliday) });
 captureDeviceState('hotel-fahrenheit', {
   unit: 'F',
+  sizes: PHONE_SIZES,
   setUp: setUpDevice({
     name: LONG_NAME,
     settings: { hotelMode: true, lock: true, setpointC: 21.5 },
@@ -98,23 +74,28 @@ captureDeviceState('unassigned', {
 captureDeviceState('queued', {
   setUp: setUpDevice({}),
   prepare: async (context) => {
-    await context.page.context().setOffline(true);
-    await context.page.getByRole('status').getByText(context.t('connection.offline')).waitFor();
-    await pressControl('radio', 'modes.eco')(context);
+    await disconnectPhone(context);
+    await clickByRole('radio', 'modes.eco')(context);
   },
 });
 captureDialog('boost', {
   path: getDevicePath('Towel rail'),
-  prepare: pressControl('button', 'boost.title'),
+  sizes: PHONE_SIZES,
+  prepare: clickByRole('button', 'boost.title'),
 });
 
 captureScreen('advanced', { path: getAdvancedPath('Bay window') });
-captureScreen('advanced-thermostat', { path: getAdvancedPath('Floor heating'), states: [] });
-captureDialog('advanced-dim-screen', { path: getAdvancedPath('Bedside') });
-captureDialog('advanced-product-offline', { path: getAdvancedPath('Washbasin') });
+Object.entries({
+  thermostat: 'Floor heating',
+  'dim-screen': 'Bedside',
+  'product-offline': 'Washbasin',
+}).forEach(([state, deviceName]) =>
+  captureDialog(`advanced-${state}`, { path: getAdvancedPath(deviceName), sizes: ['phone'] }),
+);
 captureDialog('advanced-custom-color', {
   path: getAdvancedPath('Towel rail'),
-  prepare: pressControl('radio', 'screenColor.names.custom'),
+  sizes: PHONE_SIZES,
+  prepare: clickByRole('radio', 'screenColor.names.custom'),
 });
 Object.entries({
   correction: 'advanced.correction.title',
@@ -125,17 +106,9 @@ Object.entries({
 }).forEach(([name, key]) =>
   captureDialog(`advanced-${name}`, {
     path: getAdvancedPath('Bay window'),
-    prepare: pressControl('button', key),
+    sizes: ['phone'],
+    prepare: clickByRole('button', key),
   }),
 );
 
 captureScreen('holiday', { path: ({ home }) => `/installations/${home.id}/holiday` });
-captureDialog('holiday-banner', {
-  setUp: async ({ account, addHeater }) => {
-    const installation = await account.createInstallation({ name: 'Casa Aurora' });
-    const zone = await account.createZone({ installation, name: 'Living room' });
-    await addHeater({ installation, zone });
-    await startHoliday({ account, installation });
-    return `/installations/${installation.id}`;
-  },
-});

@@ -1,22 +1,16 @@
-import { captureDialog, captureScreen } from '../support/capture.js';
+import { captureDialog, captureScreen, clickByRole } from '../support/capture.js';
+import {
+  disconnectPhone,
+  setUpRoom,
+  startBoost,
+  startHoliday,
+} from '../support/heatingScenarios.js';
 
-const LONG_NAME = 'Sala da pranzo con vista sul Lago di Com';
+const LONG_NAME = 'Sala da pranzo con vista sul Lago d’Orta';
+const PHONE_SIZES = ['phone', 'small-de'];
 
-const getHomePath =
-  (view) =>
-  ({ home }) =>
-    `/installations/${home.id}?view=${view}`;
-const getHotelPath =
-  (view) =>
-  ({ hotel }) =>
-    `/installations/${hotel.id}?view=${view}`;
-
-const createEmptyInstallation =
-  (view) =>
-  async ({ account }) => {
-    const installation = await account.createInstallation();
-    return `/installations/${installation.id}?view=${view}`;
-  };
+const getViewPath = (installation, view) => `/installations/${installation.id}?view=${view}`;
+const getZonesPath = ({ home }) => getViewPath(home, 'zones');
 
 const createLongNames =
   (view) =>
@@ -24,97 +18,81 @@ const createLongNames =
     const installation = await account.createInstallation({ name: LONG_NAME });
     let zone;
     for (const level of [1, 2, 3, 4, 5]) {
-      zone = await account.createZone({
-        installation,
-        parent: zone,
-        name: `${level}${LONG_NAME.slice(1)}`,
-      });
+      const name = `Camera da letto con terrazza al piano ${level}°`;
+      zone = await account.createZone({ installation, parent: zone, name });
     }
     for (const model of ['radiator', 'towel_rail', 'thermostat_ct']) {
-      await addHeater({
-        installation,
-        zone,
-        model,
-        name: LONG_NAME,
-        settings: { setpointC: 22, lock: true, hotelMode: true },
-      });
+      const settings = { setpointC: 22, lock: true, hotelMode: true };
+      await addHeater({ installation, zone, model, name: LONG_NAME, settings });
     }
     await addHeater({ installation });
-    return `/installations/${installation.id}?view=${view}`;
-  };
-
-const clickButtons =
-  (...keys) =>
-  async ({ page, t }) => {
-    for (const key of keys) {
-      await page
-        .getByRole('button', { name: t(key) })
-        .last()
-        .click();
-    }
+    return getViewPath(installation, view);
   };
 
 for (const view of ['zones', 'products', 'thermostat']) {
   captureScreen(`dashboard-${view}`, {
-    path: getHomePath(view),
-    empty: createEmptyInstallation(view),
+    path: ({ home }) => getViewPath(home, view),
+    // A tablet shows the thermostat beside each of the other views.
+    sizes: view === 'thermostat' ? PHONE_SIZES : [...PHONE_SIZES, 'tablet', 'tablet-portrait'],
+    states: view === 'zones' ? ['loading', 'failed', 'offline'] : ['offline'],
+    empty: async ({ account }) => getViewPath(await account.createInstallation(), view),
   });
 }
 
 for (const view of ['zones', 'products']) {
-  captureScreen(`dashboard-hotel-${view}`, { path: getHotelPath(view), states: [], unit: 'F' });
-  captureScreen(`dashboard-long-${view}`, { setUp: createLongNames(view), states: [] });
-}
-
-const path = getHomePath('zones');
-
-captureDialog('dashboard-add', { path, prepare: clickButtons('dashboard.add') });
-captureDialog('dashboard-menu', { path, prepare: clickButtons('common.moreOptions') });
-captureDialog('zone-new', { path, prepare: clickButtons('dashboard.add', 'zoneForm.new') });
-captureDialog('zone-range', { path, prepare: clickButtons('dashboard.add', 'zoneRange.title') });
-captureDialog('switch-off', {
-  path: getHomePath('thermostat'),
-  prepare: ({ page, t }) => page.getByRole('radio', { name: t('modes.off'), exact: true }).click(),
-});
-
-const getZonePath = ({ zones }) => `/zones/${zones['Living room'].id}`;
-
-captureScreen('zone-detail', {
-  path: getZonePath,
-  empty: async ({ account }) => {
-    const installation = await account.createInstallation();
-    const zone = await account.createZone({ installation, name: 'Attic' });
-    return `/zones/${zone.id}`;
-  },
-});
-captureScreen('zone-detail-floor', {
-  path: ({ zones }) => `/zones/${zones['Ground floor'].id}`,
-  states: [],
-});
-captureDialog('zone-menu', { path: getZonePath, prepare: clickButtons('common.moreOptions') });
-
-for (const action of ['rename', 'move', 'delete']) {
-  captureDialog(`zone-${action}`, {
-    path: getZonePath,
-    prepare: clickButtons('common.moreOptions', `zoneDetail.${action}`),
+  captureDialog(`dashboard-hotel-${view}`, {
+    path: ({ hotel }) => getViewPath(hotel, view),
+    sizes: ['phone'],
+    unit: 'F',
+  });
+  captureScreen(`dashboard-long-${view}`, {
+    setUp: createLongNames(view),
+    sizes: ['small-de'],
+    states: [],
+  });
+  captureDialog(`dashboard-boost-${view}`, {
+    sizes: ['phone'],
+    setUp: setUpRoom({
+      change: async ({ account, addHeater, installation, zone }) => {
+        await addHeater({ installation, zone, name: 'Floor heating', model: 'thermostat_ct' });
+        await addHeater({ installation, zone, name: 'Reading corner' });
+        await startBoost({ account, zone });
+      },
+      getPath: ({ installation }) => getViewPath(installation, view),
+    }),
   });
 }
+
+captureScreen('dashboard-banners', {
+  setUp: setUpRoom({
+    change: startHoliday,
+    getPath: ({ installation }) => getViewPath(installation, 'zones'),
+  }),
+  sizes: PHONE_SIZES,
+  states: [],
+  prepare: disconnectPhone,
+});
+
+Object.entries({
+  'dashboard-add': ['dashboard.add'],
+  'dashboard-menu': ['common.moreOptions'],
+  'dashboard-restrictions': ['common.moreOptions', 'dashboard.restrictions'],
+  'zone-new': ['dashboard.add', 'zoneForm.new'],
+  'zone-range': ['dashboard.add', 'zoneRange.title'],
+}).forEach(([name, keys]) =>
+  captureDialog(name, {
+    path: getZonesPath,
+    sizes: PHONE_SIZES,
+    prepare: clickByRole('button', ...keys),
+  }),
+);
+captureDialog('switch-off', {
+  path: getZonesPath,
+  sizes: PHONE_SIZES,
+  prepare: clickByRole('radio', 'modes.off'),
+});
 
 captureScreen('product-list', {
   path: '/products?filter=offline',
   empty: async () => '/products?filter=offline',
-});
-
-captureScreen('changes', {
-  path: getZonePath,
-  states: [],
-  empty: async () => '/changes',
-  prepare: async ({ page, t }) => {
-    await page.context().setOffline(true);
-    await page.getByText(t('connection.offline')).last().waitFor();
-    await page.getByRole('radio', { name: t('modes.eco') }).click();
-    await page.clock.setSystemTime(Date.now() + 11 * 60_000);
-    await page.getByRole('switch', { name: t('zoneDetail.lockAll') }).click();
-    await page.getByRole('button', { name: t('connection.failedHint') }).click();
-  },
 });

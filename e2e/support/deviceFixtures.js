@@ -3,9 +3,13 @@ import { test as baseTest } from './fixtures.js';
 export { expect } from './fixtures.js';
 
 export const test = baseTest.extend({
-  /** Like `addHeater`, always into the same zone, which is in Comfort at 20 °C. */
-  addZoneHeater: async ({ account, installation, addHeater }, provide) => {
-    const zone = await account.createZone({ installation, name: 'Living room' });
+  /** A zone of `installation`, in Comfort at 20 °C. */
+  zone: async ({ account, installation }, provide) => {
+    await provide(await account.createZone({ installation, name: 'Living room' }));
+  },
+
+  /** Like `addHeater`, always into `zone`. */
+  addZoneHeater: async ({ installation, zone, addHeater }, provide) => {
     await provide((options) => addHeater({ installation, zone, ...options }));
   },
 });

@@ -24,13 +24,13 @@ export async function locateRing(page) {
 }
 
 /**
- * Moves one finger along a path. Playwright's own touchscreen can only tap.
+ * Moves one touch pointer along a path. Playwright's own touchscreen can only tap.
  *
  * @param {import('@playwright/test').Page} page
  * @param {(progress: number) => {x: number, y: number}} getPathPoint `progress` is from 0 to 1.
- * @returns {Promise<() => Promise>} A function that lifts the finger.
+ * @returns {Promise<() => Promise>} A function that ends the touch.
  */
-export async function dragFinger(page, getPathPoint) {
+export async function dragPointer(page, getPathPoint) {
   const session = await page.context().newCDPSession(page);
   const dispatchTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });

@@ -4,12 +4,22 @@ import OptionDialog from './dialogs/OptionDialog.jsx';
 
 const MIN_SEARCHABLE_ZONE_COUNT = 9;
 
-/** Lists `zones` as a tree. The `noneLabel` option, if given, selects null. */
-export default function ZonePickerDialog({ zones, selectedZoneId, noneLabel, ...dialogProps }) {
+/**
+ * Lists `zones` as a tree. The `noneLabel` option, if given, selects null. The optional
+ * `describeZone(zone)` returns a second line for each zone.
+ */
+export default function ZonePickerDialog({
+  zones,
+  selectedZoneId,
+  noneLabel,
+  describeZone,
+  ...dialogProps
+}) {
   const { t } = useTranslation();
   const zoneOptions = flattenZoneTree(zones).map(({ zone, depth }) => ({
     value: zone.id,
     label: zone.name,
+    description: describeZone?.(zone),
     depth,
   }));
 

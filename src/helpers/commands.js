@@ -7,6 +7,8 @@ import { clampSetpoint, HOTEL_SETPOINT_RANGE } from './temperature.js';
  * @property {string} id The `commandId`.
  * @property {Target} target
  * @property {object} payload The command's `set`.
+ * @property {object} [expectedSettings] The values that the server derives from `payload`. They
+ *   are displayed and never sent.
  * @property {'queued' | 'sent' | 'failed'} status
  * @property {number} createdAt Epoch milliseconds.
  * @property {number | null} sentAt Epoch milliseconds of the latest emit.
@@ -38,9 +40,9 @@ export function getActiveCommands(commands, target) {
  * @param {PendingCommand} command
  * @returns A copy of `record` as it is once the command has succeeded.
  */
-export function applyCommand(record, { target, payload }) {
+export function applyCommand(record, { target, payload, expectedSettings }) {
   const { followZone, ...settings } = payload;
-  const result = { ...record };
+  const result = { ...record, ...expectedSettings };
   if (record.boost && (followZone || 'mode' in settings || 'setpointC' in settings)) {
     result.boost = null;
   }

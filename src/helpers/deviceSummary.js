@@ -45,6 +45,7 @@ export function summarizeDevices(devices) {
     heatingCount: devices.filter(deviceFilters.heating).length,
     individualCount: devices.filter(deviceFilters.individual).length,
     offlineCount: devices.filter(deviceFilters.offline).length,
+    windowOpenCount: devices.filter((device) => device.online && device.windowOpen).length,
     lockedCount: devices.filter((device) => device.lock).length,
     hotelModeCount: devices.filter((device) => device.hotelMode).length,
     averageTempC: temperaturesC.length > 0 ? temperatureSum / temperaturesC.length : null,

@@ -1,5 +1,7 @@
 import { DateTime } from 'luxon';
 
+import { getSupportedTimeZone } from './timeZones.js';
+
 /**
  * @typedef {import('./target.js').Holiday} Holiday
  * @typedef {{date: string, time: string}} LocalTime `YYYY-MM-DD` and `HH:mm`, with no time zone.
@@ -13,7 +15,7 @@ function serializeInstant(dateTime) {
 
 /** @returns {LocalTime} What a clock in `timeZone` shows at `instant`. */
 export function convertToLocalTime(instant, timeZone) {
-  const dateTime = DateTime.fromISO(instant, { zone: timeZone });
+  const dateTime = DateTime.fromISO(instant, { zone: getSupportedTimeZone(timeZone) });
   return { date: dateTime.toISODate(), time: dateTime.toISOTime().slice(0, 'HH:mm'.length) };
 }
 
@@ -23,13 +25,15 @@ export function convertToLocalTime(instant, timeZone) {
  * @returns {string} An ISO 8601 instant.
  */
 export function convertToInstant({ date, time }, timeZone) {
-  return serializeInstant(DateTime.fromISO(`${date}T${time}`, { zone: timeZone }));
+  return serializeInstant(
+    DateTime.fromISO(`${date}T${time}`, { zone: getSupportedTimeZone(timeZone) }),
+  );
 }
 
-/** @returns {Holiday} One week, from the current minute. */
+/** @returns {Holiday} One week, from the start of the current hour. */
 export function createDefaultHoliday(now, timeZone) {
-  const start = DateTime.fromJSDate(now, { zone: timeZone }).startOf('minute');
-  const end = start.plus({ days: DEFAULT_DAY_COUNT }).startOf('hour');
+  const start = DateTime.fromJSDate(now, { zone: getSupportedTimeZone(timeZone) }).startOf('hour');
+  const end = start.plus({ days: DEFAULT_DAY_COUNT });
   return { startsAt: serializeInstant(start), endsAt: serializeInstant(end) };
 }
 
@@ -38,12 +42,14 @@ export function moveHolidayStart(holiday, startsAt, timeZone) {
   const start = new Date(startsAt);
   return start < new Date(holiday.endsAt)
     ? { ...holiday, startsAt }
-    : createDefaultHoliday(start, timeZone);
+    : { ...createDefaultHoliday(start, timeZone), startsAt };
 }
 
 /** @returns {string} The end of `holiday`, at the same local time, `dayCount` days after its start. */
 export function getEndAfterDays({ startsAt, endsAt }, dayCount, timeZone) {
-  const date = DateTime.fromISO(startsAt, { zone: timeZone }).plus({ days: dayCount }).toISODate();
+  const date = DateTime.fromISO(startsAt, { zone: getSupportedTimeZone(timeZone) })
+    .plus({ days: dayCount })
+    .toISODate();
   return convertToInstant({ ...convertToLocalTime(endsAt, timeZone), date }, timeZone);
 }
 

@@ -29,9 +29,9 @@ test('a time that the spring clock change skips moves forward', () => {
   );
 });
 
-test('the default holiday starts now and ends on the same local hour a week later', () => {
+test('the default holiday starts on the current hour and ends on the same local hour a week later', () => {
   expect(createDefaultHoliday(new Date('2027-03-25T09:42:30Z'), ROME)).toEqual({
-    startsAt: '2027-03-25T09:42:00.000Z',
+    startsAt: '2027-03-25T09:00:00.000Z',
     endsAt: '2027-04-01T08:00:00.000Z',
   });
 });
@@ -45,8 +45,8 @@ describe('moveHolidayStart', () => {
   });
 
   test('moves an end that is before the new start', () => {
-    expect(moveHolidayStart(HOLIDAY, '2027-02-01T08:00:00.000Z', ROME)).toEqual({
-      startsAt: '2027-02-01T08:00:00.000Z',
+    expect(moveHolidayStart(HOLIDAY, '2027-02-01T08:30:00.000Z', ROME)).toEqual({
+      startsAt: '2027-02-01T08:30:00.000Z',
       endsAt: '2027-02-08T08:00:00.000Z',
     });
   });

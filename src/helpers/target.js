@@ -27,6 +27,11 @@ export function getHolidayStatus(holiday, now) {
   return now < new Date(holiday.startsAt) ? 'planned' : 'running';
 }
 
+/** @returns {string} `mode`, or `slotMode` in Auto. */
+export function getActiveMode(mode, slotMode) {
+  return mode === 'auto' ? slotMode : mode;
+}
+
 function resolveRequestedTarget({ mode, setpointC, boost, holiday }, slotMode, now) {
   if (isBoostActive(boost, now)) {
     return { targetC: boost.setpointC, reason: 'boost' };

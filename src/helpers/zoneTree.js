@@ -30,12 +30,6 @@ export function getZonePath(zones, zoneId) {
   return zone ? [...getZonePath(zones, zone.parentZoneId), zone] : [];
 }
 
-/** @returns The elements of `devices` that are in `zoneId` or in one of its descendants. */
-export function getSubtreeDevices(devices, zones, zoneId) {
-  const zoneIds = getSubtreeZoneIds(zones, zoneId);
-  return devices.filter((device) => zoneIds.has(device.zoneId));
-}
-
 /** @returns {Zone[]} The zones whose name contains `searchText`, ignoring case and accents. */
 export function searchZones(zones, searchText) {
   const foldedSearchText = foldText(searchText);

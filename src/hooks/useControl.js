@@ -26,9 +26,9 @@ export function useControl(target) {
   );
   const [hasSentCommand, setHasSentCommand] = useState(false);
 
-  function sendCommand(settings) {
+  function sendCommand(settings, { expectedSettings } = {}) {
     setHasSentCommand(true);
-    enqueueCommand(target, settings);
+    enqueueCommand(target, settings, { expectedSettings });
   }
 
   function sendDebouncedCommand(settings) {

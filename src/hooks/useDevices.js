@@ -14,6 +14,10 @@ export function useDevices(installationId, select) {
   return useRecords('device', installationId, select);
 }
 
+export function useDeviceCount(installationId) {
+  return useDevices(installationId, (devices) => devices.length);
+}
+
 /**
  * Like `useDevices`, but with `scope.zoneId` it covers only that zone and its descendants.
  * @param {{installationId?: string, zoneId?: string}} scope

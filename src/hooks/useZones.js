@@ -2,6 +2,7 @@ import { createZone, createZones, deleteZone, updateZone } from '../api/zones.js
 import { summarizeDevices } from '../helpers/deviceSummary.js';
 import { buildZoneNames } from '../helpers/zoneNames.js';
 import { useScopedDevices } from './useDevices.js';
+import { useInstallation } from './useInstallations.js';
 import { useDeleteMutation, useSaveMutation } from './useRecordMutations.js';
 import { useRecord, useRecords } from './useRecords.js';
 
@@ -12,6 +13,11 @@ export function useZones(installationId) {
 
 export function useZone(zoneId) {
   return useRecord('zone', zoneId);
+}
+
+export function useHasSubZones({ id, installationId }) {
+  const { data: zones = [] } = useZones(installationId);
+  return zones.some((zone) => zone.parentZoneId === id);
 }
 
 export function useCreateZone() {
@@ -31,6 +37,12 @@ export function useUpdateZone(zoneId) {
 
 export function useDeleteZone(zoneId) {
   return useDeleteMutation('zones', zoneId, deleteZone);
+}
+
+/** Returns the settings that determine the target of `zone`, under the field names of a device. */
+export function useZoneSettings({ installationId, mode, setpointC, hotelAll, boost }) {
+  const { data: installation } = useInstallation(installationId);
+  return { mode, setpointC, hotelMode: hotelAll, boost, holiday: installation?.holiday };
 }
 
 /** Summarises the devices of `zone` and of its descendants. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   BOOST_DURATIONS_MINUTES,
@@ -8,6 +8,7 @@ import {
   getDefaultBoostSetpoint,
   isWithinBoostLimit,
 } from '../../helpers/boost.js';
+import { getSetpointRange } from '../../helpers/temperature.js';
 import { useDurationText } from '../../hooks/useDurationText.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -24,8 +25,8 @@ import TemperatureFigure from './TemperatureFigure.jsx';
 const DURATION_ICONS = { 30: 'circle-slice-2', 60: 'circle-slice-4', 120: 'circle-slice-8' };
 
 /**
- * Choosing a duration calls `onStart({setpointC, endsAt})`, then `onDismiss`. `setpointC` is the
- * comfort setpoint; pass `nextChange` (`{mode, startsAt}`) only in Auto.
+ * Choosing a duration calls `onStart({setpointC, endsAt})`, then `onDismiss`. `settings` is the
+ * `{mode, setpointC, hotelMode}` of a device or a zone, and `scheduleStatus` its schedule, once loaded.
  */
 export default function BoostDialog({ visible, onStart, onDismiss, ...optionsProps }) {
   const { t } = useTranslation();
@@ -47,11 +48,14 @@ export default function BoostDialog({ visible, onStart, onDismiss, ...optionsPro
   );
 }
 
-function BoostOptions({ setpointC, roomTempC, range, nextChange, timeZone, onStart }) {
+function BoostOptions({ settings, scheduleStatus, roomTempC, onStart }) {
   const { t } = useTranslation();
   const { formatTime, unit } = useFormatters();
   const { formatDuration } = useDurationText();
   const now = useNow();
+  const { mode, setpointC, hotelMode } = settings;
+  const { nextChange, timeZone } = scheduleStatus ?? {};
+  const range = getSetpointRange(hotelMode);
   const [boostSetpointC, setBoostSetpointC] = useState(() =>
     getDefaultBoostSetpoint({ setpointC, roomTempC, unit, range }),
   );
@@ -72,9 +76,7 @@ function BoostOptions({ setpointC, roomTempC, range, nextChange, timeZone, onSta
           onChange={setBoostSetpointC}
           style={styles.stepper}
         >
-          <View aria-live="polite">
-            <TemperatureFigure temperatureC={boostSetpointC} color={colors.accent} />
-          </View>
+          <TemperatureFigure temperatureC={boostSetpointC} color={colors.accent} />
         </SetpointStepper>
       </Card>
       <RowGroup>
@@ -87,7 +89,7 @@ function BoostOptions({ setpointC, roomTempC, range, nextChange, timeZone, onSta
             onPress={() => startBoost(getBoostEnd(durationMinutes, now))}
           />
         ))}
-        {nextChange && isWithinBoostLimit(nextChange.startsAt, now) && (
+        {mode === 'auto' && nextChange && isWithinBoostLimit(nextChange.startsAt, now) && (
           <ListRow
             icon={modeIcons.auto}
             iconColor={modeColors.auto}

@@ -1,22 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderWithServices } from '../../../dev/testing/render.jsx';
-import { HOTEL_SETPOINT_RANGE, SETPOINT_RANGE } from '../../helpers/temperature.js';
 import BoostDialog from './BoostDialog.jsx';
 
 beforeEach(() => jest.setSystemTime(new Date('2027-01-11T17:40:00Z')));
 
-function renderDialog(props) {
+function renderDialog(settings, nextChangeAt = '2027-01-11T22:00:00Z') {
+  const nextChange = { mode: 'eco', startsAt: new Date(nextChangeAt) };
   const onStart = jest.fn();
   renderWithServices(
     <BoostDialog
       visible
-      setpointC={21}
-      range={SETPOINT_RANGE}
-      timeZone="Europe/Rome"
+      settings={{ mode: 'comfort', setpointC: 21, ...settings }}
+      scheduleStatus={{ timeZone: 'Europe/Rome', nextChange }}
       onStart={onStart}
       onDismiss={() => {}}
-      {...props}
     />,
   );
   return onStart;
@@ -38,15 +36,13 @@ test("end times are shown in the installation's time zone", () => {
 });
 
 test('the hotel range limits the temperature', () => {
-  renderDialog({ range: HOTEL_SETPOINT_RANGE });
+  renderDialog({ hotelMode: true });
 
   expect(screen.getByLabelText('Raise temperature')).toBeDisabled();
 });
 
 test('a boost can end at the next schedule change', () => {
-  const onStart = renderDialog({
-    nextChange: { mode: 'eco', startsAt: new Date('2027-01-11T22:00:00Z') },
-  });
+  const onStart = renderDialog({ mode: 'auto' });
 
   fireEvent.press(screen.getByText('Until the next change'));
 
@@ -54,7 +50,13 @@ test('a boost can end at the next schedule change', () => {
 });
 
 test('a schedule change more than 24 hours away is not offered', () => {
-  renderDialog({ nextChange: { mode: 'eco', startsAt: new Date('2027-01-13T22:00:00Z') } });
+  renderDialog({ mode: 'auto' }, '2027-01-13T22:00:00Z');
+
+  expect(screen.queryByText('Until the next change')).toBeNull();
+});
+
+test('a schedule change is not offered outside Auto', () => {
+  renderDialog({ mode: 'comfort' });
 
   expect(screen.queryByText('Until the next change')).toBeNull();
 });

@@ -7,11 +7,25 @@ import { colors } from '../../theme.js';
 import ListRow from '../lists/ListRow.jsx';
 import RowGroup from '../lists/RowGroup.jsx';
 
+const STATE_ICONS = {
+  inProgress: { icon: 'dots-horizontal', iconColor: colors.accent },
+  deferred: { icon: 'clock-outline', iconColor: colors.warning },
+  complete: { icon: 'check-all', iconColor: colors.success },
+};
+
+function getProgressState({ waitingCount, offlineCount }, { isQueued, isPending }) {
+  if (isQueued) {
+    return 'deferred';
+  }
+  if (isPending || waitingCount > 0) {
+    return 'inProgress';
+  }
+  return offlineCount > 0 ? 'deferred' : 'complete';
+}
+
 function describeProgress(t, { deviceCount, confirmedCount, waitingCount, offlineCount }, control) {
   if (control.isPending) {
     return {
-      icon: control.isQueued ? 'clock-outline' : 'dots-horizontal',
-      iconColor: control.isQueued ? colors.warning : colors.accent,
       title: control.isQueued ? t('confirmation.waitingForConnection') : t('confirmation.sending'),
       subtitle: t('common.productCount', { count: deviceCount }),
     };
@@ -21,8 +35,6 @@ function describeProgress(t, { deviceCount, confirmedCount, waitingCount, offlin
     offlineCount > 0 && t('confirmation.offline', { count: offlineCount }),
   ].filter(Boolean);
   return {
-    icon: waitingCount > 0 ? 'dots-horizontal' : 'check-all',
-    iconColor: waitingCount > 0 ? colors.accent : colors.success,
     title: t('confirmation.progress', { confirmedCount, deviceCount }),
     subtitle: details.length > 0 ? details.join(' · ') : t('confirmation.complete'),
   };
@@ -47,6 +59,7 @@ export default function ConfirmationCard({ scope, control }) {
   return (
     <RowGroup>
       <ListRow
+        {...STATE_ICONS[getProgressState(progress, control)]}
         {...describeProgress(t, progress, control)}
         onPress={hasUnconfirmedDevices ? handlePress : undefined}
       />

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { isSetpointEditable } from '../../helpers/setpointEditing.js';
+import { getActiveMode } from '../../helpers/target.js';
 import { ANTIFROST_TARGET_C, ECO_OFFSET_C, getModeTargetC } from '../../helpers/temperature.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { colors } from '../../theme.js';
 import AppText from '../AppText.jsx';
 
-function getCaptionName({ mode, activeMode, reason, setpointC }) {
+function getCaptionName({ mode, slotMode, reason, setpointC }) {
   if (reason === 'boost') {
     return isSetpointEditable(mode) ? 'boost' : 'boostOverFixedMode';
   }
@@ -17,6 +18,8 @@ function getCaptionName({ mode, activeMode, reason, setpointC }) {
   if (reason === 'window' || reason === 'holiday') {
     return 'setpoint';
   }
+
+  const activeMode = getActiveMode(mode, slotMode);
   if (activeMode === 'comfort') {
     return null;
   }
@@ -27,10 +30,10 @@ function getCaptionName({ mode, activeMode, reason, setpointC }) {
 }
 
 /** Shows the comfort setpoint when it is not the target, or says why − and + are disabled. */
-export default function SetpointCaption({ mode, activeMode, reason, setpointC }) {
+export default function SetpointCaption({ mode, slotMode, reason, setpointC }) {
   const { t } = useTranslation();
   const { formatDegreeDifference, formatSetpoint } = useFormatters();
-  const captionName = getCaptionName({ mode, activeMode, reason, setpointC });
+  const captionName = getCaptionName({ mode, slotMode, reason, setpointC });
   if (!captionName) {
     return null;
   }

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isSetpointEditable } from '../../helpers/setpointEditing.js';
-import { getModeTargetC } from '../../helpers/temperature.js';
+import { resolveTarget } from '../../helpers/target.js';
+import { getSetpointRange } from '../../helpers/temperature.js';
+import { useNow } from '../../hooks/useNow.js';
 import { colors, spacing } from '../../theme.js';
 import AppText from '../AppText.jsx';
 import Card from '../Card.jsx';
@@ -10,61 +12,67 @@ import ModeSelector from './ModeSelector.jsx';
 import QueuedBadge from './QueuedBadge.jsx';
 import SetpointCaption from './SetpointCaption.jsx';
 import SetpointStepper from './SetpointStepper.jsx';
+import { TARGET_OVERRIDES } from './targetOverrides.js';
 import TemperatureFigure from './TemperatureFigure.jsx';
 
 const STEP_BUTTON_SIZE = 52;
 
-/** `activeMode` is read in Auto only: the mode of the current slot, once the schedule is loaded. */
+/** The compact form of Thermostat, with the same `settings` and `slotMode`. */
 export default function SetpointCard({
   label,
-  mode,
-  activeMode,
-  setpointC,
-  range,
+  settings,
+  slotMode = 'comfort',
   isQueued = false,
   onSetpointChange,
   onModeChange,
 }) {
   const { t } = useTranslation();
-  const runningMode = mode === 'auto' ? (activeMode ?? 'comfort') : mode;
-  const targetC = getModeTargetC(runningMode, setpointC);
+  const now = useNow();
+  const { mode, setpointC } = settings;
+  const { targetC, reason } = resolveTarget({ settings, slotMode, now });
+  const override = TARGET_OVERRIDES[reason];
 
   return (
     <Card role="group" aria-label={label} style={styles.card}>
       <View style={styles.header}>
         <View style={styles.readout}>
           <View style={styles.labelRow}>
-            <AppText variant="caption" color={colors.textSecondary}>
-              {label}
+            <AppText
+              variant="caption"
+              color={override?.color ?? colors.textSecondary}
+              numberOfLines={1}
+              style={styles.label}
+            >
+              {override ? t(override.labelKey) : label}
             </AppText>
             {isQueued && <QueuedBadge />}
           </View>
-          <View aria-live="polite">
-            {targetC === null ? (
-              <AppText
-                variant="figure"
-                color={colors.textSecondary}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {t('modes.off')}
-              </AppText>
-            ) : (
-              <TemperatureFigure temperatureC={targetC} />
-            )}
-          </View>
+          <TargetFigure targetC={targetC} />
         </View>
         <SetpointStepper
           setpointC={setpointC}
-          range={range}
+          range={getSetpointRange(settings.hotelMode)}
           size={STEP_BUTTON_SIZE}
           disabled={!isSetpointEditable(mode)}
           onChange={onSetpointChange}
         />
       </View>
       <ModeSelector value={mode} onChange={onModeChange} inset />
-      <SetpointCaption mode={mode} activeMode={runningMode} setpointC={setpointC} />
+      <SetpointCaption mode={mode} slotMode={slotMode} reason={reason} setpointC={setpointC} />
     </Card>
+  );
+}
+
+function TargetFigure({ targetC }) {
+  const { t } = useTranslation();
+
+  if (targetC !== null) {
+    return <TemperatureFigure temperatureC={targetC} />;
+  }
+  return (
+    <AppText variant="figure" color={colors.textSecondary} numberOfLines={1} adjustsFontSizeToFit>
+      {t('modes.off')}
+    </AppText>
   );
 }
 
@@ -72,13 +80,13 @@ const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: spacing.gap },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   readout: { flex: 1 },
-  // As tall as the badge, so the buttons do not move when it appears.
+  // One line, as tall as the badge, so the buttons do not move when the badge appears.
   labelRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.small,
+    gap: spacing.small,
     minHeight: 24,
     marginBottom: -spacing.tiny,
   },
+  label: { flexShrink: 1 },
 });

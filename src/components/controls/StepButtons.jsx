@@ -1,16 +1,18 @@
 import { selectionAsync } from 'expo-haptics';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme.js';
 import IconButton from '../IconButton.jsx';
 
 /**
  * − and + around `children`. `getSteppedValue(stepCount)` returns the value after a step of −1 or
- * +1; a button whose step leaves `value` unchanged is disabled.
+ * +1; a button whose step leaves `value` unchanged is disabled. A screen reader speaks the new
+ * value through `formatValue`.
  */
 export default function StepButtons({
   value,
   getSteppedValue,
+  formatValue,
   decreaseLabel,
   increaseLabel,
   size,
@@ -27,6 +29,7 @@ export default function StepButtons({
       disabled: disabled || steppedValue === value,
       onPress: () => {
         selectionAsync();
+        AccessibilityInfo.announceForAccessibility(formatValue(steppedValue));
         onChange(steppedValue);
       },
     };

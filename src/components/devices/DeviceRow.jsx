@@ -6,8 +6,9 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { colors, opacities } from '../../theme.js';
 import AppText from '../AppText.jsx';
 import ProductIllustration from '../illustrations/ProductIllustration.jsx';
-import ListRow from '../lists/ListRow.jsx';
-import DeviceMarks from './DeviceMarks.jsx';
+import ListRowWithActions from '../lists/ListRowWithActions.jsx';
+import CancelDeviceBoostButton from './CancelDeviceBoostButton.jsx';
+import DeviceIndicators from './DeviceIndicators.jsx';
 
 /** A row that opens `device`. `locationName`, if given, precedes its status. */
 export default function DeviceRow({ device, locationName, illustrationSize = 42, style }) {
@@ -16,7 +17,7 @@ export default function DeviceRow({ device, locationName, illustrationSize = 42,
   const statusText = useDeviceStatusText(device);
 
   return (
-    <ListRow
+    <ListRowWithActions
       leading={
         <View style={!device.online && styles.offline}>
           <ProductIllustration
@@ -31,7 +32,7 @@ export default function DeviceRow({ device, locationName, illustrationSize = 42,
       subtitle={locationName ? `${locationName} · ${statusText}` : statusText}
       trailing={
         <>
-          <DeviceMarks device={device} />
+          <DeviceIndicators device={device} />
           <AppText variant="reading" color={device.online ? colors.text : colors.textSecondary}>
             {formatDegrees(device.currentTempC)}
           </AppText>
@@ -39,7 +40,9 @@ export default function DeviceRow({ device, locationName, illustrationSize = 42,
       }
       onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
       style={style}
-    />
+    >
+      <CancelDeviceBoostButton device={device} />
+    </ListRowWithActions>
   );
 }
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getTargetRange, isSetpointEditable } from '../../helpers/setpointEditing.js';
-import { resolveTarget } from '../../helpers/target.js';
+import { getActiveMode, resolveTarget } from '../../helpers/target.js';
 import { getSetpointRange, stepSetpoint } from '../../helpers/temperature.js';
 import { useDurationText } from '../../hooks/useDurationText.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
@@ -11,6 +11,7 @@ import { colors, modeColors, spacing } from '../../theme.js';
 import ModeSelector from '../controls/ModeSelector.jsx';
 import SetpointCaption from '../controls/SetpointCaption.jsx';
 import SetpointStepper from '../controls/SetpointStepper.jsx';
+import { TARGET_OVERRIDES } from '../controls/targetOverrides.js';
 import Dial from './Dial.jsx';
 import DialReadout from './DialReadout.jsx';
 import HotelRangeMark from './HotelRangeMark.jsx';
@@ -19,21 +20,10 @@ import { useSetpointDrag } from './useSetpointDrag.js';
 const STEP_BUTTON_SIZE = 56;
 const STEP_COUNTS = { increment: 1, decrement: -1 };
 const STEP_ACTIONS = Object.keys(STEP_COUNTS).map((name) => ({ name }));
-const OVERRIDE_COLORS = {
-  window: modeColors.antifrost,
-  holiday: modeColors.antifrost,
-  boost: colors.heat,
-};
 
 function getHeading(t, { reason, mode, slotMode, targetC, heading }) {
-  if (reason === 'window') {
-    return t('deviceStatus.windowOpen');
-  }
-  if (reason === 'boost') {
-    return t('boost.title');
-  }
-  if (reason === 'holiday') {
-    return t('holiday.title');
+  if (reason in TARGET_OVERRIDES) {
+    return t(TARGET_OVERRIDES[reason].labelKey);
   }
   if (heading) {
     return heading;
@@ -72,7 +62,7 @@ export default function Thermostat({
   const now = useNow();
 
   const { mode } = settings;
-  const activeMode = mode === 'auto' ? slotMode : mode;
+  const activeMode = getActiveMode(mode, slotMode);
   const range = getSetpointRange(settings.hotelMode);
   const { draftSetpointC, handleDrag, handleSelect } = useSetpointDrag({
     activeMode,
@@ -95,7 +85,7 @@ export default function Thermostat({
     : resolveTarget({ settings, slotMode, now, windowOpen });
   const isEditable = !disabled && isSetpointEditable(mode);
   const isDraggable = isEditable && ['mode', 'schedule'].includes(editedTarget.reason);
-  const color = disabled ? colors.track : (OVERRIDE_COLORS[reason] ?? modeColors[mode]);
+  const color = disabled ? colors.track : (TARGET_OVERRIDES[reason]?.color ?? modeColors[mode]);
   const displayedHeading = getHeading(t, { reason, mode, slotMode, targetC, heading });
 
   function handleAccessibilityAction({ nativeEvent }) {
@@ -149,12 +139,7 @@ export default function Thermostat({
       </View>
       <ModeSelector value={mode} onChange={onModeChange} disabled={disabled} />
       {!disabled && (
-        <SetpointCaption
-          mode={mode}
-          activeMode={activeMode}
-          reason={reason}
-          setpointC={setpointC}
-        />
+        <SetpointCaption mode={mode} slotMode={slotMode} reason={reason} setpointC={setpointC} />
       )}
     </View>
   );

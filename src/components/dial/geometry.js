@@ -9,7 +9,6 @@ export const END_ANGLE = 135;
 
 const CENTER = DIAL_SIZE / 2;
 const RING_TOUCH_MARGIN = 22;
-const END_TOUCH_MARGIN_ANGLE = 8;
 const FULL_TURN = 360;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const MIN_TEMPERATURE_C = SETPOINT_RANGE.minC;
@@ -49,12 +48,13 @@ export function getPointerAngle({ x, y }, previousAngle) {
   return angle + Math.round((previousAngle - angle) / FULL_TURN) * FULL_TURN;
 }
 
+/** The ends have no touch margin: a press that misses − or + must not select 5 or 30 °C. */
 export function isOnRing(point) {
   'worklet';
   const radius = Math.hypot(point.x - CENTER, point.y - CENTER);
   return (
     Math.abs(radius - RING_RADIUS) <= RING_TOUCH_MARGIN &&
-    Math.abs(getPointerAngle(point, 0)) <= END_ANGLE + END_TOUCH_MARGIN_ANGLE
+    Math.abs(getPointerAngle(point, 0)) <= END_ANGLE
   );
 }
 

@@ -35,6 +35,7 @@ test.each([
   ['the digits', 40, 60, false],
   ['a corner', 45, 190, false],
   ['the gap', 165, RING_RADIUS, false],
+  ['the area beside the + button', 142, 130, false],
 ])('a touch on %s is classified by isOnRing', (_area, angle, radius, expected) => {
   expect(isOnRing(getPoint(angle, radius))).toBe(expected);
 });

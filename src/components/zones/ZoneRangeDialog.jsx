@@ -19,7 +19,7 @@ import ParentZoneField from './ParentZoneField.jsx';
 import { useZoneForm } from './useZoneForm.js';
 
 /** Adds numbered zones, such as "Room 101" to "Room 130", in one step. */
-export default function ZoneRangeDialog({ installationId, onDismiss }) {
+export default function ZoneRangeDialog({ installationId, parentZoneId = null, onDismiss }) {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const { control, dialogProps } = useZoneForm(useCreateZoneRange(installationId), {
@@ -27,7 +27,7 @@ export default function ZoneRangeDialog({ installationId, onDismiss }) {
       prefix: t('zoneRange.defaultPrefix'),
       firstNumber: '',
       lastNumber: '',
-      parentZoneId: null,
+      parentZoneId,
     },
     onSaved: (zones) => showSuccess(t('zoneForm.added', { count: zones.length })),
     onDismiss,

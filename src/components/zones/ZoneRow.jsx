@@ -5,17 +5,26 @@ import { StyleSheet, View } from 'react-native';
 import { useControl } from '../../hooks/useControl.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useZoneSummary } from '../../hooks/useZones.js';
-import { useZoneStatusText } from '../../hooks/useZoneStatusText.js';
 import { colors, modeColors, modeIcons, radii } from '../../theme.js';
 import AppText from '../AppText.jsx';
+import CancelBoostButton from '../controls/CancelBoostButton.jsx';
+import { TARGET_OVERRIDES } from '../controls/targetOverrides.js';
+import RestrictionIcons from '../devices/RestrictionIcons.jsx';
 import Icon from '../Icon.jsx';
 import IconTile from '../IconTile.jsx';
-import ListRow from '../lists/ListRow.jsx';
+import ListRowWithActions from '../lists/ListRowWithActions.jsx';
+import { useZoneStatus } from './useZoneStatus.js';
 
 const NO_BREAK_SPACE = '\u00a0';
 
 /** Names what most needs attention among the zone's devices; null for a single, normal one. */
-function describeDevices(t, { offlineCount, individualCount, deviceCount }) {
+function describeDevices(t, { windowOpenCount, offlineCount, individualCount, deviceCount }) {
+  if (deviceCount === 0) {
+    return t('zones.noProducts');
+  }
+  if (windowOpenCount > 0) {
+    return t('deviceStatus.windowOpen');
+  }
   if (offlineCount > 0) {
     return t('zones.offlineCount', { count: offlineCount });
   }
@@ -25,42 +34,57 @@ function describeDevices(t, { offlineCount, individualCount, deviceCount }) {
   return deviceCount === 1 ? null : t('common.productCount', { count: deviceCount });
 }
 
-/** A row that opens `zone`, with the live readings of its devices and those of its sub-zones. */
-export default function ZoneRow({ zone, scheduleStatus, style }) {
+/**
+ * A row that opens `zone`, with the live readings of its devices and those of its sub-zones.
+ * `children` are buttons that follow the row.
+ */
+export default function ZoneRow({ zone, scheduleStatus, actionsStyle, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDegrees } = useFormatters();
-  const statusText = useZoneStatusText(zone, scheduleStatus);
-  const { isQueued } = useControl({ targetType: 'zone', targetId: zone.id });
+  const { reason, statusText } = useZoneStatus(zone, scheduleStatus);
+  const target = { targetType: 'zone', targetId: zone.id };
+  const { isQueued } = useControl(target);
   const summary = useZoneSummary(zone);
   const isHeating = summary.heatingCount > 0;
   const detail = isQueued ? t('common.queued') : describeDevices(t, summary);
 
   return (
-    <ListRow
-      leading={<ModeTile mode={zone.mode} isHeating={isHeating} />}
+    <ListRowWithActions
+      leading={<StatusTile mode={zone.mode} reason={reason} isHeating={isHeating} />}
       title={zone.name}
       subtitle={detail ? `${statusText} · ${detail.replaceAll(' ', NO_BREAK_SPACE)}` : statusText}
       trailing={
-        <AppText variant="reading" color={isHeating ? colors.accent : colors.text}>
-          {formatDegrees(summary.averageTempC)}
-        </AppText>
+        <View style={styles.reading}>
+          <AppText variant="reading" color={isHeating ? colors.accent : colors.text}>
+            {formatDegrees(summary.averageTempC)}
+          </AppText>
+          <RestrictionIcons isHotelMode={zone.hotelAll} isLocked={zone.lockAll} size={14} />
+        </View>
       }
       onPress={() => navigation.push('ZoneDetail', { zoneId: zone.id })}
-      style={[styles.row, style]}
-    />
+      style={styles.row}
+      actionsStyle={actionsStyle}
+    >
+      {reason === 'boost' && <CancelBoostButton target={target} name={zone.name} />}
+      {children}
+    </ListRowWithActions>
   );
 }
 
 /** The flame overlaps the tile, so the row's text does not reflow as heating starts and stops. */
-function ModeTile({ mode, isHeating }) {
+function StatusTile({ mode, reason, isHeating }) {
   const { t } = useTranslation();
+  const override = TARGET_OVERRIDES[reason];
 
   return (
     <View>
-      <IconTile icon={modeIcons[mode]} color={modeColors[mode]} />
+      <IconTile
+        icon={override?.icon ?? modeIcons[mode]}
+        color={override?.color ?? modeColors[mode]}
+      />
       {isHeating && (
-        <View role="img" aria-label={t('products.filters.heating')} style={styles.flame}>
+        <View accessible role="img" aria-label={t('products.filters.heating')} style={styles.flame}>
           <Icon name="fire" size={13} color={colors.textOnColor} />
         </View>
       )}
@@ -70,6 +94,7 @@ function ModeTile({ mode, isHeating }) {
 
 const styles = StyleSheet.create({
   row: { gap: 10 },
+  reading: { alignItems: 'flex-end' },
   flame: {
     position: 'absolute',
     right: -6,

@@ -62,6 +62,19 @@ test('a custom hue can be applied to the whole zone', async () => {
   );
 });
 
+test('the preview shows the later of a pending zone colour and a pending device colour', async () => {
+  const backend = await openAdvanced();
+  backend.onCommand = () => {};
+  fireEvent.press(screen.getByLabelText('Mint'));
+  pressText('Apply to the whole zone');
+  pressText('Apply colour');
+
+  fireEvent.press(screen.getByLabelText('Coral'));
+  pressText('Apply colour');
+
+  expect(await screen.findByLabelText('Preview: Radiator, screen colour Coral')).toBeOnTheScreen();
+});
+
 test('the correction stops at +5 °C', async () => {
   await openAdvanced({ temperatureOffsetC: 4.5 });
 

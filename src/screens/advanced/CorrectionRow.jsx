@@ -15,14 +15,14 @@ import { spacing } from '../../theme.js';
 const OFFSET_RANGE = { minC: -5, maxC: 5 };
 const SIGN_SYMBOLS = { [-1]: '−', 0: '', 1: '+' };
 
-function useOffsetText(offsetC) {
+function useOffsetFormatter() {
   const { formatDegreeDifference } = useFormatters();
-  return SIGN_SYMBOLS[Math.sign(offsetC)] + formatDegreeDifference(Math.abs(offsetC));
+  return (offsetC) => SIGN_SYMBOLS[Math.sign(offsetC)] + formatDegreeDifference(Math.abs(offsetC));
 }
 
 export default function CorrectionRow({ device, onChange }) {
   const { t } = useTranslation();
-  const offsetText = useOffsetText(device.temperatureOffsetC);
+  const formatOffset = useOffsetFormatter();
   const [isOpen, setIsOpen] = useState(false);
 
   function handleSave(offsetC) {
@@ -36,7 +36,7 @@ export default function CorrectionRow({ device, onChange }) {
         icon="thermometer-lines"
         title={t('advanced.correction.title')}
         subtitle={t('advanced.correction.hint')}
-        value={offsetText}
+        value={formatOffset(device.temperatureOffsetC)}
         disabled={!device.online}
         onPress={() => setIsOpen(true)}
       />
@@ -51,7 +51,7 @@ function CorrectionDialog({ device, onSave, onDismiss }) {
   const { t } = useTranslation();
   const { formatDegrees } = useFormatters();
   const [offsetC, setOffsetC] = useState(device.temperatureOffsetC);
-  const offsetText = useOffsetText(offsetC);
+  const formatOffset = useOffsetFormatter();
   // currentTempC already includes the stored offset.
   const sensorTempC = device.currentTempC - device.temperatureOffsetC;
 
@@ -68,14 +68,13 @@ function CorrectionDialog({ device, onSave, onDismiss }) {
         <StepButtons
           value={offsetC}
           getSteppedValue={(stepCount) => stepSetpoint(offsetC, stepCount, { range: OFFSET_RANGE })}
+          formatValue={formatOffset}
           decreaseLabel={t('advanced.correction.decrease')}
           increaseLabel={t('advanced.correction.increase')}
           onChange={setOffsetC}
           style={styles.stepper}
         >
-          <AppText variant="figure" aria-live="polite">
-            {offsetText}
-          </AppText>
+          <AppText variant="figure">{formatOffset(offsetC)}</AppText>
         </StepButtons>
       </Card>
       {device.currentTempC !== null && (

@@ -16,6 +16,7 @@ import {
 } from '../../helpers/screenColor.js';
 import { useControl } from '../../hooks/useControl.js';
 import { useDeviceControl } from '../../hooks/useDeviceControl.js';
+import { usePendingSettings } from '../../hooks/usePendingSettings.js';
 import { useZone } from '../../hooks/useZones.js';
 import { colors, spacing } from '../../theme.js';
 import ColorSwatches from './ColorSwatches.jsx';
@@ -24,13 +25,14 @@ import HueSlider from './HueSlider.jsx';
 /** Previews a candidate colour on a drawing of the device. Only Apply sends a command. */
 export default function ScreenColorCard({ device }) {
   const { t } = useTranslation();
-  const { schedule, status, sendCommand } = useDeviceControl(device);
-  const zoneControl = useControl({ targetType: 'zone', targetId: device.zoneId });
+  const { target, schedule, status, sendCommand } = useDeviceControl(device);
+  const zoneTarget = { targetType: 'zone', targetId: device.zoneId };
+  const zoneControl = useControl(zoneTarget);
+  const pendingSettings = usePendingSettings([target, zoneTarget]);
   const { data: zone } = useZone(device.zoneId);
   const [candidateColor, setCandidateColor] = useState(null);
 
-  // A zone has a screenColor only while a command that sets it is pending.
-  const color = candidateColor ?? zone?.screenColor ?? device.screenColor;
+  const color = candidateColor ?? pendingSettings.screenColor ?? device.screenColor;
   const colorName = getScreenColorName(color);
 
   function handleSwatchSelect(name) {

@@ -2,15 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import Button from '../../components/Button.jsx';
+import AppDialog from '../../components/dialogs/AppDialog.jsx';
 import MenuDialog from '../../components/dialogs/MenuDialog.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import NewZoneDialog from '../../components/zones/NewZoneDialog.jsx';
 import ZoneRangeDialog from '../../components/zones/ZoneRangeDialog.jsx';
+import { useDeviceCount } from '../../hooks/useDevices.js';
+import { useToast } from '../../hooks/useToast.js';
+import InstallationSwitches from './InstallationSwitches.jsx';
 
 /** The header's two buttons, with their menus and dialogs. */
 export default function DashboardActions({ installation }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const { showSuccess } = useToast();
+  const { data: deviceCount } = useDeviceCount(installation.id);
   const [openDialog, setOpenDialog] = useState(null);
   const handleDismiss = () => setOpenDialog(null);
   const installationId = installation.id;
@@ -31,7 +38,7 @@ export default function DashboardActions({ installation }) {
     },
     {
       icon: 'creation',
-      label: t('dashboard.newEnvironment'),
+      label: t('environments.new'),
       onPress: () => navigate('EnvironmentEditor', { installationId }),
     },
   ];
@@ -46,6 +53,12 @@ export default function DashboardActions({ installation }) {
       label: t('holiday.title'),
       description: t('dashboard.holidayHint'),
       onPress: () => navigate('Holiday', { installationId }),
+    },
+    {
+      icon: 'lock-outline',
+      label: t('dashboard.restrictions'),
+      disabled: !deviceCount,
+      onPress: () => setOpenDialog('restrictions'),
     },
     {
       icon: 'chart-bar',
@@ -79,8 +92,20 @@ export default function DashboardActions({ installation }) {
         items={moreItems}
         onDismiss={handleDismiss}
       />
+      <AppDialog
+        visible={openDialog === 'restrictions'}
+        title={t('dashboard.restrictions')}
+        onDismiss={handleDismiss}
+        actions={<Button label={t('common.done')} onPress={handleDismiss} />}
+      >
+        <InstallationSwitches installationId={installationId} />
+      </AppDialog>
       {openDialog === 'newZone' && (
-        <NewZoneDialog installationId={installationId} onDismiss={handleDismiss} />
+        <NewZoneDialog
+          installationId={installationId}
+          onSaved={() => showSuccess(t('zoneForm.added', { count: 1 }))}
+          onDismiss={handleDismiss}
+        />
       )}
       {openDialog === 'zoneRange' && (
         <ZoneRangeDialog installationId={installationId} onDismiss={handleDismiss} />

@@ -23,34 +23,58 @@ export default function DashboardContent({ installation, requestedView, onViewCh
   const { control, switchOffDialogProps } = useInstallationControl(installation);
   const views = isWide ? LIST_VIEWS : [...LIST_VIEWS, 'thermostat'];
   const activeView = views.includes(requestedView) ? requestedView : views[0];
-  const thermostat = <ThermostatView installation={installation} control={control} />;
+  const banners = <DashboardBanners installation={installation} />;
 
   return (
     <View style={styles.columns}>
-      {isWide && <View style={styles.column}>{thermostat}</View>}
+      {isWide && (
+        <View style={styles.column}>
+          <ThermostatView installation={installation} control={control} />
+        </View>
+      )}
       <View style={styles.column}>
         <TopBar views={views} activeView={activeView} onChange={onViewChange} />
-        <ConnectionBanner
-          hint={activeView === 'environments' ? t('environments.offlineHint') : null}
-        />
-        <HolidayBanner installation={installation} />
         <View style={styles.views}>
           <RetainedView isActive={activeView === 'zones'}>
-            <ZonesView installation={installation} control={isWide ? null : control} />
+            <ZonesView
+              installation={installation}
+              control={isWide ? null : control}
+              header={banners}
+            />
           </RetainedView>
           <RetainedView isActive={activeView === 'products'}>
-            <ProductsView installationId={installation.id} />
+            <ProductsView installationId={installation.id} header={banners} />
           </RetainedView>
           <RetainedView isActive={activeView === 'environments'}>
-            <EnvironmentsView installationId={installation.id} />
+            <EnvironmentsView
+              installationId={installation.id}
+              header={
+                <DashboardBanners
+                  installation={installation}
+                  offlineHint={t('environments.offlineHint')}
+                />
+              }
+            />
           </RetainedView>
           {!isWide && (
-            <RetainedView isActive={activeView === 'thermostat'}>{thermostat}</RetainedView>
+            <RetainedView isActive={activeView === 'thermostat'}>
+              <ThermostatView installation={installation} control={control} header={banners} />
+            </RetainedView>
           )}
         </View>
       </View>
       <SwitchOffDialog {...switchOffDialogProps} />
     </View>
+  );
+}
+
+/** Each view scrolls these with its content: pinned, they would fill half of a small phone. */
+function DashboardBanners({ installation, offlineHint }) {
+  return (
+    <>
+      <ConnectionBanner hint={offlineHint} />
+      <HolidayBanner installation={installation} />
+    </>
   );
 }
 

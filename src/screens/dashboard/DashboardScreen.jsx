@@ -5,6 +5,7 @@ import { useInstallation } from '../../hooks/useInstallations.js';
 import DashboardActions from './DashboardActions.jsx';
 import DashboardContent from './DashboardContent.jsx';
 import InstallationSummary from './InstallationSummary.jsx';
+import ZonesSkeleton from './zones/ZonesSkeleton.jsx';
 
 export default function DashboardScreen({ navigation, route }) {
   const { installationId, view } = route.params;
@@ -38,9 +39,7 @@ function DashboardSkeleton() {
   return (
     <>
       <Skeleton height={64} />
-      <Skeleton height={160} />
-      <Skeleton height={48} />
-      <Skeleton height={180} />
+      <ZonesSkeleton />
     </>
   );
 }

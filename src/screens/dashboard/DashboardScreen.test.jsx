@@ -1,11 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
+import { Refusal } from '../../../dev/fakes/httpAdapter.js';
 import { buildDevice, buildInstallation, buildZone } from '../../../dev/fakes/records.js';
 import { pressByRole } from '../../../dev/testing/interactions.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
 
-async function openDashboard(view) {
+async function openDashboard(view, records) {
   const backend = createFakeBackend({
     installations: [buildInstallation()],
     zones: [buildZone({ id: 'floor', name: 'Ground floor' }), buildZone({ parentZoneId: 'floor' })],
@@ -15,6 +16,7 @@ async function openDashboard(view) {
       buildDevice({ id: 'device-3', name: 'Washbasin', online: false, currentTempC: 5 }),
       buildDevice({ id: 'device-4', name: 'Spare', installationId: null, zoneId: null }),
     ],
+    ...records,
   });
   await renderApp({ path: `/installations/installation-1?view=${view}`, backend });
   return backend;
@@ -89,4 +91,60 @@ test('the progress card opens the products that have not confirmed', async () =>
 
   expect(await screen.findByText('Washbasin')).toBeOnTheScreen();
   expect(screen.queryByText('Bookcase')).toBeNull();
+});
+
+test('the menu locks the whole installation with one command', async () => {
+  const backend = await openDashboard('zones');
+  await screen.findByText('Living room');
+  await pressByRole('button', 'More options');
+  await pressByRole('button', 'Lock and hotel mode');
+
+  await pressByRole('switch', /^Lock all/);
+
+  await waitFor(() =>
+    expect(backend.commands).toMatchObject([
+      { installationId: 'installation-1', set: { lock: true } },
+    ]),
+  );
+});
+
+test('the header has no average when every product is offline', async () => {
+  await openDashboard('zones', { devices: [buildDevice({ online: false, zoneId: null })] });
+
+  expect(await screen.findByText('1 offline')).toBeOnTheScreen();
+});
+
+test('an installation with zones and no products offers to add one', async () => {
+  await openDashboard('zones', { devices: [] });
+
+  expect(await screen.findByText('Add your first product')).toBeOnTheScreen();
+});
+
+test.each([
+  ['zones', 'Living room', { zoneId: 'zone-1' }],
+  ['products', 'Bay window', { deviceId: 'device-1' }],
+])('the %s view cancels the boost of %s', async (view, name, expectedTarget) => {
+  const boost = { setpointC: 24, endsAt: new Date(Date.now() + 30 * 60_000).toISOString() };
+  const backend = await openDashboard(view, {
+    zones: [buildZone({ boost })],
+    devices: [buildDevice({ boost })],
+  });
+
+  await pressByRole('button', `Cancel boost for ${name}`);
+
+  await waitFor(() =>
+    expect(backend.commands).toMatchObject([{ ...expectedTarget, set: { boost: null } }]),
+  );
+});
+
+test.each([
+  ['zones', 'GET /devices'],
+  ['products', 'GET /zones'],
+])('the %s view offers a retry when only %s fails', async (view, route) => {
+  const backend = createFakeBackend({ installations: [buildInstallation()], zones: [buildZone()] });
+  backend.routes[route] = () => Promise.reject(new Refusal(429, 'rate_limited'));
+
+  await renderApp({ path: `/installations/installation-1?view=${view}`, backend });
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });

@@ -15,11 +15,19 @@ export default function InstallationSummary({ installationId }) {
     return null;
   }
 
+  function formatSummary() {
+    if (summary.deviceCount === 0) {
+      return t('products.emptyTitle');
+    }
+    if (summary.offlineCount === summary.deviceCount) {
+      return t('zones.offlineCount', { count: summary.offlineCount });
+    }
+    return t('dashboard.summary', { ...summary, temperature: formatDegrees(summary.averageTempC) });
+  }
+
   return (
     <AppText variant="caption" color={colors.textSecondary} numberOfLines={2}>
-      {summary.deviceCount === 0
-        ? t('products.emptyTitle')
-        : t('dashboard.summary', { ...summary, temperature: formatDegrees(summary.averageTempC) })}
+      {formatSummary()}
     </AppText>
   );
 }

@@ -1,12 +1,17 @@
 import { useState } from 'react';
 
 import { useControl } from '../../hooks/useControl.js';
-import { useDevices } from '../../hooks/useDevices.js';
+import { useDeviceCount } from '../../hooks/useDevices.js';
 
-/** Extends `useControl` for a whole installation, where the mode Off needs a confirmation. */
+/**
+ * Extends `useControl` for a whole installation, where the mode Off needs a confirmation.
+ * `control.settings` has the form that Thermostat and SetpointCard take.
+ */
 export function useInstallationControl(installation) {
-  const control = useControl({ targetType: 'installation', targetId: installation.id });
-  const { data: deviceCount = 0 } = useDevices(installation.id, (devices) => devices.length);
+  const { globalMode, setpointC, holiday } = installation;
+  const target = { targetType: 'installation', targetId: installation.id };
+  const control = useControl(target);
+  const { data: deviceCount = 0 } = useDeviceCount(installation.id);
   const [isConfirmingOff, setIsConfirmingOff] = useState(false);
 
   function sendMode(mode) {
@@ -17,7 +22,9 @@ export function useInstallationControl(installation) {
   return {
     control: {
       ...control,
-      changeSetpoint: (setpointC) => control.sendDebouncedCommand({ setpointC }),
+      target,
+      settings: { mode: globalMode, setpointC, holiday },
+      changeSetpoint: (newSetpointC) => control.sendDebouncedCommand({ setpointC: newSetpointC }),
       changeMode: (mode) => (mode === 'off' ? setIsConfirmingOff(true) : sendMode(mode)),
     },
     switchOffDialogProps: {

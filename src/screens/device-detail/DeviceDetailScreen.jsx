@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { refetchResources } from '../../api/queryClient.js';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
 import DeviceOfflineBanner from '../../components/devices/DeviceOfflineBanner.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
@@ -10,6 +9,7 @@ import Screen from '../../components/Screen.jsx';
 import { useDeviceControl } from '../../hooks/useDeviceControl.js';
 import { useDevice } from '../../hooks/useDevices.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
+import { useRefresh } from '../../hooks/useRecords.js';
 import DeviceBoostButton from './DeviceBoostButton.jsx';
 import DeviceColumns from './DeviceColumns.jsx';
 import DeviceLinks from './DeviceLinks.jsx';
@@ -26,6 +26,7 @@ export default function DeviceDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const deviceQuery = useDevice(route.params.deviceId);
   const isWide = useIsWideLayout();
+  const refresh = useRefresh();
   const device = deviceQuery.data;
 
   return (
@@ -35,7 +36,7 @@ export default function DeviceDetailScreen({ navigation, route }) {
       actions={device?.online && <DeviceBoostButton device={device} />}
       wide={isWide}
       onBack={() => navigation.goBack()}
-      onRefresh={() => refetchResources()}
+      onRefresh={refresh}
     >
       <ConnectionBanner />
       <QueryBoundary query={deviceQuery} placeholder={<DeviceSkeleton />}>

@@ -13,11 +13,11 @@ afterEach(async () => {
   await act(() => jest.runOnlyPendingTimersAsync());
 });
 
-async function openDevice(fields) {
+async function openDevice(deviceFields, zoneFields) {
   const backend = createFakeBackend({
     installations: [buildInstallation()],
-    zones: [buildZone()],
-    devices: [buildDevice(fields)],
+    zones: [buildZone(zoneFields)],
+    devices: [buildDevice(deviceFields)],
   });
   await renderApp({ path: '/products/device-1', backend });
   await screen.findByLabelText('Temperature');
@@ -133,4 +133,17 @@ test('a device without an installation can be assigned to one', async () => {
 
   expect(await screen.findByText('Choose a zone')).toBeOnTheScreen();
   expect(backend.devices[0].installationId).toBe('installation-1');
+});
+
+test.each([
+  [false, '26.0 °C'],
+  [true, '23.0 °C'],
+])('with hotelMode %s, Follow zone shows %s before its ack', async (hotelMode, expectedTarget) => {
+  const backend = await openDevice({ mode: 'eco', individual: true, hotelMode }, { setpointC: 26 });
+  backend.onCommand = () => {};
+
+  fireEvent.press(await screen.findByText('Follow zone'));
+
+  await expectTarget(expectedTarget);
+  expect(getSentSettings(backend)).toEqual([{ followZone: true }]);
 });

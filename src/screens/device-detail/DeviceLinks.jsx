@@ -20,7 +20,7 @@ export default function DeviceLinks({ target }) {
       />
       <LinkCard
         icon="chart-bar"
-        label={t('deviceDetail.statistics')}
+        label={t('tabs.Statistics')}
         onPress={() => navigation.navigate('TargetStatistics', target)}
       />
     </View>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
-import Icon from '../../components/Icon.jsx';
+import RestrictionIcons from '../../components/devices/RestrictionIcons.jsx';
 import { useConnectionState } from '../../hooks/useConnectionState.js';
 import { useZone } from '../../hooks/useZones.js';
 import { colors, spacing } from '../../theme.js';
@@ -38,11 +38,9 @@ export default function DeviceSubtitle({ device }) {
         {!device.online && <StateLabel label={t('common.offline')} color={colors.danger} />}
         {device.individual && <StateLabel label={t('common.individual')} color={colors.info} />}
       </AppText>
-      {device.lock && (
-        <View accessible role="img" aria-label={t('deviceDetail.locked')} style={styles.lock}>
-          <Icon name="lock" size={13} color={colors.textSecondary} />
-        </View>
-      )}
+      <View style={styles.lock}>
+        <RestrictionIcons isLocked={device.lock} size={13} />
+      </View>
     </View>
   );
 }

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import Banner from '../../components/Banner.jsx';
 import { isSetpointEditable } from '../../helpers/setpointEditing.js';
-import { getModeTargetC } from '../../helpers/temperature.js';
+import { clampSetpoint, getModeTargetC, getSetpointRange } from '../../helpers/temperature.js';
 import { useDeviceControl } from '../../hooks/useDeviceControl.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useInstallation } from '../../hooks/useInstallations.js';
 import { useZone } from '../../hooks/useZones.js';
 
-/** Shows the settings that the device differs from: its zone's or, without one, its installation's. */
+/** Offers the settings that the device would inherit from its zone or, without one, its installation. */
 export default function IndividualBanner({ device }) {
   const { t } = useTranslation();
   const { formatSetpoint } = useFormatters();
@@ -21,11 +21,12 @@ export default function IndividualBanner({ device }) {
   }
 
   const mode = zone ? zone.mode : installation.globalMode;
-  const temperatureC = mode === 'auto' ? parent.setpointC : getModeTargetC(mode, parent.setpointC);
+  const setpointC = clampSetpoint(parent.setpointC, getSetpointRange(device.hotelMode));
+  const temperatureC = mode === 'auto' ? setpointC : getModeTargetC(mode, setpointC);
   const modeName = t(`modes.${mode}`);
   const followAction = {
     label: zone ? t('deviceDetail.followZone') : t('deviceDetail.followInstallation'),
-    onPress: () => sendCommand({ followZone: true }),
+    onPress: () => sendCommand({ followZone: true }, { expectedSettings: { mode, setpointC } }),
   };
 
   return (

@@ -18,6 +18,8 @@ export default function CommandCard({ command, onRetry, onDismiss }) {
   const formatters = useFormatters();
   const { targetType, targetId } = command.target;
   const { data: record } = useRecord(targetType, targetId);
+  const targetName = record === null ? t('changes.removedTarget') : record?.name;
+  const creationTime = formatters.formatDateTime(command.createdAt);
   const isFailed = command.status === 'failed';
 
   return (
@@ -25,7 +27,7 @@ export default function CommandCard({ command, onRetry, onDismiss }) {
       <ListRow
         icon={TARGET_ICONS[targetType]}
         title={describeCommand(command.payload, t, formatters)}
-        subtitle={`${record?.name ?? t('changes.removedTarget')} · ${formatters.formatDateTime(command.createdAt)}`}
+        subtitle={targetName ? `${targetName} · ${creationTime}` : creationTime}
         trailing={
           <View>
             {isFailed ? (
@@ -39,7 +41,7 @@ export default function CommandCard({ command, onRetry, onDismiss }) {
       {command.status !== 'sent' && (
         <View style={styles.actions}>
           <Button variant="text" icon="close" label={t('changes.dismiss')} onPress={onDismiss} />
-          {isFailed && record && (
+          {isFailed && record !== null && (
             <Button variant="text" icon="refresh" label={t('common.retry')} onPress={onRetry} />
           )}
         </View>

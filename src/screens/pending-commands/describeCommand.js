@@ -14,13 +14,13 @@ export function describeCommand(
     mode: (mode) => t('changes.mode', { mode: t(`modes.${mode}`) }),
     brightnessPct: (percent) => t('changes.brightness', { percent: formatPercent(percent) }),
     screenColor: () => t('changes.screenColor'),
-    followZone: () => t('changes.followZone'),
+    followZone: () => t('deviceDetail.followZone'),
     temperatureOffsetC: (offsetC) =>
       t('changes.offset', { difference: formatDegreeDifference(offsetC) }),
     boost: (boost) =>
       boost
-        ? t('changes.startBoost', { temperature: formatSetpoint(boost.setpointC) })
-        : t('changes.endBoost'),
+        ? t('boost.running', { temperature: formatSetpoint(boost.setpointC) })
+        : t('boost.cancel'),
     holiday: (holiday) => (holiday ? t('changes.planHoliday') : t('changes.endHoliday')),
   };
 
@@ -28,7 +28,7 @@ export function describeCommand(
     if (field in describersByField) {
       return describersByField[field](value);
     }
-    const name = t(`changes.switches.${field}`);
+    const name = t(`advanced.${field}.title`);
     return value ? t('changes.switchOn', { name }) : t('changes.switchOff', { name });
   }
 

@@ -1,18 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
-import { useDeleteZone, useZones, useZoneSummary } from '../../hooks/useZones.js';
+import { useDeleteZone, useHasSubZones, useZoneSummary } from '../../hooks/useZones.js';
 
 export default function DeleteZoneDialog({ zone, onDeleted, onDismiss }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { data: zones = [] } = useZones(zone.installationId);
   const { deviceCount } = useZoneSummary(zone);
-  const { mutateAsync: deleteZone, isPending } = useDeleteZone(zone.id);
-  const [error, setError] = useState(null);
-  const hasSubZones = zones.some(({ parentZoneId }) => parentZoneId === zone.id);
+  const deleteZone = useDeleteZone(zone.id);
+  const hasSubZones = useHasSubZones(zone);
 
   return (
     <ConfirmDialog
@@ -26,9 +23,9 @@ export default function DeleteZoneDialog({ zone, onDeleted, onDismiss }) {
       confirmLabel={t('common.delete')}
       danger
       disabled={hasSubZones}
-      loading={isPending}
-      error={error && getErrorMessage(error)}
-      onConfirm={() => deleteZone().then(onDeleted, setError)}
+      loading={deleteZone.isPending}
+      error={deleteZone.error && getErrorMessage(deleteZone.error)}
+      onConfirm={() => deleteZone.mutate(undefined, { onSuccess: onDeleted })}
       onDismiss={onDismiss}
     />
   );

@@ -2,40 +2,64 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import BoostBanner from '../../components/controls/BoostBanner.jsx';
+import ConnectionBanner from '../../components/ConnectionBanner.jsx';
 import ConfirmationCard from '../../components/controls/ConfirmationCard.jsx';
+import GroupSwitches from '../../components/controls/GroupSwitches.jsx';
+import RunningHolidayBanner from '../../components/controls/RunningHolidayBanner.jsx';
 import SetpointCard from '../../components/controls/SetpointCard.jsx';
 import TodayScheduleCard from '../../components/schedule/TodayScheduleCard.jsx';
-import { getSetpointRange } from '../../helpers/temperature.js';
+import { useControl } from '../../hooks/useControl.js';
 import { useScheduleStatus } from '../../hooks/useSchedule.js';
+import { useZoneSettings, useZoneSummary } from '../../hooks/useZones.js';
 import { spacing } from '../../theme.js';
-import ZoneSwitches from './ZoneSwitches.jsx';
+import ZoneBoostControl from './ZoneBoostControl.jsx';
+import ZoneExceptionBanners from './ZoneExceptionBanners.jsx';
 
-export default function ZoneControls({ zone, control }) {
+export default function ZoneControls({ zone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const target = { targetType: 'zone', targetId: zone.id };
+  const control = useControl(target);
   const scheduleStatus = useScheduleStatus(target);
+  const settings = useZoneSettings(zone);
+  const summary = useZoneSummary(zone);
 
   return (
     <View style={styles.controls}>
+      <ConnectionBanner />
       <SetpointCard
         label={t('zoneDetail.temperature')}
-        mode={zone.mode}
-        activeMode={scheduleStatus?.slotMode}
-        setpointC={zone.setpointC}
-        range={getSetpointRange(zone.hotelAll)}
+        settings={settings}
+        slotMode={scheduleStatus?.slotMode}
         isQueued={control.isQueued}
         onSetpointChange={(setpointC) => control.sendDebouncedCommand({ setpointC })}
         onModeChange={(mode) => control.sendCommand({ mode })}
       />
-      <BoostBanner boost={zone.boost} onCancel={() => control.sendCommand({ boost: null })} />
+      <RunningHolidayBanner
+        holiday={settings.holiday}
+        installationId={zone.installationId}
+        timeZone={scheduleStatus?.timeZone}
+      />
+      <ZoneExceptionBanners zone={zone} summary={summary} onChange={control.sendCommand} />
+      {summary.deviceCount > 0 && (
+        <ZoneBoostControl
+          settings={settings}
+          scheduleStatus={scheduleStatus}
+          roomTempC={summary.averageTempC}
+          onChange={(boost) => control.sendCommand({ boost })}
+        />
+      )}
       <TodayScheduleCard
         status={scheduleStatus}
         mode={zone.mode}
         onPress={() => navigation.navigate('ScheduleEditor', target)}
       />
-      <ZoneSwitches zone={zone} onChange={control.sendCommand} />
+      <GroupSwitches
+        target={target}
+        settings={{ lock: zone.lockAll, hotelMode: zone.hotelAll }}
+        summary={summary}
+        onChange={control.sendCommand}
+      />
       {control.hasSentCommand && (
         <ConfirmationCard
           scope={{ installationId: zone.installationId, zoneId: zone.id }}

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import MenuDialog from '../../components/dialogs/MenuDialog.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import NewZoneDialog from '../../components/zones/NewZoneDialog.jsx';
+import ZoneRangeDialog from '../../components/zones/ZoneRangeDialog.jsx';
+import { useInstallation } from '../../hooks/useInstallations.js';
 import DeleteZoneDialog from './DeleteZoneDialog.jsx';
 import MoveZoneDialog from './MoveZoneDialog.jsx';
 import RenameZoneDialog from './RenameZoneDialog.jsx';
@@ -15,6 +17,8 @@ export default function ZoneMenu({ zone }) {
   const [openDialog, setOpenDialog] = useState(null);
   const handleDismiss = () => setOpenDialog(null);
   const { id: zoneId, installationId } = zone;
+  const { data: installation } = useInstallation(installationId);
+  const subZoneDialogProps = { installationId, parentZoneId: zoneId, onDismiss: handleDismiss };
 
   const items = [
     {
@@ -26,6 +30,11 @@ export default function ZoneMenu({ zone }) {
       icon: 'floor-plan',
       label: t('zoneDetail.addSubZone'),
       onPress: () => setOpenDialog('newZone'),
+    },
+    installation?.type === 'business' && {
+      icon: 'format-list-numbered',
+      label: t('zoneRange.title'),
+      onPress: () => setOpenDialog('zoneRange'),
     },
     {
       icon: 'chart-bar',
@@ -48,7 +57,7 @@ export default function ZoneMenu({ zone }) {
       danger: true,
       onPress: () => setOpenDialog('delete'),
     },
-  ];
+  ].filter(Boolean);
 
   return (
     <>
@@ -63,13 +72,8 @@ export default function ZoneMenu({ zone }) {
         items={items}
         onDismiss={handleDismiss}
       />
-      {openDialog === 'newZone' && (
-        <NewZoneDialog
-          installationId={installationId}
-          parentZoneId={zoneId}
-          onDismiss={handleDismiss}
-        />
-      )}
+      {openDialog === 'newZone' && <NewZoneDialog {...subZoneDialogProps} />}
+      {openDialog === 'zoneRange' && <ZoneRangeDialog {...subZoneDialogProps} />}
       {openDialog === 'rename' && <RenameZoneDialog zone={zone} onDismiss={handleDismiss} />}
       {openDialog === 'move' && <MoveZoneDialog zone={zone} onDismiss={handleDismiss} />}
       {openDialog === 'delete' && (

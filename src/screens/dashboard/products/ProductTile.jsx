@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText.jsx';
 import Card from '../../../components/Card.jsx';
-import DeviceMarks from '../../../components/devices/DeviceMarks.jsx';
+import CancelDeviceBoostButton from '../../../components/devices/CancelDeviceBoostButton.jsx';
+import DeviceIndicators from '../../../components/devices/DeviceIndicators.jsx';
 import ProductIllustration from '../../../components/illustrations/ProductIllustration.jsx';
 import { isHeating } from '../../../helpers/deviceSummary.js';
 import { useDeviceStatusText } from '../../../hooks/useDeviceStatusText.js';
@@ -17,31 +18,45 @@ export default function ProductTile({ device }) {
   const textColor = device.online ? colors.text : colors.textSecondary;
 
   return (
-    <Card
-      glowTint={isHeating(device) ? colors.heat : undefined}
-      onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
-      style={styles.tile}
-    >
-      <View style={!device.online && styles.offline}>
-        <ProductIllustration model={device.model} screenColor={device.screenColor} size={56} />
-      </View>
-      <AppText variant="title" color={textColor} style={styles.temperature}>
-        {formatDegrees(device.currentTempC)}
-      </AppText>
-      <AppText variant="row" color={textColor} numberOfLines={2}>
-        {device.name}
-      </AppText>
-      <AppText variant="caption" color={colors.textSecondary}>
-        {statusText}
-      </AppText>
-      <DeviceMarks device={device} style={styles.marks} />
-    </Card>
+    <View style={styles.cell}>
+      <Card
+        glowTint={isHeating(device) ? colors.heat : undefined}
+        onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
+        style={styles.tile}
+      >
+        <View style={styles.header}>
+          <View style={!device.online && styles.offline}>
+            <ProductIllustration model={device.model} screenColor={device.screenColor} size={50} />
+          </View>
+          <DeviceIndicators device={device} />
+        </View>
+        <AppText variant="title" color={textColor} style={styles.temperature}>
+          {formatDegrees(device.currentTempC)}
+        </AppText>
+        <AppText variant="row" color={textColor} numberOfLines={2}>
+          {device.name}
+        </AppText>
+        <AppText variant="caption" color={colors.textSecondary}>
+          {statusText}
+        </AppText>
+      </Card>
+      <CancelDeviceBoostButton device={device} style={styles.cancelBoost} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, padding: 14 },
+  cell: { flex: 1 },
+  tile: { flexGrow: 1, padding: 14 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.tiny,
+    marginRight: -spacing.tiny,
+  },
   offline: { opacity: opacities.disabled },
   temperature: { marginTop: 6, fontFamily: fonts.medium },
-  marks: { position: 'absolute', top: 14, right: spacing.gap, maxWidth: '60%' },
+  // Beside the temperature.
+  cancelBoost: { position: 'absolute', top: 67, right: 2 },
 });

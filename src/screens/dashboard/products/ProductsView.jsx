@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import NoProducts from '../../../components/devices/NoProducts.jsx';
 import LiveList from '../../../components/lists/LiveList.jsx';
@@ -7,26 +8,33 @@ import Skeleton from '../../../components/Skeleton.jsx';
 import { deviceFilters, getListedDevices } from '../../../helpers/deviceSummary.js';
 import { useDevices } from '../../../hooks/useDevices.js';
 import { useZones } from '../../../hooks/useZones.js';
+import { sizes, spacing } from '../../../theme.js';
 import ProductFilters from './ProductFilters.jsx';
 import ProductGridRow from './ProductGridRow.jsx';
 import { buildProductRows } from './productRows.js';
 
-export default function ProductsView({ installationId }) {
+const TILE_SKELETON_HEIGHT = 168;
+
+export default function ProductsView({ installationId, header }) {
   const [filter, setFilter] = useState('all');
-  const { data: zones } = useZones(installationId);
+  const zonesQuery = useZones(installationId);
+  const zones = zonesQuery.data;
   const rowsQuery = useDevices(undefined, (devices) => {
     const listedDevices = getListedDevices(devices, installationId).filter(deviceFilters[filter]);
-    return zones && buildProductRows(listedDevices, zones);
+    return buildProductRows(listedDevices, zones ?? []);
   });
 
   return (
-    <QueryBoundary query={rowsQuery} placeholder={<Skeleton height={320} />}>
+    <QueryBoundary query={zones ? rowsQuery : zonesQuery} placeholder={<ProductsSkeleton />}>
       {(rows) => (
         <LiveList
           data={rows}
           renderItem={({ item }) => <ProductGridRow row={item} />}
           ListHeaderComponent={
-            <ProductFilters installationId={installationId} value={filter} onChange={setFilter} />
+            <View style={styles.stack}>
+              {header}
+              <ProductFilters installationId={installationId} value={filter} onChange={setFilter} />
+            </View>
           }
           ListEmptyComponent={<NoProducts filter={filter} scope={{ installationId }} />}
         />
@@ -34,3 +42,23 @@ export default function ProductsView({ installationId }) {
     </QueryBoundary>
   );
 }
+
+function ProductsSkeleton() {
+  return (
+    <View style={styles.stack}>
+      <Skeleton height={sizes.touchTarget} />
+      {[0, 1].map((rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          <Skeleton height={TILE_SKELETON_HEIGHT} style={styles.tile} />
+          <Skeleton height={TILE_SKELETON_HEIGHT} style={styles.tile} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.gap },
+  row: { flexDirection: 'row', gap: spacing.gap },
+  tile: { flex: 1 },
+});

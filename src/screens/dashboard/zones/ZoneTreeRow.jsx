@@ -1,40 +1,62 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import IconButton from '../../../components/IconButton.jsx';
 import CardSegment from '../../../components/lists/CardSegment.jsx';
 import ZoneRow from '../../../components/zones/ZoneRow.jsx';
-import { sizes } from '../../../theme.js';
+import { durations, sizes } from '../../../theme.js';
 
 /** The left indent by depth. It grows more slowly at depth, to leave width for the name. */
 const INDENTS = [0, 16, 28, 38, 46];
 
-export default function ZoneTreeRow({ row, scheduleStatus, onToggle }) {
-  const { t } = useTranslation();
+export default function ZoneTreeRow({ row, scheduleStatus, isFlatList, onToggle }) {
   const { zone, depth, hasSubZones, isExpanded, isFirst, isLast } = row;
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
-      <View style={[styles.row, { paddingLeft: INDENTS[depth] }]}>
-        <ZoneRow zone={zone} scheduleStatus={scheduleStatus} style={styles.zone} />
-        <View style={styles.toggle}>
+      <View style={{ paddingLeft: INDENTS[depth] }}>
+        <ZoneRow
+          zone={zone}
+          scheduleStatus={scheduleStatus}
+          actionsStyle={!isFlatList && styles.actions}
+        >
           {hasSubZones && (
-            <IconButton
-              variant="plain"
-              icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-              label={t('zones.subZonesOf', { name: zone.name })}
-              aria-expanded={isExpanded}
+            // The key keeps a recycled row from animating the previous zone's state.
+            <ExpansionButton
+              key={zone.id}
+              zoneName={zone.name}
+              isExpanded={isExpanded}
               onPress={() => onToggle(zone.id)}
             />
           )}
-        </View>
+        </ZoneRow>
       </View>
     </CardSegment>
   );
 }
 
+function ExpansionButton({ zoneName, isExpanded, onPress }) {
+  const { t } = useTranslation();
+  const rotation = isExpanded ? '180deg' : '0deg';
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: withTiming(rotation, { duration: durations.shortMs }) }],
+  }));
+
+  return (
+    <Animated.View style={rotationStyle}>
+      <IconButton
+        variant="plain"
+        icon="chevron-down"
+        label={t('zones.subZonesOf', { name: zoneName })}
+        aria-expanded={isExpanded}
+        onPress={onPress}
+      />
+    </Animated.View>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  zone: { flex: 1, paddingRight: 0 },
-  toggle: { width: sizes.touchTarget },
+  // Rows with and without a button align their temperatures.
+  actions: { minWidth: sizes.touchTarget },
 });

@@ -1,78 +1,127 @@
 import xor from 'lodash/xor.js';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LayoutAnimation, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useDebounce } from 'use-debounce';
+import { StyleSheet, View } from 'react-native';
+import { useDebounce, useDebouncedCallback } from 'use-debounce';
 
+import EmptyState from '../../../components/EmptyState.jsx';
 import SearchField from '../../../components/fields/SearchField.jsx';
 import LiveList from '../../../components/lists/LiveList.jsx';
 import QueryBoundary from '../../../components/QueryBoundary.jsx';
-import Skeleton from '../../../components/Skeleton.jsx';
+import {
+  buildSearchRows,
+  buildTreeRows,
+  getInitiallyCollapsedIds,
+} from '../../../helpers/zoneRows.js';
+import { useDeviceCount } from '../../../hooks/useDevices.js';
 import { useZoneScheduleStatuses } from '../../../hooks/useSchedule.js';
 import { useZones } from '../../../hooks/useZones.js';
-import { durations, spacing } from '../../../theme.js';
+import { colors, durations, spacing } from '../../../theme.js';
+import AnimatedCell, { CellAnimationContext } from './AnimatedCell.jsx';
 import InstallationControls from './InstallationControls.jsx';
-import NoZones from './NoZones.jsx';
-import UnassignedRow from './UnassignedRow.jsx';
-import { buildSearchRows, buildTreeRows, getInitiallyCollapsedIds } from './zoneRows.js';
+import ZonesSkeleton from './ZonesSkeleton.jsx';
+import ZoneTreeFooter from './ZoneTreeFooter.jsx';
 import ZoneTreeRow from './ZoneTreeRow.jsx';
 
 const SEARCH_DEBOUNCE_MS = 150;
-const EXPANSION_ANIMATION = LayoutAnimation.create(durations.shortMs, 'easeInEaseOut', 'opacity');
 
 /** Without `control`, the installation's setpoint and modes are left out. */
-export default function ZonesView({ installation, control }) {
+export default function ZonesView({ installation, control, header }) {
   const zonesQuery = useZones(installation.id);
+  const deviceCountQuery = useDeviceCount(installation.id);
+  // Without the devices, every zone would read "0 products".
+  const query = deviceCountQuery.data === undefined ? deviceCountQuery : zonesQuery;
 
   return (
-    <QueryBoundary query={zonesQuery} placeholder={<Skeleton height={320} />}>
-      {(zones) => <ZoneTree installation={installation} control={control} zones={zones} />}
+    <QueryBoundary query={query} placeholder={<ZonesSkeleton />}>
+      {(zones) => (
+        <ZoneTree installation={installation} control={control} zones={zones} header={header} />
+      )}
     </QueryBoundary>
   );
 }
 
-function ZoneTree({ installation, control, zones }) {
+function ZoneTree({ installation, control, zones, header }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
-  const isMotionReduced = useReducedMotion();
   const scheduleStatuses = useZoneScheduleStatuses(installation.id);
   const [collapsedIds, setCollapsedIds] = useState(() => getInitiallyCollapsedIds(zones));
+  const [isAnimating, setIsAnimating] = useState(false);
+  const scheduleAnimationEnd = useDebouncedCallback(
+    () => setIsAnimating(false),
+    durations.mediumMs,
+  );
   const [typedText, setTypedText] = useState('');
   const [searchText] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
   const isSearching = searchText !== '';
+  const rows = isSearching
+    ? buildSearchRows(zones, searchText)
+    : buildTreeRows(zones, collapsedIds);
+  const isFlatList = rows.every((row) => !row.hasSubZones);
+
+  // A search removes the controls above the field, which would move the field off a scrolled list.
+  useEffect(() => {
+    if (isSearching) {
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [isSearching]);
 
   function handleToggle(zoneId) {
-    if (!isMotionReduced) {
-      listRef.current.prepareForLayoutAnimationRender();
-      LayoutAnimation.configureNext(EXPANSION_ANIMATION);
-    }
+    listRef.current.prepareForLayoutAnimationRender();
+    setIsAnimating(true);
+    scheduleAnimationEnd();
     setCollapsedIds((zoneIds) => xor(zoneIds, [zoneId]));
   }
 
   return (
-    <LiveList
-      ref={listRef}
-      data={isSearching ? buildSearchRows(zones, searchText) : buildTreeRows(zones, collapsedIds)}
-      renderItem={({ item }) => (
-        <ZoneTreeRow
-          row={item}
-          scheduleStatus={scheduleStatuses.get(item.zone.id)}
-          onToggle={handleToggle}
-        />
-      )}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {control && !isSearching && (
-            <InstallationControls installation={installation} control={control} />
-          )}
-          {zones.length > 0 && (
-            <SearchField label={t('zones.search')} value={typedText} onChangeText={setTypedText} />
-          )}
-        </View>
-      }
-      ListEmptyComponent={<NoZones installationId={installation.id} searchText={searchText} />}
-      ListFooterComponent={isSearching ? null : <UnassignedRow installationId={installation.id} />}
+    <CellAnimationContext value={isAnimating}>
+      <LiveList
+        ref={listRef}
+        data={rows}
+        renderItem={({ item }) => (
+          <ZoneTreeRow
+            row={item}
+            scheduleStatus={scheduleStatuses.get(item.zone.id)}
+            isFlatList={isFlatList}
+            onToggle={handleToggle}
+          />
+        )}
+        CellRendererComponent={AnimatedCell}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {!isSearching && header}
+            {!isSearching && control && (
+              <InstallationControls installation={installation} control={control} />
+            )}
+            {zones.length > 0 && (
+              <SearchField
+                label={t('zones.search')}
+                value={typedText}
+                onChangeText={setTypedText}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={isSearching ? <NoMatches searchText={searchText} /> : null}
+        ListFooterComponent={
+          isSearching ? null : (
+            <ZoneTreeFooter installation={installation} hasZones={zones.length > 0} />
+          )
+        }
+      />
+    </CellAnimationContext>
+  );
+}
+
+function NoMatches({ searchText }) {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      icon="magnify"
+      color={colors.textSecondary}
+      title={t('zones.noMatchTitle')}
+      message={t('zones.noMatchMessage', { searchText })}
     />
   );
 }

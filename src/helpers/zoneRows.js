@@ -1,4 +1,4 @@
-import { flattenZoneTree, searchZones } from '../../../helpers/zoneTree.js';
+import { flattenZoneTree, searchZones } from './zoneTree.js';
 
 /** Above this many zones, as in a hotel, the tree starts with its branches collapsed. */
 const MAX_EXPANDED_ZONE_COUNT = 40;
@@ -6,7 +6,7 @@ const MAX_EXPANDED_ZONE_COUNT = 40;
 /**
  * @typedef {object} ZoneRow
  * @property {string} key
- * @property {import('../../../api/schema').Zone} zone
+ * @property {import('../api/schema').Zone} zone
  * @property {number} depth
  * @property {boolean} hasSubZones
  * @property {boolean} isExpanded

@@ -2,41 +2,25 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { Refusal } from '../../../dev/fakes/httpAdapter.js';
-import { buildDevice, buildInstallation, buildZone } from '../../../dev/fakes/records.js';
-import { pressByRole } from '../../../dev/testing/interactions.js';
+import { buildInstallation, buildZone } from '../../../dev/fakes/records.js';
+import { pressByRole, submitForm } from '../../../dev/testing/interactions.js';
 import { setNetworkAvailable } from '../../../dev/testing/network.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
 
-async function openZone(zoneId) {
+async function openDialog(zoneId, menuItemName) {
   const backend = createFakeBackend({
-    installations: [buildInstallation()],
+    installations: [buildInstallation({ type: 'business' })],
     zones: [
       buildZone({ id: 'floor', name: 'Ground floor' }),
       buildZone({ id: 'attic', name: 'Attic' }),
       buildZone({ parentZoneId: 'floor' }),
     ],
-    devices: [
-      buildDevice({ id: 'device-1', lock: true }),
-      buildDevice({ id: 'device-2' }),
-      buildDevice({ id: 'device-3', zoneId: 'floor' }),
-    ],
   });
   await renderApp({ path: `/zones/${zoneId}`, backend });
-  return backend;
-}
-
-async function openDialog(zoneId, menuItemName) {
-  const backend = await openZone(zoneId);
   await pressByRole('button', 'More options');
   await pressByRole('button', menuItemName);
   return backend;
 }
-
-test('Lock all shows the mix across sub-zones', async () => {
-  await openZone('floor');
-
-  expect(await screen.findByRole('switch', { name: /1 of 3 locked/ })).not.toBeChecked();
-});
 
 test('renaming changes the title', async () => {
   await openDialog('attic', 'Rename zone');
@@ -99,4 +83,17 @@ test('adding a sub-zone offline says so and keeps the name', async () => {
 
   expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Studio');
+});
+
+test('numbered rooms are added inside the zone', async () => {
+  const backend = await openDialog('attic', 'Numbered rooms');
+
+  await submitForm({ 'First number': '301', 'Last number': '302' }, 'Add rooms');
+
+  await waitFor(() =>
+    expect(backend.zones.slice(-2)).toMatchObject([
+      { name: 'Room 301', parentZoneId: 'attic' },
+      { name: 'Room 302', parentZoneId: 'attic' },
+    ]),
+  );
 });

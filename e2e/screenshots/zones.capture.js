@@ -1,0 +1,52 @@
+import { captureDialog, captureScreen, clickByRole } from '../support/capture.js';
+import {
+  disconnectPhone,
+  setUpRoom,
+  startBoost,
+  startHoliday,
+} from '../support/heatingScenarios.js';
+
+const getRoomPath = ({ zones }) => `/zones/${zones['Living room'].id}`;
+
+captureScreen('zone-detail', {
+  path: getRoomPath,
+  empty: async ({ account }) => {
+    const installation = await account.createInstallation();
+    const zone = await account.createZone({ installation, name: 'Attic' });
+    return `/zones/${zone.id}`;
+  },
+});
+captureScreen('zone-detail-floor', {
+  path: ({ zones }) => `/zones/${zones['Ground floor'].id}`,
+  sizes: ['phone', 'small-de'],
+  states: [],
+});
+Object.entries({ boost: startBoost, holiday: startHoliday }).forEach(([state, change]) =>
+  captureDialog(`zone-detail-${state}`, {
+    setUp: setUpRoom({ change, getPath: ({ zone }) => `/zones/${zone.id}` }),
+    sizes: ['phone'],
+  }),
+);
+
+Object.entries({
+  menu: clickByRole('button', 'common.moreOptions'),
+  rename: clickByRole('button', 'common.moreOptions', 'zoneDetail.rename'),
+  move: clickByRole('button', 'common.moreOptions', 'zoneDetail.move'),
+  delete: clickByRole('button', 'common.moreOptions', 'zoneDetail.delete'),
+  'mixed-lock': clickByRole('switch', 'zoneDetail.lockAll'),
+}).forEach(([name, prepare]) =>
+  captureDialog(`zone-${name}`, { path: getRoomPath, sizes: ['phone'], prepare }),
+);
+
+captureScreen('changes', {
+  path: getRoomPath,
+  states: [],
+  empty: async () => '/changes',
+  prepare: async ({ page, t }) => {
+    await disconnectPhone({ page, t });
+    await page.getByRole('radio', { name: t('modes.eco') }).click();
+    await page.clock.setSystemTime(Date.now() + 11 * 60_000);
+    await page.getByRole('switch', { name: t('zoneDetail.hotelAll') }).click();
+    await page.getByRole('button', { name: t('connection.failedHint') }).click();
+  },
+});
