@@ -5,6 +5,8 @@ const UVICORN_ARGUMENTS = [
   'tepore.main:app',
   '--log-level=warning',
   '--no-access-log',
+  // At the default of 5 s, uvicorn closes an idle connection just as Node reuses it.
+  '--timeout-keep-alive=120',
   '--ws-per-message-deflate=false',
   '--ws-max-size=1048576',
 ];
