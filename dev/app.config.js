@@ -1,26 +1,21 @@
+import pick from 'lodash/pick.js';
+
 import appConfig from '../app.json' with { type: 'json' };
 
-const {
-  name,
-  slug,
-  version,
-  scheme,
-  orientation,
-  userInterfaceStyle,
-  backgroundColor,
-  experiments,
-} = appConfig.expo;
+/** The settings of app.json that apply without a native build. */
+const SHARED_SETTING_NAMES = [
+  'name',
+  'slug',
+  'version',
+  'scheme',
+  'orientation',
+  'userInterfaceStyle',
+  'backgroundColor',
+  'experiments',
+];
 
-/** The settings of app.json that apply without a native build, plus the browser preview. */
 export default {
-  name,
-  slug,
-  version,
-  scheme,
-  orientation,
-  userInterfaceStyle,
-  backgroundColor,
-  experiments,
+  ...pick(appConfig.expo, SHARED_SETTING_NAMES),
   platforms: ['ios', 'android', 'web'],
   web: { favicon: '../assets/favicon.png' },
 };

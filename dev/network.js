@@ -14,13 +14,13 @@ export async function requireFreePort(port) {
 }
 
 /**
- * Resolves once `url` answers with a 2xx status; rejects if `subprocess` exits first.
+ * Resolves once `url` responds with a 2xx status; rejects if `subprocess` exits first.
  *
  * @param {string} url
  * @param {import('node:child_process').ChildProcess} subprocess The process that serves `url`.
  */
 export function waitForUrl(url, subprocess) {
-  async function isAnswering() {
+  async function isReady() {
     const exitStatus = subprocess.exitCode ?? subprocess.signalCode;
     if (exitStatus !== null) {
       throw new Error(`The process for ${url} exited with ${exitStatus} before it was ready`);
@@ -29,8 +29,8 @@ export function waitForUrl(url, subprocess) {
     return Boolean(response?.ok);
   }
 
-  const message = `${url} did not answer within ${STARTUP_TIMEOUT_MS} ms`;
-  return pWaitFor(isAnswering, {
+  const message = `${url} did not respond within ${STARTUP_TIMEOUT_MS} ms`;
+  return pWaitFor(isReady, {
     interval: 100,
     timeout: { milliseconds: STARTUP_TIMEOUT_MS, message },
   });

@@ -17,7 +17,7 @@ export function readSavedState() {
 }
 
 export function writeSavedState(state) {
-  // A rename is atomic, so a killed process never leaves half a file.
+  // A rename is atomic, so a killed process never leaves a partial file.
   writeFileSync(`${STATE_FILE}.tmp`, JSON.stringify(state));
   renameSync(`${STATE_FILE}.tmp`, STATE_FILE);
 }

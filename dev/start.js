@@ -1,8 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
-import axios from 'axios';
-import { execa } from 'execa';
 import open from 'open';
 
 import { createApiProcess } from './backend/apiProcess.js';
@@ -11,8 +9,9 @@ import { createDatabase, getDatabaseUrl } from './backend/database.js';
 import { startMailSink } from './backend/mailSink.js';
 import { migrateDatabase } from './backend/python.js';
 import { startWorker } from './backend/worker.js';
-import { loadEnvironment, PROJECT_DIRECTORY, SetupError } from './environment.js';
-import { requireFreePort, startHttpServer, waitForUrl } from './network.js';
+import { loadEnvironment, SetupError } from './environment.js';
+import { createExpoProcess } from './expoProcess.js';
+import { requireFreePort, startHttpServer } from './network.js';
 import { DATA_DIRECTORY, readSavedState, writeSavedState } from './savedState.js';
 import { DEMO_CREDENTIALS, seedDemoHistory } from './seed/demo.js';
 import { ensureDemo } from './seed/restore.js';
@@ -20,7 +19,6 @@ import { createSimulatorApplication } from './simulator/httpApplication.js';
 import { createSimulator } from './simulator/simulator.js';
 
 const PORTS = { api: 8000, simulator: 8100, smtp: 1025, expo: 8081 };
-const PREVIEW_URL = `http://localhost:${PORTS.expo}`;
 // A phone on the same network must reach the API and the simulator's access point.
 const ALL_INTERFACES = '0.0.0.0';
 const SAVE_INTERVAL_MS = 2000;
@@ -28,7 +26,7 @@ const SAVE_INTERVAL_MS = 2000;
 const stopHandlers = [];
 let isStopping = false;
 
-async function stopAll(exitCode) {
+async function stopServices(exitCode) {
   if (isStopping) {
     return;
   }
@@ -58,7 +56,7 @@ async function startBackend() {
   const api = createApiProcess({ host: ALL_INTERFACES, port: PORTS.api, environment });
   stopHandlers.push(mailSink.stop, worker.stop, api.stop);
   await api.start();
-  return api.url;
+  return { url: api.url, serverOptions: { environment } };
 }
 
 async function startSimulator({ serverUrl, heaters, progress }) {
@@ -91,34 +89,18 @@ async function uploadHistory({ simulator, progress }) {
 }
 
 async function startExpo() {
-  // --offline serves the local network without contacting Expo's servers.
-  const expo = execa('expo', ['start', '--offline', '--port', String(PORTS.expo), 'dev'], {
-    cwd: PROJECT_DIRECTORY,
-    preferLocal: true,
-    stdio: 'inherit',
-    reject: false,
-  });
-  stopHandlers.push(() => {
-    expo.kill();
-    return expo;
-  });
   // Expo reads the terminal in raw mode, so Ctrl-C reaches only Expo.
-  expo.then(({ exitCode }) => stopAll(exitCode));
-  await waitForUrl(`${PREVIEW_URL}/status`, expo);
+  const expo = createExpoProcess({ port: PORTS.expo, onExit: stopServices });
+  stopHandlers.push(expo.stop);
+  await expo.start();
+  return expo.url;
 }
 
-/** Waits for the first bundle, so that the preview opens ready and the summary is printed last. */
-async function buildPreview() {
-  const { data: html } = await axios.get(PREVIEW_URL);
-  const [, bundlePath] = html.match(/<script src="([^"]+)"/);
-  await axios.get(`${PREVIEW_URL}${bundlePath}`, { validateStatus: null });
-}
-
-function printSummary() {
+function printSummary(previewUrl) {
   console.log(`
 Tepore is running. Press Ctrl-C to stop it.
 
-  App         ${PREVIEW_URL}  (on a phone: scan the QR code)
+  App         ${previewUrl}  (on a phone: scan the QR code)
   Demo login  ${DEMO_CREDENTIALS.email} / ${DEMO_CREDENTIALS.password}
   Heaters     http://localhost:${PORTS.simulator}
   API         http://localhost:${PORTS.api}
@@ -126,34 +108,33 @@ Tepore is running. Press Ctrl-C to stop it.
 `);
 }
 
-async function startAll() {
+async function startServices() {
   loadEnvironment();
   await Promise.all(Object.values(PORTS).map(requireFreePort));
   mkdirSync(DATA_DIRECTORY, { recursive: true });
 
-  const serverUrl = await startBackend();
+  const backend = await startBackend();
   const { heaters, progress } = readSavedState();
-  const simulator = await startSimulator({ serverUrl, heaters, progress });
-  await ensureDemo({ serverUrl, simulator, progress });
+  const simulator = await startSimulator({ serverUrl: backend.url, heaters, progress });
+  await ensureDemo({ backend, simulator, progress });
   // Not awaited: the app is usable while the history loads.
   if (progress.pendingStep === 'history') {
     uploadHistory({ simulator, progress });
   }
 
-  await startExpo();
-  await buildPreview();
-  printSummary();
+  const previewUrl = await startExpo();
+  printSummary(previewUrl);
   // Unlike this call, `expo start --web` exits on a machine that has no desktop.
-  await open(PREVIEW_URL);
+  await open(previewUrl);
 }
 
-['SIGINT', 'SIGTERM', 'SIGHUP'].forEach((signal) => process.on(signal, () => stopAll(0)));
+['SIGINT', 'SIGTERM', 'SIGHUP'].forEach((signal) => process.on(signal, () => stopServices(0)));
 
 try {
-  await startAll();
+  await startServices();
 } catch (error) {
   if (!isStopping) {
     console.error(error instanceof SetupError ? error.message : error.stack);
   }
-  await stopAll(1);
+  await stopServices(1);
 }

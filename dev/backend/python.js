@@ -54,19 +54,25 @@ export function spawnServerTool(toolName, toolArguments, { environment, onOutput
   return subprocess;
 }
 
-/** @param {ServerOptions} options */
-export async function migrateDatabase({ environment }) {
-  const lines = [];
-  const { failed } = await spawnServerTool('alembic', ['upgrade', 'head'], {
+/** Like `spawnServerTool`, but prints nothing, and rejects with the output if the program fails. */
+export async function runServerTool(toolName, toolArguments, { environment }) {
+  const outputLines = [];
+  const { failed } = await spawnServerTool(toolName, toolArguments, {
     environment,
-    onOutput: (line) => lines.push(line),
+    onOutput: (line) => outputLines.push(line),
   });
   if (!failed) {
     return;
   }
 
-  if (lines.some((line) => line.startsWith('ModuleNotFoundError'))) {
-    throw new SetupError(`${lines.at(-1)}. Run: ${INSTALL_COMMAND}`);
+  const importError = outputLines.find((line) => line.startsWith('ModuleNotFoundError'));
+  if (importError) {
+    throw new SetupError(`${importError}. Run: ${INSTALL_COMMAND}`);
   }
-  throw new Error(`alembic upgrade head failed:\n${lines.join('\n')}`);
+  throw new Error(`${toolName} ${toolArguments.join(' ')} failed:\n${outputLines.join('\n')}`);
+}
+
+/** @param {ServerOptions} options */
+export function migrateDatabase(options) {
+  return runServerTool('alembic', ['upgrade', 'head'], options);
 }

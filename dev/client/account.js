@@ -5,6 +5,7 @@ import { pEvent } from 'p-event';
 import pWaitFor from 'p-wait-for';
 import { io } from 'socket.io-client';
 
+const POLL_INTERVAL_MS = 50;
 const WAIT_TIMEOUT_MS = 30_000;
 
 function createHttpClient(serverUrl, accessToken) {
@@ -75,6 +76,7 @@ class AccountClient {
   waitForDevice(deviceId, predicate) {
     const message = `Device ${deviceId} did not satisfy ${predicate} within ${WAIT_TIMEOUT_MS} ms`;
     return pWaitFor(async () => predicate(await this.getDevice(deviceId)), {
+      interval: POLL_INTERVAL_MS,
       timeout: { milliseconds: WAIT_TIMEOUT_MS, message },
     });
   }
@@ -99,6 +101,10 @@ class AccountClient {
     if (!ok) {
       throw new Error(`Command ${JSON.stringify(set)} failed with ${error.code}`);
     }
+  }
+
+  async deleteAccount() {
+    await this.http.delete('/account', { data: { password: this.password } });
   }
 
   close() {

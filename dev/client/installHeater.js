@@ -1,3 +1,6 @@
+/** Each call of `installHeater` polls the server, so more parallel calls only slow it down. */
+export const INSTALL_CONCURRENCY = 6;
+
 function isDeviceConfirmed(device) {
   return device.online && device.currentTempC !== null && !device.hasPendingFields;
 }

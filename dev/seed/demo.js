@@ -6,14 +6,15 @@ import { seedHistory } from './history.js';
 import { HOME_PLAN } from './home.js';
 import { HOTEL_PLAN } from './hotel.js';
 import { seedInstallation } from './installation.js';
+import { seedWarranties } from './warranties.js';
 
 export const DEMO_CREDENTIALS = { email: 'demo@example.com', password: 'tepore-demo' };
 
 const CONNECT_TIMEOUT_MS = 30_000;
 
 /** Creates the demo account. Its `zones`, `heaters` and `environments` are keyed by name. */
-export async function seedDemo({ serverUrl, simulator }) {
-  const account = await signUp(serverUrl, DEMO_CREDENTIALS);
+export async function seedDemo({ backend, simulator }) {
+  const account = await signUp(backend.url, DEMO_CREDENTIALS);
   try {
     const home = await seedInstallation({ account, simulator, plan: HOME_PLAN });
     const hotel = await seedInstallation({ account, simulator, plan: HOTEL_PLAN });
@@ -24,7 +25,7 @@ export async function seedDemo({ serverUrl, simulator }) {
       zones: { ...home.zones, ...hotel.zones },
       heaters: { ...home.heaters, ...hotel.heaters },
       environments: { ...home.environments, ...hotel.environments },
-      warranties: home.warranties,
+      warranties: await seedWarranties({ account, backend, heaters: home.heaters }),
     };
   } finally {
     account.close();
@@ -33,8 +34,12 @@ export async function seedDemo({ serverUrl, simulator }) {
 
 async function sendHistory(heaters, options) {
   heaters.filter((heater) => !heater.isNetworkEnabled).forEach((heater) => heater.connect());
-  await pWaitFor(() => heaters.every((heater) => heater.isOnline), { timeout: CONNECT_TIMEOUT_MS });
-  await seedHistory(heaters, options);
+  // The server refuses a heater whose product was removed in the app.
+  const listPairedHeaters = () => heaters.filter((heater) => !heater.isRevoked);
+  await pWaitFor(() => listPairedHeaters().every((heater) => heater.isOnline), {
+    timeout: CONNECT_TIMEOUT_MS,
+  });
+  await seedHistory(listPairedHeaters(), options);
 }
 
 /** Connects `heaters` only for the duration of the upload. */

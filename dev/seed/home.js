@@ -10,9 +10,9 @@ export const HOME_PLAN = {
     { name: 'Ground floor' },
     { name: 'Living room', parent: 'Ground floor' },
     { name: 'Kitchen', parent: 'Ground floor', settings: { mode: 'eco' } },
-    { name: 'First floor', settings: { mode: 'auto' } },
-    { name: 'Bathroom', parent: 'First floor', schedule: 'home' },
-    { name: 'Bedroom', parent: 'First floor', settings: { setpointC: 20 } },
+    { name: 'Upstairs', settings: { mode: 'auto' } },
+    { name: 'Bathroom', parent: 'Upstairs', schedule: 'home' },
+    { name: 'Bedroom', parent: 'Upstairs', settings: { setpointC: 20 } },
     { name: 'Wine cellar', settings: { mode: 'antifrost' } },
   ],
   heaters: [
@@ -33,11 +33,11 @@ export const HOME_PLAN = {
     },
     {
       name: 'Reading corner',
-      zone: 'Living room',
+      zone: 'Bedroom',
       serial: 'TP-R-24A10452',
       ratedPowerW: 1000,
-      tempC: 21,
-      settings: { screenColor: SCREEN_COLORS.amber },
+      tempC: 20.1,
+      settings: { screenColor: SCREEN_COLORS.coral },
     },
     {
       name: 'Breakfast table',
@@ -45,13 +45,14 @@ export const HOME_PLAN = {
       serial: 'TP-R-24A10588',
       ratedPowerW: 1000,
       tempC: 20.2,
+      settings: { screenColor: SCREEN_COLORS.amber },
     },
     {
       name: 'Towel rail',
       zone: 'Bathroom',
       model: 'towel_rail',
       serial: 'TP-T-24B30129',
-      tempC: 21.3,
+      tempC: 20.3,
       settings: { screenColor: SCREEN_COLORS.mint, earlyStart: true },
     },
     {
@@ -92,7 +93,7 @@ export const HOME_PLAN = {
       icon: 'suitcase',
       entries: [
         { zone: 'Ground floor', mode: 'antifrost', setpointC: 21 },
-        { zone: 'First floor', mode: 'antifrost', setpointC: 21 },
+        { zone: 'Upstairs', mode: 'antifrost', setpointC: 21 },
         { zone: 'Wine cellar', mode: 'antifrost', setpointC: 21 },
       ],
     },
@@ -101,7 +102,7 @@ export const HOME_PLAN = {
       icon: 'moon',
       entries: [
         { zone: 'Ground floor', mode: 'eco', setpointC: 21 },
-        { zone: 'First floor', mode: 'eco', setpointC: 21 },
+        { zone: 'Upstairs', mode: 'eco', setpointC: 21 },
         { zone: 'Bedroom', mode: 'comfort', setpointC: 18.5 },
       ],
     },
@@ -111,9 +112,8 @@ export const HOME_PLAN = {
       entries: [
         { zone: 'Living room', mode: 'comfort', setpointC: 21.5 },
         { zone: 'Kitchen', mode: 'eco', setpointC: 21 },
-        { zone: 'First floor', mode: 'eco', setpointC: 21 },
+        { zone: 'Upstairs', mode: 'eco', setpointC: 21 },
       ],
     },
   ],
-  warranties: [{ serial: 'TP-R-24A10417', purchaseDate: '2024-10-12', seller: 'Casa del Calore' }],
 };

@@ -11,7 +11,7 @@ const roomNumbers = FLOOR_NUMBERS.flatMap((floorNumber) =>
   Array.from({ length: ROOMS_PER_FLOOR }, (_, index) => floorNumber * 100 + index + 1),
 );
 
-function planRoomZone(roomNumber) {
+function buildRoomZone(roomNumber) {
   return {
     name: `Room ${roomNumber}`,
     parent: `Floor ${Math.floor(roomNumber / 100)}`,
@@ -19,7 +19,7 @@ function planRoomZone(roomNumber) {
   };
 }
 
-function planRoomHeater(roomNumber) {
+function buildRoomHeater(roomNumber) {
   const setpointC = GUEST_SETPOINTS_C[roomNumber];
   const baseTempC = VACANT_ROOM_NUMBERS.includes(roomNumber) ? 17.4 : 20.2;
   return {
@@ -32,7 +32,7 @@ function planRoomHeater(roomNumber) {
   };
 }
 
-function planFloorEntries(mode) {
+function buildFloorEntries(mode) {
   return floorNames.map((zone) => ({ zone, mode, setpointC: 21 }));
 }
 
@@ -47,12 +47,12 @@ export const HOTEL_PLAN = {
       name,
       settings: { hotelMode: true, screenColor: SCREEN_COLORS.amber },
     })),
-    ...roomNumbers.map(planRoomZone),
+    ...roomNumbers.map(buildRoomZone),
     { name: 'Lobby', settings: { lock: true } },
     { name: 'Sala Caffè', settings: { mode: 'auto', lock: true }, schedule: 'office' },
   ],
   heaters: [
-    ...roomNumbers.map(planRoomHeater),
+    ...roomNumbers.map(buildRoomHeater),
     {
       name: 'Reception floor',
       zone: 'Lobby',
@@ -65,9 +65,8 @@ export const HOTEL_PLAN = {
     { name: 'Veranda', zone: 'Sala Caffè', serial: 'TP-R-25C10002', tempC: 19.8 },
   ],
   environments: [
-    { name: 'Fully booked', icon: 'bed', entries: planFloorEntries('comfort') },
-    { name: 'Low season', icon: 'leaf', entries: planFloorEntries('eco') },
-    { name: 'Closed', icon: 'snowflake', entries: planFloorEntries('antifrost') },
+    { name: 'Fully booked', icon: 'bed', entries: buildFloorEntries('comfort') },
+    { name: 'Low season', icon: 'leaf', entries: buildFloorEntries('eco') },
+    { name: 'Closed', icon: 'snowflake', entries: buildFloorEntries('antifrost') },
   ],
-  warranties: [],
 };

@@ -1,7 +1,8 @@
 import keyBy from 'lodash/keyBy.js';
+import pMap from 'p-map';
 
 import { buildTemplateSlots } from '../../src/helpers/scheduleTemplates.js';
-import { installHeater } from '../client/installHeater.js';
+import { INSTALL_CONCURRENCY, installHeater } from '../client/installHeater.js';
 
 /**
  * An installation as data. Zones come before their sub-zones, and are referred to by name.
@@ -14,7 +15,6 @@ import { installHeater } from '../client/installHeater.js';
  * @property {{name: string, parent?: string, settings?: object, schedule?: string}[]} zones
  * @property {{zone: string, serial: string, settings?: object, isOffline?: boolean}[]} heaters
  * @property {{name: string, icon: string, entries: {zone: string}[]}[]} environments
- * @property {{serial: string, purchaseDate: string, seller: string}[]} warranties
  */
 
 async function createZones({ account, plan, installation }) {
@@ -26,13 +26,17 @@ async function createZones({ account, plan, installation }) {
 }
 
 async function installHeaters({ account, simulator, plan, installation, zones }) {
-  const heaters = plan.heaters.map(({ name, zone, model, serial, ratedPowerW, tempC }) => {
+  function installPlannedHeater({ name, zone, model, serial, ratedPowerW, tempC }) {
     // A heater saved with an earlier database would keep its settings.
     simulator.removeHeater(serial);
     const heaterOptions = { name, zone: zones[zone], model, serial, ratedPowerW, tempC };
     return installHeater({ account, simulator, installation, ...heaterOptions });
+  }
+
+  const heaters = await pMap(plan.heaters, installPlannedHeater, {
+    concurrency: INSTALL_CONCURRENCY,
   });
-  return keyBy(await Promise.all(heaters), 'name');
+  return keyBy(heaters, 'name');
 }
 
 /** Goes from the installation down, because a command overwrites the levels below its target. */
@@ -76,14 +80,6 @@ async function createEnvironments({ account, plan, installation, zones }) {
   return environments;
 }
 
-function registerWarranties({ account, plan }) {
-  return Promise.all(
-    plan.warranties.map(
-      async (fields) => (await account.http.postForm('/warranties', fields)).data,
-    ),
-  );
-}
-
 async function disconnectOfflineHeaters({ account, plan, heaters }) {
   for (const { name } of plan.heaters.filter((heater) => heater.isOffline)) {
     await account.waitForDevice(heaters[name].id, (device) => !device.hasPendingFields);
@@ -106,7 +102,6 @@ export async function seedInstallation({ account, simulator, plan }) {
   await saveSchedules(context);
   await applySettings(context);
   const environments = await createEnvironments(context);
-  const warranties = await registerWarranties(context);
   await disconnectOfflineHeaters(context);
-  return { installation, zones, heaters, environments, warranties };
+  return { installation, zones, heaters, environments };
 }

@@ -41,25 +41,25 @@ async function recreateMissingHeaters({ account, simulator }) {
 }
 
 /**
- * Makes the database and the simulator both hold the demo, whichever of the two was wiped.
+ * Makes the database and the simulator both hold the demo, whichever of the two was deleted.
  *
  * @param {object} options
- * @param {string} options.serverUrl
+ * @param {{url: string, serverOptions: object}} options.backend
  * @param {object} options.simulator
  * @param {import('../savedState.js').SeedProgress} options.progress Updated in place.
  */
-export async function ensureDemo({ serverUrl, simulator, progress }) {
-  const account = await findDemoAccount(serverUrl);
+export async function ensureDemo({ backend, simulator, progress }) {
+  const account = await findDemoAccount(backend.url);
   const wasInterrupted = progress.pendingStep === 'installations';
   if (account && !wasInterrupted) {
     await recreateMissingHeaters({ account, simulator });
     return;
   }
 
-  await account?.http.delete('/account', { data: { password: account.password } });
+  await account?.deleteAccount();
   Object.assign(progress, { pendingStep: 'installations', startedAt: new Date().toISOString() });
   try {
-    await seedDemo({ serverUrl, simulator });
+    await seedDemo({ backend, simulator });
     progress.pendingStep = 'history';
   } catch (error) {
     // The demo account exists, but its password was changed in the app.

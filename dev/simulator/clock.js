@@ -15,7 +15,7 @@ export function floorTime(timeMs, intervalMs) {
 }
 
 /**
- * Creates a clock that moves only when told to.
+ * Creates a clock that changes only through `setTime` and `advanceMinutes`.
  *
  * @param {string | number | Date} startTime
  */

@@ -15,7 +15,7 @@ const HEATER_ACTIONS = {
   mode: (heater, mode) => heater.selectMenuMode(mode),
   pair: (heater, _value, simulator) => simulator.enterPairingMode(heater),
   connect: (heater) => heater.connect(),
-  silence: (heater) => heater.goSilent(),
+  dropEvents: (heater) => heater.dropEvents(),
   disconnect: (heater) => heater.disconnect(),
   delay: (heater, commandDelayMs) => heater.setFaults({ commandDelayMs, refusesCommands: false }),
   refuse: (heater) => heater.setFaults({ commandDelayMs: 0, refusesCommands: true }),
@@ -23,15 +23,16 @@ const HEATER_ACTIONS = {
   temperature: (heater, tempC) => heater.setRoom({ tempC }),
 };
 
-function describeHeater(heater) {
-  const { name, identity, faults, isOnline, isSilent, isRevoked, isNetworkEnabled } = heater;
+function serializeHeater(heater) {
+  const { name, identity, faults, isOnline, isDroppingEvents, isRevoked, isNetworkEnabled } =
+    heater;
   return {
     ...identity,
     name: name ?? identity.serial,
     state: heater.getState(),
     faults,
     isOnline,
-    isSilent,
+    isDroppingEvents,
     isRevoked,
     isNetworkEnabled,
     isMenuAvailable: heater.firmware.isMenuAvailable(),
@@ -44,7 +45,7 @@ function buildThemeStylesheet() {
   return `:root { ${tokens.map(([name, color]) => `--${name}: ${color};`).join(' ')} }`;
 }
 
-/** Creates the routes of the control page, which stands for a person in the room. */
+/** Creates the routes of the control page, which operates heaters' keys, rooms and faults. */
 export function createControlRouter(simulator) {
   const router = express.Router();
 
@@ -57,7 +58,7 @@ export function createControlRouter(simulator) {
   router.get('/simulator', (_request, response) => {
     response.json({
       pairingIdentity: simulator.getPairingIdentity(),
-      heaters: sortByName(simulator.heaters.map(describeHeater)),
+      heaters: sortByName(simulator.heaters.map(serializeHeater)),
     });
   });
 

@@ -13,7 +13,7 @@ export class Heater {
   /** Every `command` event received, repeated ids included. */
   receivedCommands = [];
   faults = { commandDelayMs: 0, refusesCommands: false };
-  isSilent = false;
+  isDroppingEvents = false;
   isRevoked = false;
 
   #connection = null;
@@ -41,7 +41,7 @@ export class Heater {
   }
 
   get isOnline() {
-    return Boolean(this.#connection?.socket.connected) && !this.isSilent;
+    return Boolean(this.#connection?.socket.connected) && !this.isDroppingEvents;
   }
 
   get isNetworkEnabled() {
@@ -53,7 +53,7 @@ export class Heater {
     return this.firmware.getState();
   }
 
-  /** Opens a new connection, which also ends `goSilent`. */
+  /** Opens a new connection, which also ends `dropEvents`. */
   connect() {
     this.disconnect();
     this.isRevoked = false;
@@ -74,12 +74,12 @@ export class Heater {
   disconnect() {
     this.#connection?.close();
     this.#connection = null;
-    this.isSilent = false;
+    this.isDroppingEvents = false;
   }
 
   /** Stops sending and receiving events without closing the socket. */
-  goSilent() {
-    this.isSilent = true;
+  dropEvents() {
+    this.isDroppingEvents = true;
   }
 
   /** @param {{commandDelayMs?: number, refusesCommands?: boolean}} faults */
@@ -105,7 +105,7 @@ export class Heater {
     this.update();
   }
 
-  /** Advances the firmware, then sends whatever is due. */
+  /** Advances the firmware, then sends a changed or due `state` and any stored samples. */
   update() {
     const hasChanged = !isDeepStrictEqual(this.getState(), this.#lastReport.state);
     const isReportDue = Date.now() - this.#lastReport.timeMs >= REPORT_INTERVAL_MS;
@@ -117,6 +117,9 @@ export class Heater {
 
   /** Sends one `energy` event, and resolves once the server has stored `samples`. */
   async sendSamples(samples) {
+    if (!this.isOnline) {
+      throw new Error(`Device ${this.id} cannot send samples while it is offline`);
+    }
     const { ok } = await this.#connection.socket
       .timeout(UPLOAD_TIMEOUT_MS)
       .emitWithAck('energy', { samples });
@@ -144,7 +147,7 @@ export class Heater {
   }
 
   #handleSchedule(schedule) {
-    if (this.isSilent) {
+    if (this.isDroppingEvents) {
       return;
     }
     this.firmware.setSchedule(schedule);
@@ -152,7 +155,7 @@ export class Heater {
   }
 
   #enqueueCommand(command) {
-    if (this.isSilent) {
+    if (this.isDroppingEvents) {
       return;
     }
     this.receivedCommands.push(command);

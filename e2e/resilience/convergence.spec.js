@@ -1,17 +1,16 @@
 import * as fc from 'fast-check';
 
-import { expectServerToMatchHeaters } from '../support/agreement.js';
+import { expectServerToMatchHeaters } from '../support/convergence.js';
 import { test } from '../support/fixtures.js';
 
 const HEATER_COUNT = 3;
 const RUN_OPTIONS = { seed: 20_270_109, numRuns: 30, endOnFailure: true };
 
-const heaterIndex = fc.nat(HEATER_COUNT - 1);
-const mode = fc.constantFrom('comfort', 'eco', 'antifrost', 'off', 'auto');
-const set = fc
+const modeArbitrary = fc.constantFrom('comfort', 'eco', 'antifrost', 'off', 'auto');
+const setArbitrary = fc
   .record(
     {
-      mode,
+      mode: modeArbitrary,
       setpointC: fc.integer({ min: 10, max: 60 }).map((halfDegrees) => halfDegrees / 2),
       brightnessPct: fc.nat(100),
       lock: fc.boolean(),
@@ -32,18 +31,18 @@ const ACTIONS = {
     heater.setFaults({ refusesCommands: !heater.faults.refusesCommands }),
   delayCommands: ({ heater }) => heater.setFaults({ commandDelayMs: 30 }),
   disconnect: ({ heater }) => heater.disconnect(),
-  goSilent: ({ heater }) => heater.goSilent(),
+  dropEvents: ({ heater }) => heater.dropEvents(),
   connect: ({ heater }) => heater.connect(),
 };
 
-const stepSequence = fc.array(
+const stepsArbitrary = fc.array(
   fc.record({
     action: fc.constantFrom(...Object.keys(ACTIONS)),
     key: fc.constantFrom('plus', 'minus'),
     waitsForRoundTrip: fc.boolean(),
-    heaterIndex,
-    mode,
-    set,
+    heaterIndex: fc.nat(HEATER_COUNT - 1),
+    mode: modeArbitrary,
+    set: setArbitrary,
   }),
   { minLength: 5, maxLength: 30, size: 'max' },
 );
@@ -82,7 +81,7 @@ test('server and heaters agree after any sequence of commands, refusals, key pre
 }) => {
   test.slow();
 
-  const property = fc.asyncProperty(stepSequence, async (steps) => {
+  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     const { zones, heaters } = await createNestedZones({ account, addHeater });
 
     await runSteps({ account, zones, heaters, steps });

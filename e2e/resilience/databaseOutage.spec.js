@@ -18,10 +18,11 @@ test('the app reports a MySQL outage, stays signed in and sends a tap afterwards
   databaseProxy,
   page,
   account,
+  installation,
   addHeater,
   openApp,
 }) => {
-  const heater = await addHeater({ installation: await account.createInstallation() });
+  const heater = await addHeater({ installation });
   await openApp(`/products/${heater.id}`);
   const raiseButton = page.getByRole('button', { name: 'Raise temperature' });
   const outageBanner = page.getByText('Can’t reach Tepore').filter({ visible: true });
@@ -44,9 +45,10 @@ test('the server recovers from a MySQL outage and keeps a key press made during 
   databaseProxy,
   backend,
   account,
+  installation,
   addHeater,
 }) => {
-  const heater = await addHeater({ installation: await account.createInstallation() });
+  const heater = await addHeater({ installation });
   const getHealthStatus = async () => (await fetch(`${backend.url}/health`)).status;
 
   databaseProxy.stop();

@@ -1,6 +1,6 @@
 import { createManualClock } from '../../dev/simulator/clock.js';
 import { buildDailySchedule } from '../../dev/testing/firmware.js';
-import { expectServerToMatchHeaters } from '../support/agreement.js';
+import { expectServerToMatchHeaters } from '../support/convergence.js';
 import { expect, test } from '../support/fixtures.js';
 
 test('a heater disconnected at 21:50 changes to Eco at 22:00', async ({ account, addHeater }) => {
@@ -26,9 +26,9 @@ test('a heater disconnected at 21:50 changes to Eco at 22:00', async ({ account,
 
 test('a heater uploads the energy that it used while disconnected', async ({
   account,
+  installation,
   addHeater,
 }) => {
-  const installation = await account.createInstallation();
   const clock = createManualClock('2025-01-13T07:00+01:00');
   const heater = await addHeater({ installation, clock, ratedPowerW: 1000, tempC: 10 });
   const params = { targetType: 'device', targetId: heater.id, period: 'day', date: '2025-01-13' };
@@ -44,9 +44,9 @@ test('a heater uploads the energy that it used while disconnected', async ({
 
 test('a returning heater takes a zone change and keeps its own key press', async ({
   account,
+  installation,
   addHeater,
 }) => {
-  const installation = await account.createInstallation();
   const zone = await account.createZone({ installation, name: 'Bedroom' });
   const heater = await addHeater({ installation, zone });
 
@@ -61,10 +61,10 @@ test('a returning heater takes a zone change and keeps its own key press', async
 
 test('a locked heater can enter pairing mode once its token is revoked', async ({
   account,
+  installation,
   simulator,
   addHeater,
 }) => {
-  const installation = await account.createInstallation();
   const heater = await addHeater({ installation, settings: { lock: true } });
   expect(simulator.enterPairingMode(heater)).toBe(false);
 

@@ -1,5 +1,8 @@
+import pMap from 'p-map';
+
+import { INSTALL_CONCURRENCY } from '../../dev/client/installHeater.js';
 import { createManualClock, HOUR_MS } from '../../dev/simulator/clock.js';
-import { expectServerToMatchHeaters } from '../support/agreement.js';
+import { expectServerToMatchHeaters } from '../support/convergence.js';
 import { expect, test } from '../support/fixtures.js';
 
 test('every heater gets an acknowledged 100-device change after the server is killed', async ({
@@ -8,15 +11,17 @@ test('every heater gets an acknowledged 100-device change after the server is ki
   addHeater,
 }) => {
   const installation = await account.createInstallation({ type: 'business' });
-  const heaters = await Promise.all(Array.from({ length: 100 }, () => addHeater({ installation })));
-  // When the server dies, 40 heaters have not received the command and 30 have not yet applied it.
-  const silentHeaters = heaters.slice(0, 40);
-  silentHeaters.forEach((heater) => heater.goSilent());
+  const heaters = await pMap(Array(100).fill({ installation }), addHeater, {
+    concurrency: INSTALL_CONCURRENCY,
+  });
+  // When the server is killed, 40 heaters have not received the command and 30 have not yet applied it.
+  const unresponsiveHeaters = heaters.slice(0, 40);
+  unresponsiveHeaters.forEach((heater) => heater.dropEvents());
   heaters.slice(40, 70).forEach((heater) => heater.setFaults({ commandDelayMs: 500 }));
 
   await account.applySettings({ installationId: installation.id }, { setpointC: 23.5 });
   await backend.api.kill();
-  silentHeaters.forEach((heater) => heater.connect());
+  unresponsiveHeaters.forEach((heater) => heater.connect());
   await backend.api.start();
 
   await expectServerToMatchHeaters(account, heaters);
@@ -26,10 +31,11 @@ test('every heater gets an acknowledged 100-device change after the server is ki
 test('a 60-minute boost ends on time across a server restart', async ({
   backend,
   account,
+  installation,
   addHeater,
 }) => {
   const clock = createManualClock(Date.now());
-  const heater = await addHeater({ installation: await account.createInstallation(), clock });
+  const heater = await addHeater({ installation, clock });
   const boost = { setpointC: 25, endsAt: new Date(clock.now() + HOUR_MS).toISOString() };
   await account.applySettings({ deviceId: heater.id }, { boost });
 
@@ -46,9 +52,10 @@ test('a 60-minute boost ends on time across a server restart', async ({
 test('a key press made while the server is down is reported after its restart', async ({
   backend,
   account,
+  installation,
   addHeater,
 }) => {
-  const heater = await addHeater({ installation: await account.createInstallation() });
+  const heater = await addHeater({ installation });
 
   await backend.api.kill();
   heater.pressKey('plus');

@@ -1,20 +1,21 @@
-import { expectServerToMatchHeaters } from '../support/agreement.js';
+import { expectServerToMatchHeaters } from '../support/convergence.js';
+import { expectDialTarget } from '../support/dial.js';
 import { expect, test } from '../support/fixtures.js';
 
 async function expectDialsToShow(pages, setpointC) {
   for (const page of pages) {
-    const dial = page.getByRole('slider', { name: 'Temperature', exact: true });
-    await expect.poll(() => dial.getAttribute('aria-valuetext')).toContain(setpointC.toFixed(1));
+    await expectDialTarget(page, `${setpointC.toFixed(1)} °C`);
   }
 }
 
 test("two phones that change one heater at once both end on the heater's value", async ({
   account,
+  installation,
   addHeater,
   openApp,
   openSecondApp,
 }) => {
-  const heater = await addHeater({ installation: await account.createInstallation(), tempC: 17 });
+  const heater = await addHeater({ installation, tempC: 17 });
   const firstPhone = await openApp(`/products/${heater.id}`);
   const secondPhone = await openSecondApp(`/products/${heater.id}`);
   await expectDialsToShow([firstPhone, secondPhone], 20);

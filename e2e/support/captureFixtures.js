@@ -21,7 +21,7 @@ export const test = baseTest.extend({
       let loadedDayCount = 0;
 
       await provide(async (historyDayCount) => {
-        demo ??= await seedDemo({ serverUrl: backend.url, simulator });
+        demo ??= await seedDemo({ backend, simulator });
         if (historyDayCount > loadedDayCount) {
           await seedDemoHistory({ simulator, now, maxDayCount: historyDayCount });
           loadedDayCount = historyDayCount;

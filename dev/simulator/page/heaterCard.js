@@ -19,14 +19,14 @@ export function formatNameplate({ model, serial }) {
   return joinLabels(MODEL_LABELS[model], serial);
 }
 
-function getStatusLabel({ isOnline, isRevoked, isSilent, isNetworkEnabled }) {
+function getStatusLabel({ isOnline, isRevoked, isDroppingEvents, isNetworkEnabled }) {
   if (isOnline) {
     return 'Online';
   }
   if (isRevoked) {
     return 'Not paired';
   }
-  if (isSilent) {
+  if (isDroppingEvents) {
     return 'Silent';
   }
   return isNetworkEnabled ? 'Connecting' : 'Offline';
@@ -63,8 +63,8 @@ function getSelectedValues(heater, pairingSerial) {
   return {
     mode: heater.state.mode,
     pair: heater.serial === pairingSerial,
-    connect: heater.isNetworkEnabled && !heater.isSilent,
-    silence: heater.isSilent,
+    connect: heater.isNetworkEnabled && !heater.isDroppingEvents,
+    dropEvents: heater.isDroppingEvents,
     disconnect: !heater.isNetworkEnabled,
     delay: refusesCommands ? null : commandDelayMs,
     refuse: refusesCommands,
@@ -77,7 +77,7 @@ function getDisabledActions({ state, isMenuAvailable, isRevoked, isNetworkEnable
     key: state.lock,
     mode: !isMenuAvailable,
     pair: !isMenuAvailable && !isRevoked,
-    silence: !isNetworkEnabled,
+    dropEvents: !isNetworkEnabled,
   };
 }
 

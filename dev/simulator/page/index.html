@@ -66,7 +66,7 @@
           <span>Network</span>
           <div class="options" role="group" aria-label="Network">
             <button data-action="connect" value="true">Connected</button>
-            <button data-action="silence" value="true">Silent</button>
+            <button data-action="dropEvents" value="true">Silent</button>
             <button data-action="disconnect" value="true">Disconnected</button>
           </div>
           <span>Commands</span>

@@ -3,7 +3,7 @@ import pick from 'lodash/pick.js';
 import { SETTING_NAMES } from '../../dev/simulator/settings.js';
 import { expect } from './fixtures.js';
 
-const AGREEMENT_TIMEOUT_MS = 30_000;
+const CONVERGENCE_TIMEOUT_MS = 30_000;
 
 /** Waits until the server shows each heater online, with its settings and with nothing pending. */
 export async function expectServerToMatchHeaters(account, heaters) {
@@ -16,5 +16,5 @@ export async function expectServerToMatchHeaters(account, heaters) {
         hasPendingFields: false,
       });
     }
-  }).toPass({ intervals: [50, 100, 250], timeout: AGREEMENT_TIMEOUT_MS });
+  }).toPass({ intervals: [50, 100, 250], timeout: CONVERGENCE_TIMEOUT_MS });
 }
