@@ -1,4 +1,3 @@
-import asyncio
 import logging
 
 from pydantic import ValidationError
@@ -7,7 +6,6 @@ from sqlalchemy.orm import Session
 from tepore.clock import get_utc_now
 from tepore.commands.locking import lock_account
 from tepore.commands.schemas import HeaterAck
-from tepore.database import run_in_transaction
 from tepore.devices.heater_events import Connected, Disconnected, HeaterEvent
 from tepore.devices.queries import DeviceIdentity, authenticate_device_token
 from tepore.devices.schemas import HeaterState
@@ -15,12 +13,12 @@ from tepore.errors import convert_exception
 from tepore.realtime.events import Payload
 from tepore.realtime.heater_event_queue import HeaterEventQueue
 from tepore.realtime.namespace import AuthenticatedNamespace
+from tepore.realtime.transaction_limiter import TransactionLimiter
 from tepore.statistics.ingest import ingest_samples
 from tepore.statistics.schemas import EnergyReport
 
 logger = logging.getLogger(__name__)
 
-# All heaters complete a sample on the same quarter hour, and their uploads must not take every thread.
 MAX_CONCURRENT_ENERGY_REPORTS = 2
 
 
@@ -30,7 +28,7 @@ class DeviceNamespace(AuthenticatedNamespace[DeviceIdentity]):
     def __init__(self, event_queue: HeaterEventQueue) -> None:
         super().__init__("/devices", authenticate_device_token)
         self._event_queue = event_queue
-        self._energy_semaphore = asyncio.Semaphore(MAX_CONCURRENT_ENERGY_REPORTS)
+        self._energy_limiter = TransactionLimiter(MAX_CONCURRENT_ENERGY_REPORTS)
 
     async def on_connect(self, sid: str, environ: object, auth: object) -> None:
         device = await self.add_connection(sid, auth)
@@ -50,8 +48,7 @@ class DeviceNamespace(AuthenticatedNamespace[DeviceIdentity]):
         device = self.identities[sid]
         try:
             report = EnergyReport.model_validate(payload)
-            async with self._energy_semaphore:
-                await run_in_transaction(_store_energy_report, device, report)
+            await self._energy_limiter.run_in_transaction(_store_energy_report, device, report)
         except Exception as exception:
             return _build_refusal(device, exception)
         return {"ok": True}

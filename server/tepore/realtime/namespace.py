@@ -1,6 +1,5 @@
 """What both namespaces share: token authentication and a per-connection throttle."""
 
-import asyncio
 import time
 from collections.abc import Callable
 from typing import Any, Generic, TypeVar
@@ -10,8 +9,8 @@ from aiolimiter import AsyncLimiter
 from pydantic import ValidationError
 from sqlalchemy.orm import Session
 
-from tepore.database import run_in_transaction
 from tepore.errors import UnauthorizedError, convert_exception
+from tepore.realtime.transaction_limiter import TransactionLimiter
 from tepore.schemas import SocketPayload
 
 Identity = TypeVar("Identity")
@@ -21,7 +20,6 @@ THROTTLE_BUDGET_SECONDS = 5
 THROTTLE_PERIOD_SECONDS = 100
 MIN_EVENT_COST_SECONDS = 0.001
 MAX_EVENT_COST_SECONDS = 0.05
-# After a restart, thousands of handshakes would otherwise take every thread from requests and commands.
 MAX_CONCURRENT_AUTHENTICATIONS = 4
 
 
@@ -37,14 +35,13 @@ class AuthenticatedNamespace(socketio.AsyncNamespace, Generic[Identity]):  # typ
         self.identities: dict[str, Identity] = {}
         self._limiters: dict[str, AsyncLimiter] = {}
         self._authenticate_token = authenticate_token
-        self._authentication_semaphore = asyncio.Semaphore(MAX_CONCURRENT_AUTHENTICATIONS)
+        self._authentication_limiter = TransactionLimiter(MAX_CONCURRENT_AUTHENTICATIONS)
 
     async def add_connection(self, sid: str, auth: object) -> Identity:
         """Return the identity behind `auth`, or refuse the connection with an error response as its data."""
         try:
             token = SocketAuth.model_validate(auth).token
-            async with self._authentication_semaphore:
-                identity = await run_in_transaction(self._authenticate_token, token)
+            identity = await self._authentication_limiter.run_in_transaction(self._authenticate_token, token)
         except Exception as exception:
             error = UnauthorizedError() if isinstance(exception, ValidationError) else convert_exception(exception)
             raise socketio.exceptions.ConnectionRefusedError(error.code, error.to_response().model_dump()) from None

@@ -9,7 +9,6 @@ from dataclasses import dataclass
 import pytest
 
 from tests.support.socket_clients import AppSocket, FakeHeater
-from tests.support.waiting import wait_until
 
 REDIS_URL = os.environ["TEST_REDIS_URL"]
 
