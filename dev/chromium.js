@@ -1,6 +1,6 @@
 import which from 'which';
 
-import { SetupError } from './environment.js';
+import { SetupError } from './setupError.js';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 

@@ -4,9 +4,6 @@ import path from 'node:path';
 export const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 
-/** A missing prerequisite. Its message is one line that names the fix. */
-export class SetupError extends Error {}
-
 /** Fills `process.env` from `.env`, then from `.env.example`. A variable that is set is kept. */
 export function loadEnvironment() {
   ['.env', '.env.example']

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import getPort from 'get-port';
 import pWaitFor from 'p-wait-for';
 
-import { SetupError } from './environment.js';
+import { SetupError } from './setupError.js';
 
 const STARTUP_TIMEOUT_MS = 90_000;
 

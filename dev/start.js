@@ -9,12 +9,13 @@ import { createDatabase, getDatabaseUrl } from './backend/database.js';
 import { startMailSink } from './backend/mailSink.js';
 import { migrateDatabase } from './backend/python.js';
 import { startWorker } from './backend/worker.js';
-import { loadEnvironment, SetupError } from './environment.js';
+import { loadEnvironment } from './environment.js';
 import { createExpoProcess } from './expoProcess.js';
 import { requireFreePort, startHttpServer } from './network.js';
 import { DATA_DIRECTORY, readSavedState, writeSavedState } from './savedState.js';
 import { DEMO_CREDENTIALS, seedDemoHistory } from './seed/demo.js';
 import { ensureDemo } from './seed/restore.js';
+import { SetupError } from './setupError.js';
 import { createSimulatorApplication } from './simulator/httpApplication.js';
 import { createSimulator } from './simulator/simulator.js';
 
@@ -83,7 +84,8 @@ async function uploadHistory({ simulator, progress }) {
     progress.pendingStep = null;
   } catch (error) {
     if (!isStopping) {
-      console.error(`The demo history resumes at the next start: ${error.message}`);
+      const [cause] = error.errors ?? [error];
+      console.error(`The demo history is incomplete until the next start: ${cause.message}`);
     }
   }
 }

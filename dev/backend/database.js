@@ -2,7 +2,7 @@ import querystring from 'node:querystring';
 
 import mysql from 'mysql2/promise';
 
-import { SetupError } from '../environment.js';
+import { SetupError } from '../setupError.js';
 
 const DEFAULT_PORT = 3306;
 

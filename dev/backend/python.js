@@ -5,7 +5,8 @@ import { execa, execaSync } from 'execa';
 import once from 'lodash/once.js';
 import which from 'which';
 
-import { SERVER_DIRECTORY, SetupError } from '../environment.js';
+import { SERVER_DIRECTORY } from '../environment.js';
+import { SetupError } from '../setupError.js';
 
 const INSTALL_COMMAND = 'poetry -C server install';
 

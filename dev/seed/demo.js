@@ -48,7 +48,7 @@ async function sendOfflineHistory(heaters, options) {
   heaters.forEach((heater) => heater.disconnect());
 }
 
-/** Uploads the demo heaters' energy history up to `now`. Repeating it changes nothing. */
+/** Uploads the demo heaters' energy history up to `now`. A repeated sample counts once. */
 export async function seedDemoHistory({ simulator, now, maxDayCount = Infinity }) {
   const uploads = [HOME_PLAN, HOTEL_PLAN].flatMap((plan) => {
     const options = { now, dayCount: Math.min(plan.historyDayCount, maxDayCount) };

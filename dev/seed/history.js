@@ -1,3 +1,6 @@
+import range from 'lodash/range.js';
+import pMap from 'p-map';
+
 import { getSlotMode } from '../../src/helpers/schedule.js';
 import { resolveTarget } from '../../src/helpers/target.js';
 import { DAY_MS, floorTime, HOUR_MS, QUARTER_HOUR_MS } from '../simulator/clock.js';
@@ -15,7 +18,7 @@ const MAX_OUTDOOR_OFFSET_C = 2;
  * Runs the room model on `heater`'s present settings and schedule, with the weather of the past.
  * @returns {import('../simulator/energyMeter.js').EnergySample[]} From `startMs` until `endMs`.
  */
-function simulateSamples(heater, { startMs, endMs, outdoorOffsetC }) {
+function simulateSamples({ heater, startMs, endMs, outdoorOffsetC }) {
   const { mode, setpointC } = heater.getState();
   const meter = new EnergyMeter();
   let tempC = INITIAL_TEMP_C;
@@ -39,19 +42,24 @@ function simulateSamples(heater, { startMs, endMs, outdoorOffsetC }) {
 
 /**
  * Has each of `heaters` report the `dayCount` days before `now`, a week at a time, newest first.
+ * A failed upload does not stop the others: the result rejects with an `AggregateError` at the end.
+ *
  * @param {object[]} heaters Connected simulated heaters.
  * @param {{dayCount: number, now: Date}} options
  */
 export async function seedHistory(heaters, { dayCount, now }) {
   const historyEndMs = floorTime(now.getTime(), QUARTER_HOUR_MS);
   const historyStartMs = historyEndMs - dayCount * DAY_MS;
-
-  for (let endMs = historyEndMs; endMs > historyStartMs; endMs -= BATCH_DURATION_MS) {
-    const startMs = Math.max(endMs - BATCH_DURATION_MS, historyStartMs);
-    for (const [index, heater] of heaters.entries()) {
+  const batches = range(historyEndMs, historyStartMs, -BATCH_DURATION_MS).flatMap((endMs) =>
+    heaters.map((heater, index) => ({
+      heater,
+      startMs: Math.max(endMs - BATCH_DURATION_MS, historyStartMs),
+      endMs,
       // Rooms differ in exposure, so equal heaters on one schedule do not tie in the ranking.
-      const outdoorOffsetC = MAX_OUTDOOR_OFFSET_C * Math.sin(index);
-      await heater.sendSamples(simulateSamples(heater, { startMs, endMs, outdoorOffsetC }));
-    }
-  }
+      outdoorOffsetC: MAX_OUTDOOR_OFFSET_C * Math.sin(index),
+    })),
+  );
+
+  const uploadBatch = (batch) => batch.heater.sendSamples(simulateSamples(batch));
+  await pMap(batches, uploadBatch, { concurrency: 1, stopOnError: false });
 }

@@ -3,16 +3,19 @@ import sumBy from 'lodash/sumBy.js';
 import { SLOTS_PER_WEEK } from '../../src/helpers/schedule.js';
 import { seedHistory } from './history.js';
 
-async function collectBatches(dayCount, now) {
-  const batches = [];
-  const heater = {
+function createMockHeater() {
+  return {
     identity: { ratedPowerW: 1000 },
     schedule: { slots: Array(SLOTS_PER_WEEK).fill('comfort'), timeZone: 'Europe/Rome' },
     getState: () => ({ mode: 'auto', setpointC: 20 }),
-    sendSamples: async (samples) => batches.push(samples),
+    sendSamples: jest.fn(),
   };
+}
+
+async function collectBatches(dayCount, now) {
+  const heater = createMockHeater();
   await seedHistory([heater], { dayCount, now: new Date(now) });
-  return batches;
+  return heater.sendSamples.mock.calls.map(([samples]) => samples);
 }
 
 test('sends contiguous weeks, newest first, up to the current quarter of an hour', async () => {
@@ -22,6 +25,16 @@ test('sends contiguous weeks, newest first, up to the current quarter of an hour
     ['2027-01-06T12:00:00.000Z', 672],
     ['2027-01-05T12:00:00.000Z', 96],
   ]);
+});
+
+test('a heater that goes offline does not stop the uploads of the others', async () => {
+  const [offlineHeater, onlineHeater] = [createMockHeater(), createMockHeater()];
+  offlineHeater.sendSamples.mockRejectedValue(new Error('offline'));
+  const options = { dayCount: 14, now: new Date('2027-01-13T00:00Z') };
+
+  await expect(seedHistory([offlineHeater, onlineHeater], options)).rejects.toThrow(AggregateError);
+
+  expect(onlineHeater.sendSamples).toHaveBeenCalledTimes(2);
 });
 
 test('a heater uses 3 to 9 kWh on a winter day', async () => {

@@ -1,6 +1,7 @@
 import { SCREEN_COLORS } from '../../src/helpers/screenColor.js';
 
 const FLOOR_NUMBERS = [1, 2, 3];
+const FLOOR_MODES = ['comfort', 'auto', 'auto'];
 const ROOMS_PER_FLOOR = 8;
 const VACANT_ROOM_NUMBERS = [103, 107, 205, 302, 304, 308];
 const GUEST_SETPOINTS_C = { 102: 23, 204: 22.5, 306: 19.5 };
@@ -39,16 +40,16 @@ function buildFloorEntries(mode) {
 /** @type {import('./installation.js').InstallationPlan} */
 export const HOTEL_PLAN = {
   installation: { name: 'Hotel Belvedere', type: 'business', pricePerKWh: 0.22, currency: 'EUR' },
-  settings: { mode: 'comfort', setpointC: 21 },
+  settings: { mode: 'auto', setpointC: 21 },
   schedule: 'home',
   historyDayCount: 35,
   zones: [
-    ...floorNames.map((name) => ({
+    ...floorNames.map((name, index) => ({
       name,
-      settings: { hotelMode: true, screenColor: SCREEN_COLORS.amber },
+      settings: { mode: FLOOR_MODES[index], hotelMode: true, screenColor: SCREEN_COLORS.amber },
     })),
     ...roomNumbers.map(buildRoomZone),
-    { name: 'Lobby', settings: { lock: true } },
+    { name: 'Lobby', settings: { mode: 'comfort', lock: true } },
     { name: 'Sala Caffè', settings: { mode: 'auto', lock: true }, schedule: 'office' },
   ],
   heaters: [

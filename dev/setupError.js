@@ -1,0 +1,2 @@
+/** A missing prerequisite. Its message is one line that names the fix. */
+export class SetupError extends Error {}
