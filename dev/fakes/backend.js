@@ -3,7 +3,7 @@ import omit from 'lodash/omit.js';
 
 import { findById } from '../../src/helpers/collections.js';
 import { applyCommand } from '../../src/helpers/commands.js';
-import { createFakeHttpAdapter } from './httpAdapter.js';
+import { createFakeHttpAdapter, Refusal } from './httpAdapter.js';
 import { routeFactories } from './routeFactories.js';
 import { createFakeSocket } from './socket.js';
 
@@ -23,7 +23,7 @@ const TARGET_TYPES = ['device', 'zone', 'installation'];
  * rules. A test reads and replaces the returned object's fields:
  * - `installations`, `zones`, `devices`, `account` and other `records`: the stored data.
  * - `requests`, `commands`: what the app has sent.
- * - `routes`: replace a handler to delay it, or to throw a `Refusal`.
+ * - `routes`: replace a handler to delay it, or call `refuseRoute`.
  * - `onCommand`: `confirmCommand` by default; replace it to delay or refuse commands.
  * - `isReachable`: false fails every request and connection attempt.
  */
@@ -58,6 +58,10 @@ export function createFakeBackend(records = {}) {
     emitToApp('ack', { commandId, ok: false, error: { code, message: code, params } });
   }
 
+  function refuseRoute(routeKey, status, code, params) {
+    backend.routes[routeKey] = () => Promise.reject(new Refusal(status, code, params));
+  }
+
   const backend = {
     account: {
       id: 'account-1',
@@ -80,6 +84,8 @@ export function createFakeBackend(records = {}) {
     reportState,
     confirmCommand,
     refuseCommand,
+    refuseRoute,
+    listSentSettings: () => backend.commands.map((command) => command.set),
   };
   backend.routes = Object.assign(
     {},

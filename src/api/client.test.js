@@ -16,10 +16,6 @@ function countRequests(path) {
   return backend.requests.filter((request) => request.path === path).length;
 }
 
-function refuseRoute(route, status, code) {
-  backend.routes[route] = () => Promise.reject(new Refusal(status, code));
-}
-
 beforeEach(() => {
   backend = createFakeBackend();
   backend.routes['POST /auth/refresh'] = () => NEW_TOKENS;
@@ -40,14 +36,14 @@ test('five requests that get 401 at once share one refresh, and each is retried'
 });
 
 test('a request that gets 401 again is not retried a second time', async () => {
-  refuseRoute('GET /zones', 401, 'unauthorized');
+  backend.refuseRoute('GET /zones', 401, 'unauthorized');
 
   await expect(apiClient.get('/zones')).rejects.toMatchObject({ code: 'unauthorized' });
   expect(countRequests('/zones')).toBe(2);
 });
 
 test('a refused refresh token signs the user out, with a message', async () => {
-  refuseRoute('POST /auth/refresh', 401, 'unauthorized');
+  backend.refuseRoute('POST /auth/refresh', 401, 'unauthorized');
 
   await expect(apiClient.get('/zones')).rejects.toMatchObject({ status: 401 });
   expect(getTokens()).toBeNull();
@@ -55,7 +51,7 @@ test('a refused refresh token signs the user out, with a message', async () => {
 });
 
 test('a 503 during the refresh keeps the user signed in', async () => {
-  refuseRoute('POST /auth/refresh', 503, 'service_unavailable');
+  backend.refuseRoute('POST /auth/refresh', 503, 'service_unavailable');
 
   await expect(apiClient.get('/zones')).rejects.toMatchObject({ code: 'service_unavailable' });
   expect(getTokens()).toEqual(OLD_TOKENS);

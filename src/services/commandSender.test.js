@@ -13,8 +13,6 @@ import { useToastStore } from '../stores/toast.js';
 
 const MINUTE_MS = 60_000;
 
-const getSentSettings = (backend) => backend.commands.map((command) => command.set);
-
 describe('while connected', () => {
   test('eight taps 150 ms apart, then leaving the screen, send one command', async () => {
     const { backend, getControl, leaveScreen } = await openConnection();
@@ -25,7 +23,7 @@ describe('while connected', () => {
     leaveScreen();
     await advanceTime(1000);
 
-    expect(getSentSettings(backend)).toEqual([{ setpointC: 21 }]);
+    expect(backend.listSentSettings()).toEqual([{ setpointC: 21 }]);
   });
 
   test('a debounced tap is sent at once when the app leaves the foreground', async () => {
@@ -34,7 +32,7 @@ describe('while connected', () => {
 
     await emitAppState('background');
 
-    expect(getSentSettings(backend)).toEqual([{ setpointC: 21 }]);
+    expect(backend.listSentSettings()).toEqual([{ setpointC: 21 }]);
   });
 
   test('a late state event does not revert a tap', async () => {
@@ -160,7 +158,11 @@ describe('while offline', () => {
 
     await runAndAdvance(10, () => setNetworkAvailable(true));
 
-    expect(getSentSettings(backend)).toEqual([{ setpointC: 25 }, { mode: 'eco' }, { lock: true }]);
+    expect(backend.listSentSettings()).toEqual([
+      { setpointC: 25 },
+      { mode: 'eco' },
+      { lock: true },
+    ]);
   });
 
   test('a command is failed after 10 minutes, and never sent', async () => {
@@ -191,7 +193,7 @@ describe('while offline', () => {
 
     await runAndAdvance(10, () => retryCommand(failedCommand));
 
-    expect(getSentSettings(backend)).toEqual([{ setpointC: 25 }]);
+    expect(backend.listSentSettings()).toEqual([{ setpointC: 25 }]);
     expect(backend.commands[0].commandId).not.toBe(failedCommand.id);
   });
 });

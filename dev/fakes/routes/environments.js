@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { findById } from '../../../src/helpers/collections.js';
-import { createCollectionRoutes } from './heating.js';
+import { createCollectionRoutes, insertRecord } from '../collections.js';
 
 /** @returns {import('../../../src/api/schema').Environment} */
 export function buildEnvironment(fields) {
@@ -20,10 +18,7 @@ export function createEnvironmentRoutes(backend) {
 
   return {
     ...createCollectionRoutes(backend, 'environments'),
-    'POST /environments': ({ body }) => {
-      backend.environments.push({ ...body, id: randomUUID() });
-      return backend.environments.at(-1);
-    },
+    'POST /environments': ({ body }) => insertRecord(backend.environments, body),
     'POST /environments/:id/apply': ({ params }) => {
       for (const { zoneId, ...settings } of findById(backend.environments, params.id).entries) {
         Object.assign(findById(backend.zones, zoneId), settings);

@@ -23,7 +23,7 @@ test('each switch sends its own field', async () => {
   ['Lock', 'Hotel mode', 'Early start', 'Floor probe', 'Open-window detection'].forEach(pressText);
 
   await waitFor(() =>
-    expect(backend.commands.map(({ set }) => set)).toEqual([
+    expect(backend.listSentSettings()).toEqual([
       { lock: true },
       { hotelMode: true },
       { earlyStart: true },

@@ -25,7 +25,6 @@ async function openDevice(deviceFields, zoneFields) {
 }
 
 const pressControl = (label) => fireEvent.press(screen.getByLabelText(label));
-const getSentSettings = (backend) => backend.commands.map(({ set }) => set);
 
 function expectTarget(text) {
   return waitFor(() =>
@@ -69,7 +68,7 @@ test('eight quick taps followed by Back send one command', async () => {
   pressControl('Back');
   await advanceTime(1000);
 
-  expect(getSentSettings(backend)).toEqual([{ setpointC: 21 }]);
+  expect(backend.listSentSettings()).toEqual([{ setpointC: 21 }]);
 });
 
 test('Eco, a boost and its cancellation leave the comfort setpoint unchanged', async () => {
@@ -122,7 +121,7 @@ test('a slide of the brightness sends only its last value', async () => {
   fireEvent(screen.getByLabelText('Screen brightness'), 'valueChange', 40);
   await advanceTime(500);
 
-  expect(getSentSettings(backend)).toEqual([{ brightnessPct: 40 }]);
+  expect(backend.listSentSettings()).toEqual([{ brightnessPct: 40 }]);
 });
 
 test('a device without an installation can be assigned to one', async () => {
@@ -145,5 +144,5 @@ test.each([
   fireEvent.press(await screen.findByText('Follow zone'));
 
   await expectTarget(expectedTarget);
-  expect(getSentSettings(backend)).toEqual([{ followZone: true }]);
+  expect(backend.listSentSettings()).toEqual([{ followZone: true }]);
 });

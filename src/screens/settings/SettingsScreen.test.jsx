@@ -1,7 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
-import { Refusal } from '../../../dev/fakes/httpAdapter.js';
 import { createFakePushService } from '../../../dev/fakes/push.js';
 import { TEST_PASSWORD } from '../../../dev/fakes/routes/account.js';
 import { pressByRole, submitForm } from '../../../dev/testing/interactions.js';
@@ -56,7 +55,7 @@ describe('preferences', () => {
 
   test('a refused change is reverted with a message', async () => {
     const { backend } = await renderSettings();
-    backend.routes['PATCH /account'] = () => Promise.reject(new Refusal(500, 'internal_error'));
+    backend.refuseRoute('PATCH /account', 500, 'internal_error');
 
     await pressByRole('radio', '°F');
 

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
-import { Refusal } from '../../../dev/fakes/httpAdapter.js';
 import { buildDevice } from '../../../dev/fakes/records.js';
 import { buildWarranty } from '../../../dev/fakes/routes/warranties.js';
 import { pressByRole } from '../../../dev/testing/interactions.js';
@@ -87,9 +86,7 @@ test.each([
   ['invoice_type_unsupported', 415, 'The invoice must be a PDF, JPEG, PNG or HEIC file.'],
 ])('explains %s and keeps the form', async (code, status, expectedMessage) => {
   const { backend } = await openForm();
-  backend.routes['POST /warranties'] = () => {
-    throw new Refusal(status, code, { serial: 'TP-R-1234ABCD' });
-  };
+  backend.refuseRoute('POST /warranties', status, code, { serial: 'TP-R-1234ABCD' });
 
   await fillForm();
   await pressByRole('button', 'Register warranty');

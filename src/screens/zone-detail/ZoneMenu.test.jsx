@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
-import { Refusal } from '../../../dev/fakes/httpAdapter.js';
 import { buildInstallation, buildZone } from '../../../dev/fakes/records.js';
 import { pressByRole, submitForm } from '../../../dev/testing/interactions.js';
 import { setNetworkAvailable } from '../../../dev/testing/network.js';
@@ -56,8 +55,7 @@ test.each([
   ['Move zone', 'zone_too_deep', 'Zones can be 5 levels deep at most. Choose a zone higher up.'],
 ])('"%s" shows the refusal %s', async (menuItemName, code, expectedMessage) => {
   const backend = await openDialog('floor', menuItemName);
-  backend.routes['PATCH /zones/:id'] = () =>
-    Promise.reject(new Refusal(409, code, { name: 'Attic', maxDepth: 5 }));
+  backend.refuseRoute('PATCH /zones/:id', 409, code, { name: 'Attic', maxDepth: 5 });
 
   await pressByRole('button', 'Save');
 
