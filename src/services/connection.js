@@ -88,10 +88,13 @@ export function createConnection(socket) {
     }
   }
 
-  /** A failed first load shows its own error with a retry; a failed refetch would go unnoticed. */
   function handleQueryEvent({ query, action }) {
-    const isFailedRefetch = action?.type === 'error' && query.state.data !== undefined;
-    if (isFailedRefetch && isServerQuery(query) && isOutageError(action.error)) {
+    if (action?.type !== 'error' || !isServerQuery(query)) {
+      return;
+    }
+    // Its screen offers a retry, which the refetch after a recovery would replace with a skeleton.
+    const isSlowFirstLoad = action.error.code === 'timeout' && query.state.data === undefined;
+    if (isOutageError(action.error) && !isSlowFirstLoad) {
       handleOutage();
     }
   }
