@@ -9,7 +9,7 @@ import Touchable from './Touchable.jsx';
 const VERTICAL_OVERLAP = 8;
 
 /** `tone` is warning, danger, info or success. */
-export default function Banner({ tone = 'info', icon, title, message, onPress, actions, style }) {
+export default function Banner({ tone = 'info', icon, title, message, onPress, actions }) {
   const color = colors[tone];
   const Summary = onPress ? Touchable : View;
   const summaryProps = onPress
@@ -17,7 +17,7 @@ export default function Banner({ tone = 'info', icon, title, message, onPress, a
     : { accessible: true, role: tone === 'danger' ? 'alert' : 'status' };
 
   return (
-    <View style={[styles.banner, { backgroundColor: applyOpacity(color, opacities.tint) }, style]}>
+    <View style={[styles.banner, { backgroundColor: applyOpacity(color, opacities.tint) }]}>
       <Summary aria-live="polite" style={styles.summary} {...summaryProps}>
         {icon && <Icon name={icon} color={color} />}
         <View style={styles.texts}>

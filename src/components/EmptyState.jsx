@@ -5,11 +5,9 @@ import AppText from './AppText.jsx';
 import Button from './Button.jsx';
 import IconIllustration from './illustrations/IconIllustration.jsx';
 
-/** `illustration` replaces the default drawing of `icon` in `color`. */
 export default function EmptyState({
   icon,
   color = colors.accent,
-  illustration,
   title,
   message,
   actionLabel,
@@ -19,7 +17,7 @@ export default function EmptyState({
 }) {
   return (
     <View style={[styles.container, style]}>
-      {illustration ?? (icon && <IconIllustration icon={icon} color={color} />)}
+      {icon && <IconIllustration icon={icon} color={color} />}
       <View style={styles.content}>
         <AppText role="heading" variant="headline" style={styles.text}>
           {title}

@@ -11,12 +11,11 @@ const VARIANT_COLORS = {
   plain: { color: colors.textSecondary },
 };
 
-/** `size` is the diameter of the button; `label` is its accessible name. */
+/** `label` is the button's accessible name. */
 export default function IconButton({
   icon,
   label,
   variant = 'surface',
-  size = sizes.touchTarget,
   disabled = false,
   style,
   ...touchableProps
@@ -27,13 +26,7 @@ export default function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
-      hitSlop={Math.max(0, (sizes.touchTarget - size) / 2)}
-      style={[
-        styles.button,
-        { width: size, height: size, backgroundColor },
-        disabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.button, { backgroundColor }, disabled && styles.disabled, style]}
       {...touchableProps}
     >
       <Icon name={icon} size={24} color={color} />
@@ -42,6 +35,12 @@ export default function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
   disabled: { opacity: opacities.disabled },
 });

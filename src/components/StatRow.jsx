@@ -5,9 +5,9 @@ import AppText from './AppText.jsx';
 import Card from './Card.jsx';
 import Touchable from './Touchable.jsx';
 
-export default function StatRow({ items, style }) {
+export default function StatRow({ items }) {
   return (
-    <Card style={[styles.row, style]}>
+    <Card style={styles.row}>
       {items.map((item, index) => (
         <StatCell key={item.label} hasDivider={index > 0} {...item} />
       ))}

@@ -6,11 +6,11 @@ import Icon from '../Icon.jsx';
 import IconButton from '../IconButton.jsx';
 import AppTextInput from './AppTextInput.jsx';
 
-export default function SearchField({ label, value, onChangeText, style, ...inputProps }) {
+export default function SearchField({ label, value, onChangeText, ...inputProps }) {
   const { t } = useTranslation();
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <Icon name="magnify" color={colors.textSecondary} />
       <AppTextInput
         role="searchbox"

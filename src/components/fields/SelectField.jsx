@@ -12,11 +12,10 @@ export default function SelectField({
   value,
   icon = 'chevron-down',
   error,
-  style,
   ...touchableProps
 }) {
   return (
-    <FieldFrame error={error} style={style}>
+    <FieldFrame error={error}>
       <Touchable
         aria-label={value ? `${label}, ${value}` : label}
         style={styles.touchTarget}

@@ -14,7 +14,6 @@ export default function TextField({
   placeholder,
   error,
   trailing,
-  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -23,11 +22,6 @@ export default function TextField({
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => inputRef.current, []);
   const isLabelCentered = !value && !isFocused;
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -56,7 +50,7 @@ export default function TextField({
           aria-label={label}
           value={value}
           placeholder={isLabelCentered ? undefined : placeholder}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           {...inputProps}
         />
