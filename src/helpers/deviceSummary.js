@@ -46,6 +46,7 @@ export function summarizeDevices(devices) {
     individualCount: devices.filter(deviceFilters.individual).length,
     offlineCount: devices.filter(deviceFilters.offline).length,
     windowOpenCount: devices.filter((device) => device.online && device.windowOpen).length,
+    boostCount: devices.filter((device) => device.boost).length,
     lockedCount: devices.filter((device) => device.lock).length,
     hotelModeCount: devices.filter((device) => device.hotelMode).length,
     averageTempC: temperaturesC.length > 0 ? temperatureSum / temperaturesC.length : null,

@@ -3,6 +3,7 @@ import { summarizeDevices } from '../helpers/deviceSummary.js';
 import { buildZoneNames } from '../helpers/zoneNames.js';
 import { useScopedDevices } from './useDevices.js';
 import { useInstallation } from './useInstallations.js';
+import { usePendingSettings } from './usePendingSettings.js';
 import { useDeleteMutation, useSaveMutation } from './useRecordMutations.js';
 import { useRecord, useRecords } from './useRecords.js';
 
@@ -39,10 +40,23 @@ export function useDeleteZone(zoneId) {
   return useDeleteMutation('zones', zoneId, deleteZone);
 }
 
-/** Returns the settings that determine the target of `zone`, under the field names of a device. */
-export function useZoneSettings({ installationId, mode, setpointC, hotelAll, boost }) {
-  const { data: installation } = useInstallation(installationId);
-  return { mode, setpointC, hotelMode: hotelAll, boost, holiday: installation?.holiday };
+/**
+ * Returns the settings that determine the target of `zone`, under the field names of a device.
+ * `summary` is the result of `useZoneSummary`.
+ */
+export function useZoneSettings(zone, summary) {
+  const { data: installation } = useInstallation(zone.installationId);
+  const pendingSettings = usePendingSettings([{ targetType: 'zone', targetId: zone.id }]);
+  // `zone.boost` outlasts its effect when each device has had its own boost cancelled.
+  const isBoostInEffect = summary.boostCount > 0 || 'boost' in pendingSettings;
+
+  return {
+    mode: zone.mode,
+    setpointC: zone.setpointC,
+    hotelMode: zone.hotelAll,
+    boost: isBoostInEffect ? zone.boost : null,
+    holiday: installation?.holiday,
+  };
 }
 
 /** Summarises the devices of `zone` and of its descendants. */

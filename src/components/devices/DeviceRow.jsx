@@ -31,12 +31,12 @@ export default function DeviceRow({ device, locationName, illustrationSize = 42,
       title={device.name}
       subtitle={locationName ? `${locationName} · ${statusText}` : statusText}
       trailing={
-        <>
-          <DeviceIndicators device={device} />
+        <View style={styles.reading}>
           <AppText variant="reading" color={device.online ? colors.text : colors.textSecondary}>
             {formatDegrees(device.currentTempC)}
           </AppText>
-        </>
+          <DeviceIndicators device={device} />
+        </View>
       }
       onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
       style={style}
@@ -47,5 +47,6 @@ export default function DeviceRow({ device, locationName, illustrationSize = 42,
 }
 
 const styles = StyleSheet.create({
+  reading: { alignItems: 'flex-end' },
   offline: { opacity: opacities.disabled },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useControl } from '../../hooks/useControl.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { useZoneSummary } from '../../hooks/useZones.js';
+import { useZoneSettings, useZoneSummary } from '../../hooks/useZones.js';
 import { colors, modeColors, modeIcons, radii } from '../../theme.js';
 import AppText from '../AppText.jsx';
 import CancelBoostButton from '../controls/CancelBoostButton.jsx';
@@ -14,46 +14,29 @@ import Icon from '../Icon.jsx';
 import IconTile from '../IconTile.jsx';
 import ListRowWithActions from '../lists/ListRowWithActions.jsx';
 import { useZoneStatus } from './useZoneStatus.js';
-
-const NO_BREAK_SPACE = '\u00a0';
-
-/** Names what most needs attention among the zone's devices; null for a single, normal one. */
-function describeDevices(t, { windowOpenCount, offlineCount, individualCount, deviceCount }) {
-  if (deviceCount === 0) {
-    return t('zones.noProducts');
-  }
-  if (windowOpenCount > 0) {
-    return t('deviceStatus.windowOpen');
-  }
-  if (offlineCount > 0) {
-    return t('zones.offlineCount', { count: offlineCount });
-  }
-  if (individualCount > 0) {
-    return t('zones.individualCount', { count: individualCount });
-  }
-  return deviceCount === 1 ? null : t('common.productCount', { count: deviceCount });
-}
+import ZoneStatusLine from './ZoneStatusLine.jsx';
 
 /**
  * A row that opens `zone`, with the live readings of its devices and those of its sub-zones.
  * `children` are buttons that follow the row.
  */
 export default function ZoneRow({ zone, scheduleStatus, actionsStyle, children }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDegrees } = useFormatters();
-  const { reason, statusText } = useZoneStatus(zone, scheduleStatus);
+  const summary = useZoneSummary(zone);
+  const settings = useZoneSettings(zone, summary);
+  const { reason, statusText } = useZoneStatus(settings, scheduleStatus);
   const target = { targetType: 'zone', targetId: zone.id };
   const { isQueued } = useControl(target);
-  const summary = useZoneSummary(zone);
   const isHeating = summary.heatingCount > 0;
-  const detail = isQueued ? t('common.queued') : describeDevices(t, summary);
 
   return (
     <ListRowWithActions
       leading={<StatusTile mode={zone.mode} reason={reason} isHeating={isHeating} />}
       title={zone.name}
-      subtitle={detail ? `${statusText} · ${detail.replaceAll(' ', NO_BREAK_SPACE)}` : statusText}
+      subtitle={
+        <ZoneStatusLine zone={zone} statusText={statusText} summary={summary} isQueued={isQueued} />
+      }
       trailing={
         <View style={styles.reading}>
           <AppText variant="reading" color={isHeating ? colors.accent : colors.text}>

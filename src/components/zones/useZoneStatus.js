@@ -4,21 +4,19 @@ import { resolveTarget } from '../../helpers/target.js';
 import { useDurationText } from '../../hooks/useDurationText.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useNow } from '../../hooks/useNow.js';
-import { useZoneSettings } from '../../hooks/useZones.js';
 
 const DAY_MS = 24 * 60 * 60_000;
 
 /**
- * @param {import('../../api/schema').Zone} zone
+ * @param {import('../../helpers/target.js').HeatingSettings} settings
  * @param {import('../../hooks/useSchedule.js').ScheduleStatus} [scheduleStatus]
  * @returns {{reason: import('../../helpers/target.js').TargetReason, statusText: string}} The
  *   reason for the zone's target, and a line such as "Eco 17.5°" or "Comfort until 22:30".
  */
-export function useZoneStatus(zone, scheduleStatus) {
+export function useZoneStatus(settings, scheduleStatus) {
   const { t } = useTranslation();
   const { formatSetpoint, formatTime } = useFormatters();
   const { formatTimeLeft } = useDurationText();
-  const settings = useZoneSettings(zone);
   const now = useNow();
 
   const { slotMode, nextChange, timeZone } = scheduleStatus ?? {};
@@ -26,7 +24,7 @@ export function useZoneStatus(zone, scheduleStatus) {
 
   function formatStatus() {
     if (reason === 'boost') {
-      return `${t('boost.title')} · ${formatTimeLeft(zone.boost.endsAt, now)}`;
+      return `${t('boost.title')} · ${formatTimeLeft(settings.boost.endsAt, now)}`;
     }
     if (reason === 'holiday') {
       return `${t('holiday.title')} ${formatSetpoint(targetC)}`;
@@ -35,7 +33,7 @@ export function useZoneStatus(zone, scheduleStatus) {
       const time = formatTime(nextChange.startsAt, timeZone);
       return t('zones.modeUntil', { mode: t(`modes.${slotMode}`), time });
     }
-    const modeName = t(`modes.${zone.mode}`);
+    const modeName = t(`modes.${settings.mode}`);
     return targetC ? `${modeName} ${formatSetpoint(targetC)}` : modeName;
   }
 

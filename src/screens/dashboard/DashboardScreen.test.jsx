@@ -1,10 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
-import { Refusal } from '../../../dev/fakes/httpAdapter.js';
 import { buildDevice, buildInstallation, buildZone } from '../../../dev/fakes/records.js';
 import { pressByRole } from '../../../dev/testing/interactions.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
+
+function buildBoost() {
+  return { setpointC: 24, endsAt: new Date(Date.now() + 30 * 60_000).toISOString() };
+}
 
 async function openDashboard(view, records) {
   const backend = createFakeBackend({
@@ -25,7 +28,7 @@ async function openDashboard(view, records) {
 test('the header averages the online products and counts those that heat', async () => {
   await openDashboard('zones');
 
-  expect(await screen.findByText('20.0° average · 1 of 3 heating')).toBeOnTheScreen();
+  expect(await screen.findByText('20.0° avg · 1 of 3 heating')).toBeOnTheScreen();
 });
 
 test('collapsing a zone hides its sub-zones', async () => {
@@ -124,7 +127,7 @@ test.each([
   ['zones', 'Living room', { zoneId: 'zone-1' }],
   ['products', 'Bay window', { deviceId: 'device-1' }],
 ])('the %s view cancels the boost of %s', async (view, name, expectedTarget) => {
-  const boost = { setpointC: 24, endsAt: new Date(Date.now() + 30 * 60_000).toISOString() };
+  const boost = buildBoost();
   const backend = await openDashboard(view, {
     zones: [buildZone({ boost })],
     devices: [buildDevice({ boost })],
@@ -142,9 +145,18 @@ test.each([
   ['products', 'GET /zones'],
 ])('the %s view offers a retry when only %s fails', async (view, route) => {
   const backend = createFakeBackend({ installations: [buildInstallation()], zones: [buildZone()] });
-  backend.routes[route] = () => Promise.reject(new Refusal(429, 'rate_limited'));
+  backend.refuseRoute(route, 429, 'rate_limited');
 
   await renderApp({ path: `/installations/installation-1?view=${view}`, backend });
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test('a zone does not show a boost that none of its products still has', async () => {
+  await openDashboard('zones', {
+    zones: [buildZone({ boost: buildBoost() })],
+    devices: [buildDevice()],
+  });
+
+  expect(await screen.findByText('Comfort 20.0°')).toBeOnTheScreen();
 });

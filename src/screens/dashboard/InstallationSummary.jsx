@@ -6,6 +6,7 @@ import { useDevices } from '../../hooks/useDevices.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { colors } from '../../theme.js';
 
+/** Always one line: the counts are live, and a second line would move the controls below. */
 export default function InstallationSummary({ installationId }) {
   const { t } = useTranslation();
   const { formatDegrees } = useFormatters();
@@ -26,7 +27,7 @@ export default function InstallationSummary({ installationId }) {
   }
 
   return (
-    <AppText variant="caption" color={colors.textSecondary} numberOfLines={2}>
+    <AppText variant="caption" color={colors.textSecondary} numberOfLines={1} adjustsFontSizeToFit>
       {formatSummary()}
     </AppText>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
@@ -41,13 +41,15 @@ export default function DeviceListScreen({ navigation, route }) {
       onBack={navigation.goBack}
       scroll={false}
     >
-      <ConnectionBanner />
       <QueryBoundary query={rowsQuery} placeholder={<Skeleton height={180} />}>
         {(rows) =>
           rows.length > 0 ? (
             <DeviceRows rows={rows} hint={t(`deviceList.hints.${filter}`)} />
           ) : (
-            <NoProducts filter={filter} />
+            <>
+              <ConnectionBanner />
+              <NoProducts filter={filter} />
+            </>
           )
         }
       </QueryBoundary>
@@ -67,14 +69,18 @@ function DeviceRows({ rows, hint }) {
         </CardSegment>
       )}
       ListHeaderComponent={
-        <AppText color={colors.textSecondary} style={styles.hint}>
-          {hint}
-        </AppText>
+        <View style={styles.header}>
+          <ConnectionBanner />
+          <AppText color={colors.textSecondary} style={styles.hint}>
+            {hint}
+          </AppText>
+        </View>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: spacing.small, paddingBottom: spacing.gutter },
+  header: { gap: spacing.gap, paddingBottom: spacing.gutter },
+  hint: { paddingHorizontal: spacing.small },
 });

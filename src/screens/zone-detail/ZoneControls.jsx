@@ -21,8 +21,8 @@ export default function ZoneControls({ zone }) {
   const target = { targetType: 'zone', targetId: zone.id };
   const control = useControl(target);
   const scheduleStatus = useScheduleStatus(target);
-  const settings = useZoneSettings(zone);
   const summary = useZoneSummary(zone);
+  const settings = useZoneSettings(zone, summary);
 
   return (
     <View style={styles.controls}>
