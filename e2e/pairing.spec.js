@@ -1,5 +1,13 @@
-import { expect, test } from './support/fixtures.js';
+import { test as baseTest, expect } from './support/fixtures.js';
 import { createWizardPage } from './support/pairingWizard.js';
+
+const test = baseTest.extend({
+  /** The wizard, opened at step 1 to add a heater to `installation`. */
+  wizard: async ({ page, installation, openApp }, provide) => {
+    await openApp(`/pairing?installationId=${installation.id}`);
+    await provide(createWizardPage(page));
+  },
+});
 
 test.use({
   accessPointDelays: { stepMs: 50, lateRegistrationMs: 5_000 },
@@ -9,13 +17,8 @@ test.use({
 
 test('acceptance 3: a 5 GHz network shows "use 2.4 GHz" and blocks Continue', async ({
   page,
-  account,
-  openApp,
+  wizard,
 }) => {
-  const wizard = createWizardPage(page);
-  const installation = await account.createInstallation();
-  await openApp(`/pairing?installationId=${installation.id}`);
-
   await wizard.selectNetwork('Aurora Fast');
 
   await expect(page.getByRole('alert')).toContainText('use 2.4 GHz');
@@ -25,12 +28,11 @@ test('acceptance 3: a 5 GHz network shows "use 2.4 GHz" and blocks Continue', as
 test('acceptance 4: a paired heater appears online in the chosen zone', async ({
   page,
   account,
+  installation,
   openApp,
+  wizard,
 }) => {
-  const wizard = createWizardPage(page);
-  const installation = await account.createInstallation();
   const zone = await account.createZone({ installation, name: 'Bedroom' });
-  await openApp(`/pairing?installationId=${installation.id}`);
 
   await wizard.selectNetwork('Aurora');
   await wizard.submitPassword('correct horse');
@@ -48,12 +50,8 @@ test('acceptance 4: a paired heater appears online in the chosen zone', async ({
 test('a wrong password, then the right one, pairs one online heater', async ({
   page,
   account,
-  openApp,
+  wizard,
 }) => {
-  const wizard = createWizardPage(page);
-  const installation = await account.createInstallation();
-  await openApp(`/pairing?installationId=${installation.id}`);
-
   await wizard.selectNetwork('Aurora');
   await wizard.submitPassword('wrong password');
   await expect(page.getByRole('heading', { name: 'Wrong Wi-Fi password' })).toBeVisible();
@@ -70,11 +68,8 @@ test('the last step creates a zone for the heater', async ({
   page,
   account,
   simulator,
-  openApp,
+  wizard,
 }) => {
-  const wizard = createWizardPage(page);
-  const installation = await account.createInstallation();
-  await openApp(`/pairing?installationId=${installation.id}`);
   await wizard.selectNetwork('Aurora Guests');
   await page.getByRole('button', { name: 'Continue' }).click();
 
@@ -82,6 +77,7 @@ test('the last step creates a zone for the heater', async ({
   await page.getByRole('dialog').getByRole('textbox', { name: 'Name' }).fill('Study');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('button', { name: 'Zone, Study' })).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Radiator · Study');
   await page.getByRole('button', { name: 'Done' }).click();
 
   await expect(page.getByText('Step 5 of 5')).toBeHidden();
@@ -91,16 +87,12 @@ test('the last step creates a zone for the heater', async ({
 
 test('a heater that registers after the wizard is closed appears under Unassigned', async ({
   page,
-  account,
-  openApp,
+  installation,
+  wizard,
 }) => {
-  const wizard = createWizardPage(page);
-  const installation = await account.createInstallation({ name: 'Casa Aurora' });
-  await openApp(`/pairing?installationId=${installation.id}`);
-
   await wizard.submitHiddenNetwork('Slow');
   await page.getByRole('button', { name: 'Cancel' }).click();
-  await page.getByText('Casa Aurora').click();
+  await page.getByRole('button', { name: installation.name }).click();
 
   await expect(page.getByText('Unassigned')).toBeVisible();
 });
@@ -108,12 +100,12 @@ test('a heater that registers after the wizard is closed appears under Unassigne
 test('Change Wi-Fi keeps the product, its name and its zone', async ({
   page,
   account,
+  installation,
   simulator,
   addHeater,
   openApp,
 }) => {
   const wizard = createWizardPage(page);
-  const installation = await account.createInstallation();
   const zone = await account.createZone({ installation, name: 'Bedroom' });
   const heater = await addHeater({ installation, zone, name: 'Bay window' });
   const expectedDevice = { id: heater.id, name: 'Bay window', zoneId: zone.id, online: true };
@@ -130,8 +122,7 @@ test('Change Wi-Fi keeps the product, its name and its zone', async ({
     .toMatchObject([expectedDevice]);
 });
 
-test('both videos play with their captions', async ({ page, account, openApp }) => {
-  const installation = await account.createInstallation();
+test('both videos play with their captions', async ({ page, installation, openApp }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   await openApp(`/pairing?installationId=${installation.id}`);
   await expect(page.getByText('Press − and + together')).toBeVisible();

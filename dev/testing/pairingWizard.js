@@ -28,7 +28,9 @@ export async function openWizard({ device, ...accessPointFields } = {}) {
     const { serial } = accessPoint.info;
     const { claimToken } = accessPoint.receivedCredentials.at(-1);
     if (!deviceId) {
-      backend.devices.push(buildDevice({ id: serial, serial, name: 'Radiator', zoneId: null }));
+      backend.devices.push(
+        buildDevice({ id: serial, serial, name: `Radiator ${serial}`, zoneId: null }),
+      );
     }
     backend.pairings.find((pairing) => pairing.claimToken === claimToken).deviceId =
       deviceId ?? serial;

@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   captionArea: {
     minHeight: 2 * typography.caption.lineHeight,
     justifyContent: 'center',
+    marginTop: spacing.tiny,
     marginBottom: -spacing.small,
     paddingHorizontal: spacing.gap,
   },

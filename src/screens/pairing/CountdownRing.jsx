@@ -47,7 +47,7 @@ export default function CountdownRing({ deadline, durationSeconds, size }) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', paddingBottom: spacing.gap },
+  container: { alignItems: 'center', paddingTop: spacing.small, paddingBottom: spacing.gap },
   reading: { alignItems: 'center' },
   digits: { fontVariant: ['tabular-nums'] },
 });

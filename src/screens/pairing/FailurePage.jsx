@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { Linking, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from '../../components/Button.jsx';
 import IconIllustration from '../../components/illustrations/IconIllustration.jsx';
@@ -9,6 +9,9 @@ import { colors, spacing } from '../../theme.js';
 import HelpVideoButton from './HelpVideoButton.jsx';
 import { openWifiSettings } from './systemSettings.js';
 import WizardPage from './WizardPage.jsx';
+
+// In a shorter window the illustration would push a tip out of view.
+const MIN_ILLUSTRATED_HEIGHT = 740;
 
 const TIP_ROWS = {
   pairingMode: { icon: 'gesture-tap-hold' },
@@ -71,6 +74,7 @@ const FAILURES = {
 
 export default function FailurePage({ wizard, deviceName }) {
   const { t } = useTranslation();
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   const { failure, step, attempt, isScanning } = wizard;
   const { icon, tips, video, retryAction } = FAILURES[failure];
 
@@ -87,9 +91,11 @@ export default function FailurePage({ wizard, deviceName }) {
         </>
       }
     >
-      <View style={styles.illustration}>
-        <IconIllustration icon={icon} color={colors.danger} />
-      </View>
+      {hasIllustration && (
+        <View style={styles.illustration}>
+          <IconIllustration icon={icon} color={colors.danger} />
+        </View>
+      )}
       <RowGroup>
         {tips.map((tip) => (
           <ListRow key={tip} {...TIP_ROWS[tip]} title={t(`pairing.tips.${tip}`)} />

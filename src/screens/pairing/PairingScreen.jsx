@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { useDevice } from '../../hooks/useDevices.js';
 import { usePairingWizard } from '../../hooks/usePairingWizard.js';
+import { useZone } from '../../hooks/useZones.js';
 import FailurePage from './FailurePage.jsx';
 import FinishStep from './FinishStep.jsx';
 import NetworkStep from './NetworkStep.jsx';
@@ -22,6 +23,7 @@ export default function PairingScreen({ navigation, route }) {
   // Both outlive their step, so a retry and "Add another" keep the network and the zone.
   const networkForm = useForm({ defaultValues: { ssid: '', password: '', isManual: false } });
   const [zoneId, setZoneId] = useState(route.params.zoneId ?? null);
+  const zone = useZone(zoneId).data;
   const { attempt, heater, registration } = wizard;
 
   function handleAddAnother(savedDevice) {
@@ -69,7 +71,7 @@ export default function PairingScreen({ navigation, route }) {
         <FinishStep
           device={registration.device}
           installationId={installationId}
-          initialZoneId={zoneId}
+          initialZone={zone}
           onAddAnother={handleAddAnother}
           onDone={navigation.goBack}
         />

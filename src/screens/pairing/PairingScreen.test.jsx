@@ -16,6 +16,19 @@ function buildNetwork(fields) {
   return { ssid: 'Casa', frequencyMhz: 2437, rssi: -50, secured: true, ...fields };
 }
 
+async function openFinishStep() {
+  const wizard = await openWizard();
+  await sendCredentials({ ssid: 'Casa', password: 'correct horse' });
+  wizard.registerHeater();
+  await screen.findByText('Connected');
+  return wizard;
+}
+
+async function selectZone(name) {
+  await pressByRole('button', 'Zone, Unassigned');
+  await pressByRole('radio', name);
+}
+
 test('sends the SSID and the password to the heater byte for byte', async () => {
   const { accessPoint } = await openWizard({ networks: [buildNetwork({ ssid: 'B&B Caffè ' })] });
 
@@ -77,11 +90,7 @@ test('rejects a password that is too short for WPA before sending it', async () 
 });
 
 test('keeps the Wi-Fi password out of server requests and storage', async () => {
-  const { backend, registerHeater } = await openWizard();
-
-  await sendCredentials({ password: 'correct horse' });
-  registerHeater();
-  await screen.findByText('Connected');
+  const { backend } = await openFinishStep();
 
   const persistedCache = dehydrate(queryClient, persistOptions.dehydrateOptions);
   const storedText = JSON.stringify([persistedCache, AsyncStorage.setItem.mock.calls]);
@@ -93,21 +102,32 @@ test('keeps the Wi-Fi password out of server requests and storage', async () => 
 test('plays the chime once when the heater registers', async () => {
   const { play } = useAudioPlayer();
   play.mockClear();
-  const { registerHeater } = await openWizard();
 
-  await sendCredentials();
-  registerHeater();
+  await openFinishStep();
 
-  await screen.findByText('Connected');
   expect(play).toHaveBeenCalledTimes(1);
 });
 
+test('suggests a name from the selected zone', async () => {
+  await openFinishStep();
+
+  await selectZone('Living room');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Radiator · Living room');
+});
+
+test('keeps a typed name when a zone is selected', async () => {
+  await openFinishStep();
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Bay window');
+
+  await selectZone('Living room');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bay window');
+});
+
 test('"Add another" keeps the network and the zone, under a new claim token', async () => {
-  const { accessPoint, registerHeater } = await openWizard();
-  await sendCredentials({ ssid: 'Casa', password: 'correct horse' });
-  registerHeater();
-  await pressByRole('button', 'Zone, Unassigned');
-  fireEvent.press(await screen.findByText('Living room'));
+  const { accessPoint, registerHeater } = await openFinishStep();
+  await selectZone('Living room');
 
   await pressByRole('button', 'Add another');
   accessPoint.info.serial = 'TP-R-8C3D5N1X';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
@@ -8,9 +9,13 @@ import CaptionedVideo from './CaptionedVideo.jsx';
 import { openWifiSettings } from './systemSettings.js';
 import WizardPage from './WizardPage.jsx';
 
+// In a shorter window the video would push the last instruction, joining the Wi-Fi, out of view.
+const MIN_VIDEO_FIRST_HEIGHT = 800;
+
 /** `device` is the paired heater whose Wi-Fi is being changed, if any. */
 export default function PrepareStep({ device, isScanning, onContinue }) {
   const { t } = useTranslation();
+  const isVideoFirst = useWindowDimensions().height >= MIN_VIDEO_FIRST_HEIGHT;
 
   return (
     <WizardPage
@@ -31,7 +36,7 @@ export default function PrepareStep({ device, isScanning, onContinue }) {
           message={t('pairing.prepare.lockedMessage')}
         />
       )}
-      <CaptionedVideo video="pairingMode" />
+      {isVideoFirst && <CaptionedVideo video="pairingMode" />}
       <RowGroup>
         <ListRow icon="numeric-1-circle" title={t('pairing.prepare.power')} />
         <ListRow
@@ -46,6 +51,7 @@ export default function PrepareStep({ device, isScanning, onContinue }) {
           onPress={openWifiSettings}
         />
       </RowGroup>
+      {!isVideoFirst && <CaptionedVideo video="pairingMode" />}
     </WizardPage>
   );
 }

@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy.js';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,14 +9,28 @@ import RowGroup from '../../components/lists/RowGroup.jsx';
 import ZonePickerDialog from '../../components/ZonePickerDialog.jsx';
 import NewZoneDialog from '../../components/zones/NewZoneDialog.jsx';
 import { findById } from '../../helpers/collections.js';
+import { useDevices } from '../../hooks/useDevices.js';
 import { useZones } from '../../hooks/useZones.js';
 
-export default function ZoneField({ control, installationId }) {
+/** `onChange` receives the selected zone, or null for none. */
+export default function ZoneField({ control, installationId, onChange }) {
   const { t } = useTranslation();
   const { data: zones = [] } = useZones(installationId);
-  const { value: zoneId, onChange } = useController({ control, name: 'zoneId' }).field;
+  const { data: deviceCounts = {} } = useDevices(installationId, (devices) =>
+    countBy(devices, 'zoneId'),
+  );
+  const { value: zoneId, onChange: setZoneId } = useController({ control, name: 'zoneId' }).field;
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
+
+  function selectZone(zone) {
+    setZoneId(zone?.id ?? null);
+    onChange(zone);
+  }
+
+  function describeZone({ id }) {
+    return id in deviceCounts ? t('common.productCount', { count: deviceCounts[id] }) : undefined;
+  }
 
   return (
     <>
@@ -33,13 +48,14 @@ export default function ZoneField({ control, installationId }) {
         zones={zones}
         selectedZoneId={zoneId}
         noneLabel={t('common.unassigned')}
-        onSelect={onChange}
+        describeZone={describeZone}
+        onSelect={(selectedZoneId) => selectZone(findById(zones, selectedZoneId))}
         onDismiss={closeDialog}
       />
       {openDialog === 'newZone' && (
         <NewZoneDialog
           installationId={installationId}
-          onSaved={(zone) => onChange(zone.id)}
+          onSaved={selectZone}
           onDismiss={closeDialog}
         />
       )}
