@@ -8,7 +8,7 @@ from tepore.models import metadata
 
 
 def is_application_object(name: str | None, object_type: str, parent_names: Mapping[Any, str | None]) -> bool:
-    """Exclude the tables that Celery's MySQL broker creates for itself."""
+    """Exclude the tables of Celery's MySQL broker, which Kombu defines."""
     return name not in {"kombu_message", "kombu_queue"}
 
 

@@ -1,13 +1,12 @@
 """The engine, the declarative base and the transaction boundaries."""
 
-from collections.abc import AsyncIterator, Callable, Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Annotated, Any, Concatenate, ParamSpec, TypeVar
 from uuid import UUID, uuid4
 
-from anyio import Semaphore
 from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
 from pydantic_core import from_json, to_json
@@ -16,12 +15,11 @@ from sqlalchemy import Dialect, Double, Enum, MetaData, TypeDecorator, Uuid, cre
 from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
 
+from tepore.request_concurrency import limit_request_concurrency
 from tepore.settings import settings
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
-
-MAX_REQUEST_TRANSACTIONS = 20
 
 # A binary collation, because the default ones equate "Papa" with "Papà".
 TABLE_OPTIONS: dict[str, Any] = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_bin"}
@@ -110,18 +108,8 @@ async def run_in_transaction(
     return await run_in_threadpool(run_function)
 
 
-_request_semaphore = Semaphore(MAX_REQUEST_TRANSACTIONS)
-
-
-async def _limit_request_concurrency() -> AsyncIterator[None]:
-    # A request keeps its connection while it waits for the next thread. Without this limit, a burst could
-    # block every thread on the connection pool, and no request that holds a connection could finish.
-    async with _request_semaphore:
-        yield
-
-
 def _open_request_session(
-    _: Annotated[None, Depends(_limit_request_concurrency, scope="function")],
+    _: Annotated[None, Depends(limit_request_concurrency, scope="function")],
 ) -> Iterator[Session]:
     with begin_transaction() as session:
         yield session

@@ -3,6 +3,7 @@
 from fastapi import FastAPI, Request, Response, status
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import NoResultFound
 from starlette.exceptions import HTTPException
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY, RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -17,12 +18,11 @@ from tepore.errors import (
     convert_exception,
 )
 from tepore.pages.rendering import is_page_request, render_error_page
-
-BYTES_PER_MEGABYTE = 1024 * 1024
+from tepore.schemas import BYTES_PER_MEGABYTE
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    for exception_class in (ApiError, RequestValidationError, *DATABASE_OUTAGE_ERRORS, Exception):
+    for exception_class in (ApiError, RequestValidationError, NoResultFound, *DATABASE_OUTAGE_ERRORS, Exception):
         app.add_exception_handler(exception_class, _handle_exception)
     app.exception_handler(HTTPException)(_handle_http_exception)
 

@@ -6,7 +6,7 @@ from typing import ClassVar
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
-from sqlalchemy.exc import InterfaceError, OperationalError
+from sqlalchemy.exc import InterfaceError, NoResultFound, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from tepore.schemas import ApiModel
@@ -104,6 +104,9 @@ def convert_exception(exception: Exception) -> ApiError:
         return exception
     if isinstance(exception, ValidationError | RequestValidationError):
         return _convert_validation_error(exception)
+    # A read holds no lock, so another request can delete a row between two of its statements.
+    if isinstance(exception, NoResultFound):
+        return NotFoundError()
     if isinstance(exception, DATABASE_OUTAGE_ERRORS):
         logger.warning("Database unavailable: %s", exception)
         return ServiceUnavailableError()
@@ -113,8 +116,8 @@ def convert_exception(exception: Exception) -> ApiError:
 
 def _convert_validation_error(exception: ValidationError | RequestValidationError) -> ApiError:
     first_error = exception.errors()[0]
-    # Ids are opaque to HTTP clients, so a malformed id is one that does not exist.
-    if first_error["type"] == "uuid_parsing" and isinstance(exception, RequestValidationError):
+    # Ids are opaque to clients, so a malformed id is one that does not exist.
+    if first_error["type"] == "uuid_parsing":
         return NotFoundError()
     field_names = [part for part in first_error["loc"] if isinstance(part, str)] or ["body"]
     reason = first_error["msg"].removeprefix("Value error, ").rstrip(".")

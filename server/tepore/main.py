@@ -1,5 +1,7 @@
 """The ASGI application: `uvicorn tepore.main:app`."""
 
+import logging
+
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.staticfiles import StaticFiles
@@ -9,7 +11,7 @@ from tepore.alerts.router import router as alerts_router
 from tepore.auth.router import router as auth_router
 from tepore.devices.router import router as devices_router
 from tepore.environments.router import router as environments_router
-from tepore.error_handlers import BYTES_PER_MEGABYTE, BodyLimitMiddleware, add_error_handlers
+from tepore.error_handlers import BodyLimitMiddleware, add_error_handlers
 from tepore.errors import ErrorResponse
 from tepore.health import router as health_router
 from tepore.installations.router import router as installations_router
@@ -17,10 +19,14 @@ from tepore.pages.router import router as pages_router
 from tepore.pairings.router import router as pairings_router
 from tepore.realtime.server import run_realtime, serve_sockets
 from tepore.schedules.router import router as schedules_router
+from tepore.schemas import MAX_PAYLOAD_BYTES
 from tepore.settings import settings
 from tepore.statistics.router import router as statistics_router
 from tepore.warranties.router import router as warranties_router
 from tepore.zones.router import router as zones_router
+
+# Uvicorn configures only its own loggers.
+logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
 
 app = FastAPI(
     title="Tepore",
@@ -33,7 +39,7 @@ app = FastAPI(
 )
 
 add_error_handlers(app)
-app.add_middleware(BodyLimitMiddleware, max_body_size=BYTES_PER_MEGABYTE)
+app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_PAYLOAD_BYTES)
 app.add_middleware(
     CORSMiddleware,
     allow_origin_regex=settings.cors_origin_regex,

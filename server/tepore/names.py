@@ -26,6 +26,7 @@ def fold_name(name: str) -> str:
 
 
 def get_natural_sort_key(name: str) -> str:
-    """Return a key that orders "Room 2" before "Room 10"."""
+    """Return a key that ignores case and accents, and orders "Room 2" before "Room 10"."""
     decomposed_name = unicodedata.normalize("NFD", name.casefold())
-    return re.sub(r"\d+", lambda digits: digits.group().zfill(MAX_NAME_LENGTH), decomposed_name)
+    unaccented_name = "".join(character for character in decomposed_name if not unicodedata.combining(character))
+    return re.sub(r"\d+", lambda digits: digits.group().zfill(MAX_NAME_LENGTH), unaccented_name)

@@ -17,12 +17,12 @@ REFERENCE_TEMPLATE = "#/components/schemas/{model}"
 Instance = TypeVar("Instance")
 
 
-def list_subclasses(base_class: type[Instance]) -> list[type[Instance]]:
-    return [subclass for child in base_class.__subclasses__() for subclass in (child, *list_subclasses(child))]
+def _list_subclasses(base_class: type[Instance]) -> list[type[Instance]]:
+    return [subclass for child in base_class.__subclasses__() for subclass in (child, *_list_subclasses(child))]
 
 
-def build_socket_schemas() -> dict[str, Any]:
-    payload_models = list_subclasses(SocketPayload)
+def _build_socket_schemas() -> dict[str, Any]:
+    payload_models = _list_subclasses(SocketPayload)
     _, schema = models_json_schema([(model, "validation") for model in payload_models], ref_template=REFERENCE_TEMPLATE)
     return dict(schema.get("$defs", {}))
 
@@ -33,8 +33,8 @@ def write_document() -> None:
     from tepore.main import app
 
     document = app.openapi()
-    schemas = build_socket_schemas() | document["components"]["schemas"]
-    schemas["ErrorCode"] = {"type": "string", "enum": sorted({error.code for error in list_subclasses(ApiError)})}
+    schemas = _build_socket_schemas() | document["components"]["schemas"]
+    schemas["ErrorCode"] = {"type": "string", "enum": sorted({error.code for error in _list_subclasses(ApiError)})}
     schemas["ErrorResponse"]["properties"]["code"] = {"$ref": REFERENCE_TEMPLATE.format(model="ErrorCode")}
     document["components"]["schemas"] = dict(sorted(schemas.items()))
     OUTPUT_PATH.write_text(json.dumps(document, indent=2, ensure_ascii=False) + "\n", encoding="utf-8")

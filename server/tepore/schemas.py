@@ -2,11 +2,23 @@
 
 from typing import Any
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import BaseModel, BeforeValidator, ConfigDict
 from pydantic.alias_generators import to_camel
+
+BYTES_PER_MEGABYTE = 1024 * 1024
+# Applies to a JSON body and to a socket message.
+MAX_PAYLOAD_BYTES = BYTES_PER_MEGABYTE
 
 # The default of a field that a payload may omit, whether or not it accepts null. Read `model_fields_set`.
 OMITTED: Any = None
+
+
+def _convert_integral_float(value: object) -> object:
+    return int(value) if isinstance(value, float) and value.is_integer() else value
+
+
+# For a strict `int` field: JSON Schema counts 70.0 as an integer, and some serializers write it so.
+AcceptIntegralFloat = BeforeValidator(_convert_integral_float)
 
 
 class ApiModel(BaseModel):

@@ -17,6 +17,7 @@ class Settings(BaseSettings):
     cors_origin_regex: str | None = None
     login_redirect_uri_regex: str = "tepore://sign-in"
     invoice_directory: Path = Path("data/invoices")
+    statistics_scan_limit: int = 1_000_000
 
     bcrypt_rounds: int = 12
     auth_rate_limit: str = "120/minute"

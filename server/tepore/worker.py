@@ -21,16 +21,18 @@ PERIODIC_TASK_INTERVALS = {
     "tepore.commands.tasks.purge_commands": timedelta(hours=1),
     "tepore.mail.tasks.requeue_undelivered_mails": timedelta(minutes=5),
     "tepore.pairings.tasks.purge_pairings": timedelta(hours=1),
+    "tepore.statistics.tasks.purge_orphaned_series": timedelta(hours=1),
     "tepore.statistics.tasks.rebuild_stale_rollups": timedelta(minutes=1),
     "tepore.worker.purge_consumed_messages": timedelta(minutes=5),
 }
 
+MYSQL_BROKER_URL = f"sqla+{settings.database_url}"
 REDIS_OPTIONS = {"socket_connect_timeout": 1, "socket_timeout": 5}
 MYSQL_OPTIONS = {"pool_pre_ping": True}
 
 celery_app = Celery(
     "tepore",
-    broker=settings.redis_url or f"sqla+{settings.database_url}",
+    broker=settings.redis_url or MYSQL_BROKER_URL,
     include=[
         "tepore.models",
         "tepore.auth.tasks",
@@ -43,6 +45,7 @@ celery_app = Celery(
 celery_app.conf.update(
     task_ignore_result=True,
     broker_connection_max_retries=None,
+    worker_cancel_long_running_tasks_on_connection_loss=True,
     # Without max_retries, queuing a task would keep its request waiting for as long as the broker is down.
     broker_transport_options={"max_retries": 0, **(REDIS_OPTIONS if settings.redis_url else MYSQL_OPTIONS)},
     beat_schedule={name: {"task": name, "schedule": interval} for name, interval in PERIODIC_TASK_INTERVALS.items()},

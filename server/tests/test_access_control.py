@@ -73,6 +73,15 @@ PRIVATE_OPERATIONS = [operation for operation in OPERATIONS if "security" in ope
 OPERATIONS_WITH_IDS = [operation for operation in PRIVATE_OPERATIONS if operation.list_id_names()]
 
 
+def send_with_each_id_replaced(client, values, replacements):
+    """Send every request once for each of its id fields, and return the status codes by route and field."""
+    return {
+        f"{operation}: {name}": operation.send_request(client, values | {name: replacements[name]}).status_code
+        for operation in OPERATIONS_WITH_IDS
+        for name in operation.list_id_names()
+    }
+
+
 def test_only_expected_routes_are_public():
     assert {str(operation) for operation in OPERATIONS if operation not in PRIVATE_OPERATIONS} == {
         "GET /health",
@@ -99,14 +108,19 @@ def test_every_route_refuses_each_id_of_another_account(account, other_account, 
     foreign_values = build_values(populate_account(other_account), target_type)
     expected_tables = dump_database()
 
-    status_codes = {}
-    for operation in OPERATIONS_WITH_IDS:
-        for name in operation.list_id_names():
-            response = operation.send_request(account.client, own_values | {name: foreign_values[name]})
-            status_codes[f"{operation}: {name}"] = response.status_code
+    status_codes = send_with_each_id_replaced(account.client, own_values, foreign_values)
 
     assert status_codes == dict.fromkeys(status_codes, 404)
     assert dump_database() == expected_tables
+
+
+def test_every_route_treats_malformed_id_as_missing(account, populate_account):
+    ids = populate_account(account)
+    malformed_values = build_values(dict.fromkeys(ids, "abc"), "device")
+
+    status_codes = send_with_each_id_replaced(account.client, build_values(ids, "device"), malformed_values)
+
+    assert status_codes == dict.fromkeys(status_codes, 404)
 
 
 def test_same_requests_succeed_with_own_ids(account, populate_account):
@@ -117,3 +131,10 @@ def test_same_requests_succeed_with_own_ids(account, populate_account):
     responses = {str(operation): operation.send_request(account.client, own_values) for operation in operations}
 
     assert {label: response.text for label, response in responses.items() if response.is_error} == {}
+
+
+def test_lists_exclude_other_accounts(account, other_account, populate_account):
+    populate_account(account)
+    paths = ["/installations", "/zones", "/devices", "/schedules", "/warranties"]
+
+    assert [path for path in paths if other_account.client.get(path).json() != []] == []

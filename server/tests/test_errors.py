@@ -4,6 +4,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy.orm import Session
 
 from tepore.database import engine
+from tepore.devices.queries import get_device_response
 from tepore.main import app
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -59,6 +60,18 @@ def test_body_over_one_megabyte_is_refused(client, build_content):
 
     assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
     assert response.json()["params"] == {"maxMegabytes": 1}
+
+
+def test_row_deleted_during_read_is_not_found(account, register_device, monkeypatch):
+    path = f"/devices/{register_device()['id']}"
+
+    def get_response_after_deletion(session, device):
+        account.client.delete(path)
+        return get_device_response(session, device)
+
+    monkeypatch.setattr("tepore.devices.queries.get_device_response", get_response_after_deletion)
+
+    assert account.client.get(path).json()["code"] == "not_found"
 
 
 def test_database_outage_gives_service_unavailable(client, database_outage):

@@ -4,7 +4,7 @@ from tepore.accounts import service
 from tepore.accounts.schemas import Account, AccountDeletion, AccountUpdate
 from tepore.auth.dependencies import CurrentUser
 from tepore.auth.password_changes import confirm_password
-from tepore.auth.rate_limits import ClientAddress
+from tepore.client_address import ClientAddress
 from tepore.database import DatabaseSession
 
 router = APIRouter(prefix="/account", tags=["account"])

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from tepore.accounts.models import Locale, TemperatureUnit
 from tepore.auth.schemas import CurrentPassword
-from tepore.schemas import ApiModel
+from tepore.schemas import OMITTED, ApiModel
 
 
 class Account(ApiModel):
@@ -16,9 +16,9 @@ class Account(ApiModel):
 
 
 class AccountUpdate(ApiModel):
-    locale: Locale | None = None
-    unit: TemperatureUnit | None = None
-    notifications_enabled: bool | None = None
+    locale: Locale = OMITTED
+    unit: TemperatureUnit = OMITTED
+    notifications_enabled: bool = OMITTED
 
 
 class AccountDeletion(ApiModel):

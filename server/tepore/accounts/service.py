@@ -11,8 +11,8 @@ from tepore.warranties.invoices import delete_owner_invoices
 
 
 def update_account(session: Session, user: User, changes: AccountUpdate) -> None:
-    for name, value in changes.model_dump(exclude_none=True, by_alias=False).items():
-        setattr(user, name, value)
+    for field in changes.model_fields_set:
+        setattr(user, field, getattr(changes, field))
     publish_resource_changed(session, user.id, Resource.ACCOUNT)
 
 

@@ -11,17 +11,17 @@ from tepore.errors import UnauthorizedError
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-def authenticate_request(bearer: BearerCredentials, session: DatabaseSession) -> Authentication:
+def _authenticate_request(bearer: BearerCredentials, session: DatabaseSession) -> Authentication:
     if bearer is None:
         raise UnauthorizedError
     return authenticate_access_token(session, bearer.credentials)
 
 
-CurrentAuthentication = Annotated[Authentication, Depends(authenticate_request)]
+CurrentAuthentication = Annotated[Authentication, Depends(_authenticate_request)]
 
 
-async def get_current_user(authentication: CurrentAuthentication) -> User:
+async def _get_current_user(authentication: CurrentAuthentication) -> User:
     return authentication.user
 
 
-CurrentUser = Annotated[User, Depends(get_current_user)]
+CurrentUser = Annotated[User, Depends(_get_current_user)]

@@ -5,15 +5,15 @@ import math
 import time
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Request
 from limits import RateLimitItem, parse
 from limits.storage import storage_from_string
 from limits.strategies import FixedWindowRateLimiter
 from redis import RedisError
 
 from tepore.auth.tokens import hash_secret
+from tepore.client_address import get_client_address
 from tepore.errors import RateLimitedError
 from tepore.settings import settings
 
@@ -24,13 +24,6 @@ RESET_MAIL_LIMIT = parse("5 per 15 minutes")
 
 storage = storage_from_string(settings.redis_url or "memory://", socket_connect_timeout=1, socket_timeout=1)
 limiter = FixedWindowRateLimiter(storage)
-
-
-def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
-
-
-ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
 def limit_client_requests(request: Request) -> None:

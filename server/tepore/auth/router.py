@@ -3,7 +3,7 @@ from fastapi import APIRouter, BackgroundTasks, Depends
 from tepore.auth import password_changes, service
 from tepore.auth.authorization_codes import redeem_authorization_code
 from tepore.auth.dependencies import CurrentAuthentication
-from tepore.auth.rate_limits import ClientAddress, limit_client_requests
+from tepore.auth.rate_limits import limit_client_requests
 from tepore.auth.schemas import (
     ChangePasswordRequest,
     CodeExchangeRequest,
@@ -13,6 +13,7 @@ from tepore.auth.schemas import (
     SignUpRequest,
     Tokens,
 )
+from tepore.client_address import ClientAddress
 from tepore.database import DatabaseSession
 
 router = APIRouter(prefix="/auth", tags=["auth"])

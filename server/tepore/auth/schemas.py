@@ -10,13 +10,13 @@ MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 
 
-def normalize_email(email: str) -> str:
+def _normalize_email(email: str) -> str:
     """Return the canonical, lower-case form of `email`; raise ValueError if it is not an address."""
     # test_environment skips the DNS lookup and admits the reserved .test domain.
     return validate_email(email.strip().lower(), test_environment=True).normalized
 
 
-Email = Annotated[str, Field(json_schema_extra={"format": "email"}), AfterValidator(normalize_email)]
+Email = Annotated[str, Field(json_schema_extra={"format": "email"}), AfterValidator(_normalize_email)]
 NewPassword = Annotated[str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)]
 CurrentPassword = Annotated[str, Field(max_length=MAX_PASSWORD_LENGTH)]
 

@@ -7,14 +7,14 @@ from typing import Annotated, Any
 from pydantic import AfterValidator, AwareDatetime, Field, StrictBool
 
 from tepore.clock import get_utc_now
-from tepore.schemas import OMITTED, ApiModel
+from tepore.schemas import OMITTED, AcceptIntegralFloat, ApiModel
 
 # Validated settings in wire format, such as {"mode": "eco", "setpointC": 20.5}. They are also stored in this format.
 SettingValues = dict[str, Any]
 
-SetpointC = Annotated[float, Field(strict=True, ge=5, le=30, multiple_of=0.5, allow_inf_nan=False)]
-TemperatureOffsetC = Annotated[float, Field(strict=True, ge=-5, le=5, multiple_of=0.5, allow_inf_nan=False)]
-BrightnessPct = Annotated[int, Field(strict=True, ge=0, le=100)]
+SetpointC = Annotated[float, Field(strict=True, ge=5, le=30, multiple_of=0.5)]
+TemperatureOffsetC = Annotated[float, Field(strict=True, ge=-5, le=5, multiple_of=0.5)]
+BrightnessPct = Annotated[int, Field(strict=True, ge=0, le=100), AcceptIntegralFloat]
 ScreenColor = Annotated[str, Field(pattern=r"^#[0-9A-Fa-f]{6}$")]
 
 

@@ -2,9 +2,10 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, ForeignKey, String
+from sqlalchemy import JSON, String
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tepore.accounts.models import UserForeignKey
 from tepore.database import Base
 
 MAX_COMMAND_ID_LENGTH = 64
@@ -15,7 +16,7 @@ class Command(Base):
 
     __tablename__ = "commands"
 
-    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
+    owner_id: Mapped[UserForeignKey] = mapped_column(primary_key=True)
     id: Mapped[str] = mapped_column(String(MAX_COMMAND_ID_LENGTH), primary_key=True)
     device_id: Mapped[UUID | None]
     # Set while a device command waits for its heater; null once the command is settled.

@@ -16,7 +16,7 @@ HOTEL_MAX_SETPOINT_C = 23
 MAX_BOOST_DURATION = timedelta(hours=24)
 
 
-def clamp_to_hotel_range(setpoint_c: float) -> float:
+def _clamp_to_hotel_range(setpoint_c: float) -> float:
     return min(max(setpoint_c, HOTEL_MIN_SETPOINT_C), HOTEL_MAX_SETPOINT_C)
 
 
@@ -36,7 +36,7 @@ def validate_device_values(values: SettingValues, current: SettingValues) -> Non
     if "floorProbe" in values and current["floorProbe"] is None:
         raise FloorProbeUnsupportedError
     setpoints_c = [source["setpointC"] for source in (values, values.get("boost") or {}) if "setpointC" in source]
-    is_outside_hotel_range = any(clamp_to_hotel_range(setpoint_c) != setpoint_c for setpoint_c in setpoints_c)
+    is_outside_hotel_range = any(_clamp_to_hotel_range(setpoint_c) != setpoint_c for setpoint_c in setpoints_c)
     if (current | values)["hotelMode"] and is_outside_hotel_range:
         raise SetpointOutOfRangeError(min_c=HOTEL_MIN_SETPOINT_C, max_c=HOTEL_MAX_SETPOINT_C)
 
@@ -53,11 +53,11 @@ def adapt_values(values: SettingValues, current: SettingValues) -> SettingValues
     result = current | adapted
     if not result["hotelMode"]:
         return adapted
-    if clamp_to_hotel_range(result["setpointC"]) != result["setpointC"]:
-        adapted["setpointC"] = clamp_to_hotel_range(result["setpointC"])
+    if _clamp_to_hotel_range(result["setpointC"]) != result["setpointC"]:
+        adapted["setpointC"] = _clamp_to_hotel_range(result["setpointC"])
     # A running boost is restated beside a clamped setpoint, which would otherwise end it on the heater.
     if (boost := result["boost"]) and adapted.keys() & {"boost", "hotelMode", "setpointC"}:
-        adapted["boost"] = boost | {"setpointC": clamp_to_hotel_range(boost["setpointC"])}
+        adapted["boost"] = boost | {"setpointC": _clamp_to_hotel_range(boost["setpointC"])}
     return adapted
 
 

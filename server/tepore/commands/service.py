@@ -3,10 +3,10 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from tepore.accounts.locking import lock_account
 from tepore.commands import propagation
 from tepore.commands.dispatch import dispatch_command
 from tepore.commands.errors import DeviceOfflineError, DeviceUnassignedError, FloorProbeUnsupportedError
-from tepore.commands.locking import lock_account
 from tepore.commands.models import Command
 from tepore.commands.rules import validate_device_values, validate_periods
 from tepore.commands.schemas import AppCommand, CommandSettings
@@ -20,7 +20,7 @@ from tepore.zones.queries import get_owned_zone
 DEVICE_COMMAND_TIMEOUT = timedelta(seconds=10)
 
 
-def execute_command(session: Session, owner_id: UUID, request: AppCommand, now: datetime) -> None:
+def process_command(session: Session, owner_id: UUID, request: AppCommand, now: datetime) -> None:
     """Apply a phone's command at most once, and publish its ack as soon as the outcome is known."""
     lock_account(session, owner_id)
     if stored_command := session.get(Command, (owner_id, request.command_id)):

@@ -107,6 +107,7 @@ def _record_connection(session: Session, state: DeviceState, connection_id: str,
 
 def _record_report(state: DeviceState, report: HeaterState, now: datetime) -> None:
     values = report.dump_values()
+    values.setdefault("heatingState", "heating" if report.power_w > 0 else "idle")
     # A null floorProbe marks a model without a probe, which a report cannot change.
     if state.reported_values["floorProbe"] is None or report.floor_probe is None:
         values.pop("floorProbe", None)

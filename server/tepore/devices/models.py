@@ -16,6 +16,7 @@ from tepore.database import Base, UuidPrimaryKey
 from tepore.names import MAX_NAME_LENGTH
 
 MAX_SERIAL_LENGTH = 40
+SERIAL_PATTERN = rf"^[A-Za-z0-9._:-]{{1,{MAX_SERIAL_LENGTH}}}$"
 MAX_FIRMWARE_LENGTH = 40
 
 

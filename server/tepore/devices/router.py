@@ -3,8 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from tepore.accounts.locking import LockedOwnerId
 from tepore.auth.dependencies import CurrentUser
-from tepore.commands.locking import LockedOwnerId
 from tepore.database import DatabaseSession
 from tepore.devices import queries, schemas, service
 from tepore.installations.queries import get_owned_installation

@@ -24,6 +24,7 @@ MAX_DEVICES_PER_INSTALLATION = 5000
 
 
 def update_device(session: Session, device: Device, changes: DeviceUpdate) -> None:
+    previous_installation_id = device.installation_id
     installation, zone = _resolve_destination(session, device, changes)
     if (device.installation_id, device.zone_id) == (installation and installation.id, zone and zone.id):
         save_device_states(session, lock_device_states(session, [device.id]))
@@ -31,7 +32,8 @@ def update_device(session: Session, device: Device, changes: DeviceUpdate) -> No
         move_device(session, device, installation, zone)
     if "name" in changes.model_fields_set:
         device.name = changes.name
-    publish_resource_changed(session, device.owner_id, Resource.DEVICES, device.installation_id)
+    for installation_id in {previous_installation_id, device.installation_id}:
+        publish_resource_changed(session, device.owner_id, Resource.DEVICES, installation_id)
 
 
 def move_device(session: Session, device: Device, installation: Installation | None, zone: Zone | None) -> None:
@@ -63,6 +65,11 @@ def delete_device(session: Session, device: Device) -> None:
     disconnect_heater(session, state)
     session.flush()
     session.delete(device)
+    publish_device_list_changed(session, device)
+
+
+def publish_device_list_changed(session: Session, device: Device) -> None:
+    """Announce that `device` was added or deleted, which also changes the `deviceId` of its warranty."""
     for resource in (Resource.DEVICES, Resource.WARRANTIES):
         publish_resource_changed(session, device.owner_id, resource, device.installation_id)
 

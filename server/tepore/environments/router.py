@@ -3,8 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from tepore.accounts.locking import LockedOwnerId
 from tepore.auth.dependencies import CurrentUser
-from tepore.commands.locking import LockedOwnerId
 from tepore.database import DatabaseSession
 from tepore.environments import service
 from tepore.environments.schemas import Environment, EnvironmentCreate, EnvironmentUpdate
@@ -23,8 +23,8 @@ def list_environments(
 
 
 @router.post("", status_code=201)
-def create_environment(fields: EnvironmentCreate, owner_id: LockedOwnerId, session: DatabaseSession) -> Environment:
-    return Environment.model_validate(service.create_environment(session, owner_id, fields))
+def create_environment(request: EnvironmentCreate, owner_id: LockedOwnerId, session: DatabaseSession) -> Environment:
+    return Environment.model_validate(service.create_environment(session, owner_id, request))
 
 
 @router.patch("/{environment_id}")

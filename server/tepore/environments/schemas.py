@@ -34,6 +34,7 @@ class EnvironmentCreate(ApiModel):
 
 
 class EnvironmentUpdate(ApiModel):
+    installation_id: UUID = Field(default=OMITTED, description="Cannot be changed.")
     name: Name = OMITTED
     icon: EnvironmentIcon = OMITTED
     entries: Entries = OMITTED

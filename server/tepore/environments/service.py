@@ -11,6 +11,7 @@ from tepore.errors import NotFoundError
 from tepore.installations.models import Installation
 from tepore.installations.queries import get_owned_installation
 from tepore.realtime.events import Resource, publish_resource_changed
+from tepore.schemas import OMITTED
 from tepore.zones.queries import list_zones
 
 MAX_ENVIRONMENTS_PER_INSTALLATION = 100
@@ -32,17 +33,17 @@ def list_environments(session: Session, installation: Installation) -> list[Envi
     return list(session.scalars(query.options(selectinload(Environment.entries))))
 
 
-def create_environment(session: Session, owner_id: UUID, fields: schemas.EnvironmentCreate) -> Environment:
-    installation = get_owned_installation(session, owner_id, fields.installation_id)
+def create_environment(session: Session, owner_id: UUID, request: schemas.EnvironmentCreate) -> Environment:
+    installation = get_owned_installation(session, owner_id, request.installation_id)
     count_query = select(func.count()).where(Environment.installation_id == installation.id)
     if session.scalars(count_query).one() >= MAX_ENVIRONMENTS_PER_INSTALLATION:
         raise EnvironmentLimitReachedError(limit=MAX_ENVIRONMENTS_PER_INSTALLATION)
 
     environment = Environment(
         installation_id=installation.id,
-        name=fields.name,
-        icon=fields.icon,
-        entries=_build_entries(session, installation.id, fields.entries),
+        name=request.name,
+        icon=request.icon,
+        entries=_build_entries(session, installation.id, request.entries),
     )
     session.add(environment)
     session.flush()
@@ -53,6 +54,8 @@ def create_environment(session: Session, owner_id: UUID, fields: schemas.Environ
 def update_environment(
     session: Session, owner_id: UUID, environment: Environment, changes: schemas.EnvironmentUpdate
 ) -> None:
+    if changes.installation_id not in (OMITTED, environment.installation_id):
+        raise NotFoundError
     if "name" in changes.model_fields_set:
         environment.name = changes.name
     if "icon" in changes.model_fields_set:

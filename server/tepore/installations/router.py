@@ -2,8 +2,9 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from tepore.accounts.locking import LockedOwnerId
+from tepore.accounts.models import Locale
 from tepore.auth.dependencies import CurrentUser
-from tepore.commands.locking import LockedOwnerId
 from tepore.database import DatabaseSession
 from tepore.installations import queries, schemas, service, time_zones
 from tepore.installations.models import Installation
@@ -45,6 +46,6 @@ def delete_installation(installation_id: UUID, owner_id: LockedOwnerId, session:
 
 
 @router.get("/time-zones")
-def list_time_zones() -> list[str]:
-    """List the IANA time zone names."""
-    return time_zones.list_time_zones()
+def list_time_zones(locale: Locale = Locale.ENGLISH) -> list[schemas.TimeZone]:
+    """List the IANA time zones, each with its city and country in `locale`."""
+    return time_zones.list_time_zones(locale)

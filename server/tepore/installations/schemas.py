@@ -8,7 +8,7 @@ from tepore.installations.models import InstallationType
 from tepore.names import Name
 from tepore.schemas import OMITTED, ApiModel
 
-PricePerKWh = Annotated[float, Field(strict=True, ge=0, le=1_000_000, allow_inf_nan=False)]
+PricePerKWh = Annotated[float, Field(strict=True, ge=0, le=1_000_000)]
 CurrencyCode = Annotated[str, StringConstraints(strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z]{3}$")]
 TimeZoneName = Annotated[str, Field(max_length=64, examples=["Europe/Rome"])]
 
@@ -40,3 +40,10 @@ class Installation(ApiModel):
     holiday: CurrentHoliday
     price_per_kwh: float | None = Field(alias="pricePerKWh")
     currency: str | None
+
+
+class TimeZone(ApiModel):
+    name: TimeZoneName
+    city: str
+    country: str
+    search_terms: list[str] = Field(description="The city and the country in every supported language.")

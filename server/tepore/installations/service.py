@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from tepore.commands.locking import lock_account
+from tepore.accounts.locking import lock_account
 from tepore.devices.models import Device
 from tepore.devices.service import set_inherited_values
 from tepore.devices.states import disconnect_heater, lock_device_states

@@ -18,6 +18,7 @@ logger = logging.getLogger(__name__)
 
 IMPLICIT_TLS_PORT = 465
 SMTP_TIMEOUT_SECONDS = 15
+MIN_PERMANENT_FAILURE_CODE = 500
 MAX_MAIL_AGE = timedelta(days=1)
 
 
@@ -26,7 +27,7 @@ def send_mail(mail_id: UUID) -> None:
     with begin_transaction() as session:
         # The row lock keeps two workers from sending the same mail.
         if mail := session.get(OutgoingMail, mail_id, with_for_update={"skip_locked": True}):
-            asyncio.run(_send_message(build_message(mail), mail.recipient))
+            _deliver_mail(mail)
             session.delete(mail)
 
 
@@ -40,6 +41,17 @@ def requeue_undelivered_mails() -> None:
                 session.delete(mail)
             else:
                 enqueue_after_commit(session, send_mail, mail.id)
+
+
+def _deliver_mail(mail: OutgoingMail) -> None:
+    """Raise only for a failure that a retry can overcome."""
+    try:
+        asyncio.run(_send_message(build_message(mail), mail.recipient))
+    except aiosmtplib.SMTPRecipientsRefused as error:
+        [refusal] = error.recipients
+        if refusal.code < MIN_PERMANENT_FAILURE_CODE:
+            raise
+        logger.error("Dropping %s mail %s: recipient refused with SMTP code %d", mail.kind, mail.id, refusal.code)
 
 
 async def _send_message(message: EmailMessage, recipient: str) -> None:

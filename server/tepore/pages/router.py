@@ -10,9 +10,10 @@ from pydantic import ValidationError
 from tepore.auth import password_changes
 from tepore.auth.authorization_codes import AuthorizationRequest, create_authorization_code
 from tepore.auth.errors import InvalidCredentialsError
-from tepore.auth.rate_limits import get_client_address, limit_client_requests
+from tepore.auth.rate_limits import limit_client_requests
 from tepore.auth.schemas import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, ForgotPasswordRequest, LoginRequest
 from tepore.auth.service import authenticate_credentials
+from tepore.client_address import get_client_address
 from tepore.database import DatabaseSession
 from tepore.errors import RateLimitedError
 from tepore.pages.rendering import render_page

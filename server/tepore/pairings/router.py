@@ -2,10 +2,9 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from tepore.accounts.locking import LockedOwnerId
 from tepore.auth.dependencies import CurrentUser
-from tepore.commands.locking import LockedOwnerId
 from tepore.database import DatabaseSession
-from tepore.installations.queries import get_owned_installation
 from tepore.pairings import service
 from tepore.pairings.schemas import DeviceCredentials, DeviceRegistration, PairingClaim, PairingCreate, PairingStatus
 
@@ -15,7 +14,7 @@ router = APIRouter(tags=["pairings"])
 @router.post("/pairings", status_code=201)
 def create_pairing(request: PairingCreate, owner_id: LockedOwnerId, session: DatabaseSession) -> PairingClaim:
     """Issue a claim token, with which one heater can register during the next 15 minutes."""
-    return service.create_pairing(session, get_owned_installation(session, owner_id, request.installation_id))
+    return service.create_pairing(session, owner_id, request)
 
 
 @router.get("/pairings/{pairing_id}")

@@ -1,13 +1,15 @@
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
-from tepore.devices.models import MAX_FIRMWARE_LENGTH, MAX_SERIAL_LENGTH, DeviceModel
-from tepore.schemas import ApiModel
+from tepore.devices.models import MAX_FIRMWARE_LENGTH, SERIAL_PATTERN, DeviceModel
+from tepore.schemas import AcceptIntegralFloat, ApiModel
 
 
 class PairingCreate(ApiModel):
     installation_id: UUID
+    device_id: UUID | None = Field(default=None, description="A device to pair again, even in a full installation.")
 
 
 class PairingClaim(ApiModel):
@@ -21,10 +23,10 @@ class PairingStatus(ApiModel):
 
 class DeviceRegistration(ApiModel):
     claim_token: str
-    serial: str = Field(pattern=r"^[A-Za-z0-9._:-]+$", max_length=MAX_SERIAL_LENGTH)
+    serial: str = Field(pattern=SERIAL_PATTERN)
     model: DeviceModel
     firmware: str = Field(pattern=r"^[ -~]+$", max_length=MAX_FIRMWARE_LENGTH)
-    rated_power_w: int = Field(strict=True, gt=0, le=100_000)
+    rated_power_w: Annotated[int, Field(strict=True, gt=0, le=100_000), AcceptIntegralFloat]
 
 
 class DeviceCredentials(ApiModel):

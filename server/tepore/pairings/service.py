@@ -4,28 +4,36 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tepore.accounts.locking import lock_account
 from tepore.accounts.models import User
 from tepore.auth.tokens import generate_secret, hash_secret
 from tepore.clock import get_utc_now
-from tepore.commands.locking import lock_account
 from tepore.devices.models import Device, DeviceState
-from tepore.devices.service import move_device
+from tepore.devices.queries import get_owned_device
+from tepore.devices.service import move_device, publish_device_list_changed, validate_device_capacity
 from tepore.devices.states import disconnect_heater, lock_device_states, save_device_states
 from tepore.errors import NotFoundError
 from tepore.installations.models import Installation
+from tepore.installations.queries import get_owned_installation
 from tepore.pairings.defaults import build_default_name, build_default_values
 from tepore.pairings.errors import InvalidClaimTokenError
 from tepore.pairings.models import Pairing
-from tepore.pairings.schemas import DeviceCredentials, DeviceRegistration, PairingClaim
-from tepore.realtime.events import Resource, publish_resource_changed
+from tepore.pairings.schemas import DeviceCredentials, DeviceRegistration, PairingClaim, PairingCreate
 
 CLAIM_TOKEN_LIFETIME = timedelta(minutes=15)
 
 
-def create_pairing(session: Session, installation: Installation) -> PairingClaim:
+def create_pairing(session: Session, owner_id: UUID, request: PairingCreate) -> PairingClaim:
+    installation = get_owned_installation(session, owner_id, request.installation_id)
+    if request.device_id:
+        get_owned_device(session, owner_id, request.device_id)
+    else:
+        # The registration checks this too, but its refusal reaches only the heater.
+        validate_device_capacity(session, installation.id)
+
     claim_token = generate_secret()
     pairing = Pairing(
-        owner_id=installation.owner_id,
+        owner_id=owner_id,
         installation_id=installation.id,
         claim_token_hash=hash_secret(claim_token),
         expires_at=get_utc_now() + CLAIM_TOKEN_LIFETIME,
@@ -57,7 +65,7 @@ def register_device(session: Session, registration: DeviceRegistration) -> Devic
     if device.installation_id is None:
         move_device(session, device, session.get_one(Installation, pairing.installation_id), None)
     pairing.device_id = device.id
-    publish_resource_changed(session, device.owner_id, Resource.DEVICES, device.installation_id)
+    publish_device_list_changed(session, device)
     return DeviceCredentials(device_id=device.id, device_token=device_token)
 
 

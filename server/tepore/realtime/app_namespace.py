@@ -1,7 +1,7 @@
 from tepore.auth.service import Authentication, authenticate_access_token, filter_active_login_session_ids
 from tepore.clock import get_utc_now
 from tepore.commands.schemas import AppCommand, generate_command_id
-from tepore.commands.service import execute_command
+from tepore.commands.service import process_command
 from tepore.database import run_in_transaction
 from tepore.errors import convert_exception
 from tepore.realtime.events import get_account_room
@@ -24,7 +24,7 @@ class AppNamespace(AuthenticatedNamespace[Authentication]):
     async def on_command(self, sid: str, payload: object) -> None:
         owner_id = self.identities[sid].user.id
         try:
-            await run_in_transaction(execute_command, owner_id, AppCommand.model_validate(payload), get_utc_now())
+            await run_in_transaction(process_command, owner_id, AppCommand.model_validate(payload), get_utc_now())
         except Exception as exception:
             # This outcome is not stored, so the same commandId can be retried after a database outage.
             error = convert_exception(exception).to_response().model_dump()

@@ -3,8 +3,8 @@ import logging
 from pydantic import ValidationError
 from sqlalchemy.orm import Session
 
+from tepore.accounts.locking import lock_account
 from tepore.clock import get_utc_now
-from tepore.commands.locking import lock_account
 from tepore.commands.schemas import HeaterAck
 from tepore.devices.heater_events import Connected, Disconnected, HeaterEvent
 from tepore.devices.queries import DeviceIdentity, authenticate_device_token

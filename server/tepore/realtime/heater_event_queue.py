@@ -36,13 +36,7 @@ class HeaterEventQueue:
         deferred_events: list[HeaterEvent] = []
         while True:
             new_events = await self._collect_batch(may_be_empty=bool(deferred_events))
-            batch = deferred_events + new_events
-            try:
-                deferred_events = await _commit_batch(batch)
-            except Exception:
-                # Heaters recover by themselves: they report again, and unacknowledged commands are resent.
-                logger.exception("Dropped a batch of %d heater events", len(batch))
-                deferred_events = []
+            deferred_events = await _process_batch(deferred_events + new_events)
             for _ in new_events:
                 self._events.task_done()
 
@@ -57,6 +51,22 @@ class HeaterEventQueue:
         if self._events.empty():
             self._has_urgent_event.clear()
         return batch
+
+
+async def _process_batch(batch: list[HeaterEvent]) -> list[HeaterEvent]:
+    """Commit `batch` and return its deferred events. A batch that fails is bisected down to the failing device."""
+    try:
+        return await _commit_batch(batch)
+    except Exception:
+        device_ids = list({event.device_id for event in batch})
+        if len(device_ids) == 1:
+            # The heater recovers by itself: it reports again, and unacknowledged commands are resent.
+            logger.exception("Dropped %d events of device %s", len(batch), device_ids[0])
+            return []
+    first_half_ids = set(device_ids[: len(device_ids) // 2])
+    first_half = [event for event in batch if event.device_id in first_half_ids]
+    second_half = [event for event in batch if event.device_id not in first_half_ids]
+    return await _process_batch(first_half) + await _process_batch(second_half)
 
 
 @retry(

@@ -16,19 +16,21 @@ from tepore.clock import get_utc_now
 from tepore.commands.settlement import expire_commands
 from tepore.database import run_in_transaction, session_factory
 from tepore.devices.presence import expire_presence, mark_offline_unless_seen_since
-from tepore.error_handlers import BYTES_PER_MEGABYTE
 from tepore.errors import DATABASE_OUTAGE_ERRORS
 from tepore.realtime.app_namespace import AppNamespace
 from tepore.realtime.device_namespace import DeviceNamespace
 from tepore.realtime.heater_event_queue import HeaterEventQueue
 from tepore.realtime.publisher import Publisher
+from tepore.schemas import MAX_PAYLOAD_BYTES
 from tepore.settings import settings
+from tepore.warranties.decisions import publish_decisions
 
 logger = logging.getLogger(__name__)
 
 COMMAND_EXPIRY_INTERVAL_SECONDS = 0.5
 PRESENCE_EXPIRY_INTERVAL_SECONDS = 5
 TOKEN_CHECK_INTERVAL_SECONDS = 2
+WARRANTY_CHECK_INTERVAL_SECONDS = 2
 ALERT_CHECK_INTERVAL_SECONDS = 30
 # Heaters reconnect during this delay, so a server outage raises no "offline" alert.
 ALERT_CHECK_START_DELAY_SECONDS = 90
@@ -64,6 +66,7 @@ async def run_realtime(app: FastAPI) -> AsyncIterator[dict[str, ASGIApp]]:
         _repeat_job(lambda: run_in_transaction(expire_commands, get_utc_now()), COMMAND_EXPIRY_INTERVAL_SECONDS),
         _repeat_job(lambda: run_in_transaction(expire_presence, get_utc_now()), PRESENCE_EXPIRY_INTERVAL_SECONDS),
         _repeat_job(app_namespace.close_unauthorized_sockets, TOKEN_CHECK_INTERVAL_SECONDS),
+        _repeat_job(lambda: run_in_transaction(publish_decisions), WARRANTY_CHECK_INTERVAL_SECONDS),
         _repeat_job(
             lambda: run_in_transaction(check_alerts, get_utc_now()),
             ALERT_CHECK_INTERVAL_SECONDS,
@@ -95,7 +98,7 @@ def _create_socket_server(*namespaces: socketio.AsyncNamespace) -> socketio.Asyn
         transports=["websocket"],
         # Handle the events of one connection one at a time, in order.
         async_handlers=False,
-        max_http_buffer_size=BYTES_PER_MEGABYTE,
+        max_http_buffer_size=MAX_PAYLOAD_BYTES,
         # Sockets authenticate with a token and never with a cookie, so the origin grants nothing.
         cors_allowed_origins="*",
     )

@@ -41,21 +41,12 @@ def get_effective_schedule(session: Session, target: Target) -> schemas.Schedule
     return _build_response(schedules[target.id])
 
 
-def list_group_schedules(session: Session, installation: Installation) -> list[schemas.Schedule]:
-    return _build_own_responses(resolve_group_schedules(session, [installation.id]))
-
-
 def list_account_schedules(session: Session, owner_id: UUID) -> list[schemas.Schedule]:
     installation_ids = [installation.id for installation in list_owned_installations(session, owner_id)]
-    group_schedules = resolve_group_schedules(session, installation_ids)
-    return _build_own_responses(group_schedules | resolve_device_schedules(session, Device.owner_id == owner_id))
-
-
-def _build_own_responses(schedules_by_target_id: dict[UUID, EffectiveSchedule]) -> list[schemas.Schedule]:
+    schedules = resolve_group_schedules(session, installation_ids)
+    schedules |= resolve_device_schedules(session, Device.owner_id == owner_id)
     return [
-        _build_response(schedule)
-        for target_id, schedule in schedules_by_target_id.items()
-        if schedule.source.target_id == target_id
+        _build_response(schedule) for target_id, schedule in schedules.items() if schedule.source.target_id == target_id
     ]
 
 

@@ -1,12 +1,10 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
+from tepore.accounts.locking import LockedOwnerId
 from tepore.auth.dependencies import CurrentUser
-from tepore.commands.locking import LockedOwnerId
 from tepore.database import DatabaseSession
-from tepore.installations.queries import get_owned_installation
 from tepore.schedules import queries, service
 from tepore.schedules.schemas import Schedule, ScheduleUpdate
 from tepore.targets import TargetType
@@ -15,14 +13,8 @@ router = APIRouter(prefix="/schedules", tags=["schedules"])
 
 
 @router.get("")
-def list_schedules(
-    user: CurrentUser,
-    session: DatabaseSession,
-    installation_id: Annotated[UUID | None, Query(alias="installationId")] = None,
-) -> list[Schedule]:
-    """List the own schedules of an installation and its zones, or of every target of the account, devices included."""
-    if installation_id:
-        return queries.list_group_schedules(session, get_owned_installation(session, user.id, installation_id))
+def list_schedules(user: CurrentUser, session: DatabaseSession) -> list[Schedule]:
+    """List the own schedules of the account's installations, zones and devices."""
     return queries.list_account_schedules(session, user.id)
 
 

@@ -32,17 +32,17 @@ def ingest_samples(session: Session, device_id: UUID, samples: Sequence[Reported
     if device is None:
         raise NotFoundError
 
-    accepted_samples = drop_implausible_samples(device, samples, now)
+    accepted_samples = _drop_implausible_samples(device, samples, now)
     if not accepted_samples:
         return
 
     series = lock_current_series(session, device)
-    insert_samples(session, series, accepted_samples)
+    _insert_samples(session, series, accepted_samples)
     time_zone = ZoneInfo(series.rollup_time_zone)
     recompute_days(session, series, {get_local_date(sample.period_start, time_zone) for sample in accepted_samples})
 
 
-def drop_implausible_samples(device: Device, samples: Sequence[ReportedSample], now: datetime) -> list[ReportedSample]:
+def _drop_implausible_samples(device: Device, samples: Sequence[ReportedSample], now: datetime) -> list[ReportedSample]:
     max_kwh = MAX_RATED_POWER_RATIO * device.rated_power_w * (SAMPLE_DURATION / HOUR) / WATTS_PER_KILOWATT
 
     def is_plausible(sample: ReportedSample) -> bool:
@@ -72,7 +72,7 @@ def lock_current_series(session: Session, device: Device) -> EnergySeries:
     return series
 
 
-def insert_samples(session: Session, series: EnergySeries, samples: Sequence[ReportedSample]) -> None:
+def _insert_samples(session: Session, series: EnergySeries, samples: Sequence[ReportedSample]) -> None:
     rows = [
         {
             "series_id": series.id,

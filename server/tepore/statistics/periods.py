@@ -44,7 +44,7 @@ class CalendarPeriod:
     def list_boundaries(self) -> list[datetime]:
         """List the UTC start of each bucket, followed by the end of the last one."""
         if self.unit is Period.DAY:
-            return list_hour_boundaries(self.start_date, self.time_zone)
+            return _list_hour_boundaries(self.start_date, self.time_zone)
         if self.unit is Period.YEAR:
             dates = [*(self.start_date.replace(month=month) for month in range(1, 13)), self.end_date]
         else:
@@ -88,7 +88,7 @@ def list_dates(first_date: date, last_date: date) -> list[date]:
     return [first_date + index * DAY for index in range((last_date - first_date).days + 1)]
 
 
-def list_hour_boundaries(local_date: date, time_zone: ZoneInfo) -> list[datetime]:
+def _list_hour_boundaries(local_date: date, time_zone: ZoneInfo) -> list[datetime]:
     start = get_day_start(local_date, time_zone)
     end = get_day_start(local_date + DAY, time_zone)
     hour_count = math.ceil((end - start) / HOUR)

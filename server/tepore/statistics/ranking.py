@@ -30,15 +30,15 @@ def rank_next_level(scope: Scope, series_totals: Mapping[int, Total]) -> list[Ra
         for zone in tree.list_children(scope.zone_id)
         for subtree_zone in tree.list_subtree(zone.id)
     }
-    return build_ranking(scope, series_totals, ranked_zones)
+    return _build_ranking(scope, series_totals, ranked_zones)
 
 
 def rank_all_levels(scope: Scope, series_totals: Mapping[int, Total]) -> list[RankingEntry]:
     """Rank every zone below the target by its own devices only, which compares rooms across floors."""
-    return build_ranking(scope, series_totals, {zone.id: zone for zone in scope.sub_zones})
+    return _build_ranking(scope, series_totals, {zone.id: zone for zone in scope.sub_zones})
 
 
-def build_ranking(
+def _build_ranking(
     scope: Scope, series_totals: Mapping[int, Total], ranked_zones: Mapping[UUID, Zone]
 ) -> list[RankingEntry]:
     """Count each series in exactly one entry. `ranked_zones` maps a zone id to the zone whose entry includes it."""

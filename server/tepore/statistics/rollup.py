@@ -48,19 +48,15 @@ def list_stale_series(session: Session) -> Sequence[tuple[int, str]]:
     return session.execute(statement).all()
 
 
-def rebuild_rollup(session: Session, series_id: int, time_zone_name: str) -> None:
-    series = session.get(EnergySeries, series_id, with_for_update=True)
-    if series is None:
-        return
-
-    series.rollup_time_zone = time_zone_name
-    time_zone = ZoneInfo(time_zone_name)
+def rebuild_rollup(session: Session, series: EnergySeries) -> None:
+    """Replace the whole rollup of the locked `series`."""
+    time_zone = ZoneInfo(series.rollup_time_zone)
     first_start, last_start = session.execute(
-        select(func.min(EnergySample.period_start), func.max(EnergySample.period_start)).filter_by(series_id=series_id)
+        select(func.min(EnergySample.period_start), func.max(EnergySample.period_start)).filter_by(series_id=series.id)
     ).one()
     if first_start is None:
         return
 
     local_dates = list_dates(get_local_date(first_start, time_zone), get_local_date(last_start, time_zone))
-    session.execute(delete(DailyEnergy).filter_by(series_id=series_id))
+    session.execute(delete(DailyEnergy).filter_by(series_id=series.id))
     recompute_days(session, series, set(local_dates))

@@ -13,7 +13,7 @@ MAX_SAMPLES_PER_REPORT = 672
 SupportedDate = Annotated[date, Field(ge=date(1970, 1, 1), le=date(2999, 12, 31))]
 
 
-class ReportedSample(ApiModel):
+class ReportedSample(ApiModel, extra="ignore"):
     """The energy and average temperature of the 15 minutes from `periodStart`."""
 
     period_start: AwareDatetime
@@ -21,8 +21,8 @@ class ReportedSample(ApiModel):
     avg_temp_c: float = Field(strict=True)
 
 
-class EnergyReport(SocketPayload):
-    """The `energy` event of a heater."""
+class EnergyReport(SocketPayload, extra="ignore"):
+    """`energy`, from a heater. Unknown fields are ignored, so newer firmware keeps working."""
 
     samples: list[ReportedSample] = Field(max_length=MAX_SAMPLES_PER_REPORT)
 

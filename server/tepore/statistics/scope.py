@@ -57,29 +57,29 @@ class Scope:
 def load_scope(session: Session, owner_id: UUID, target_type: TargetType, target_id: UUID) -> Scope:
     match target_type:
         case TargetType.INSTALLATION:
-            return load_installation_scope(session, get_owned_installation(session, owner_id, target_id))
+            return _load_installation_scope(session, get_owned_installation(session, owner_id, target_id))
         case TargetType.ZONE:
-            return load_zone_scope(session, get_owned_zone(session, owner_id, target_id))
+            return _load_zone_scope(session, get_owned_zone(session, owner_id, target_id))
         case TargetType.DEVICE:
-            return load_device_scope(session, get_owned_device(session, owner_id, target_id))
+            return _load_device_scope(session, get_owned_device(session, owner_id, target_id))
 
 
-def load_installation_scope(session: Session, installation: Installation) -> Scope:
-    series = list_series(session, EnergySeries.installation_id == installation.id)
+def _load_installation_scope(session: Session, installation: Installation) -> Scope:
+    series = _list_series(session, EnergySeries.installation_id == installation.id)
     zones = list_zones(session, installation.id)
     return Scope(TargetType.INSTALLATION, series, ZoneInfo(installation.time_zone), installation, sub_zones=zones)
 
 
-def load_zone_scope(session: Session, zone: Zone) -> Scope:
+def _load_zone_scope(session: Session, zone: Zone) -> Scope:
     installation = session.get_one(Installation, zone.installation_id)
     sub_zones = ZoneTree(list_zones(session, installation.id)).list_descendants(zone.id)
-    series = list_series(session, EnergySeries.zone_id.in_([zone.id, *(sub_zone.id for sub_zone in sub_zones)]))
+    series = _list_series(session, EnergySeries.zone_id.in_([zone.id, *(sub_zone.id for sub_zone in sub_zones)]))
     return Scope(TargetType.ZONE, series, ZoneInfo(installation.time_zone), installation, zone.id, sub_zones)
 
 
-def load_device_scope(session: Session, device: Device) -> Scope:
+def _load_device_scope(session: Session, device: Device) -> Scope:
     installation = session.get(Installation, device.installation_id) if device.installation_id else None
-    series = list_series(session, EnergySeries.device_id == device.id)
+    series = _list_series(session, EnergySeries.device_id == device.id)
     return Scope(TargetType.DEVICE, series, ZoneInfo(get_device_time_zone(session, device)), installation)
 
 
@@ -91,7 +91,7 @@ def get_device_time_zone(session: Session, device: Device) -> str:
     return session.scalar(statement) or "UTC"
 
 
-def list_series(session: Session, condition: ColumnElement[bool]) -> list[SeriesSummary]:
+def _list_series(session: Session, condition: ColumnElement[bool]) -> list[SeriesSummary]:
     statement = (
         select(EnergySeries.id, EnergySeries.rollup_time_zone, EnergySeries.zone_id, Device.id, Device.name)
         .outerjoin_from(EnergySeries, Device)

@@ -51,7 +51,7 @@ SumRow = tuple[str, int, int, int, int]
 def select_sample_rows(series_ids: Sequence[int], boundaries: Sequence[datetime]) -> Subquery:
     """Select the samples within the ascending UTC `boundaries`, each with its bucket index."""
     # INTERVAL(value, a, b, ...) is MySQL's binary search: the count of arguments <= value.
-    bucket_index = func.interval(func.to_seconds(EnergySample.period_start), *map(func.to_seconds, boundaries[1:]))
+    bucket_index = func.interval(func.to_seconds(EnergySample.period_start), *map(func.to_seconds, boundaries)) - 1
     return (
         select(
             EnergySample.series_id,
@@ -71,7 +71,7 @@ def select_sample_rows(series_ids: Sequence[int], boundaries: Sequence[datetime]
 
 def select_daily_rows(series_ids: Sequence[int], boundaries: Sequence[date]) -> Subquery:
     """Select the same columns as `select_sample_rows` from the rollup, between local dates."""
-    bucket_index = func.interval(func.to_days(DailyEnergy.local_date), *map(func.to_days, boundaries[1:]))
+    bucket_index = func.interval(func.to_days(DailyEnergy.local_date), *map(func.to_days, boundaries)) - 1
     return (
         select(
             DailyEnergy.series_id,
@@ -90,16 +90,16 @@ def select_daily_rows(series_ids: Sequence[int], boundaries: Sequence[date]) -> 
 
 
 def sum_by_bucket(session: Session, rows: Subquery) -> Totals:
-    return index_totals(session.execute(select_sums(rows, "bucket_index")).all(), "bucket_index")
+    return _index_totals(session.execute(_select_sums(rows, "bucket_index")).all(), "bucket_index")
 
 
 def sum_by_bucket_and_series(session: Session, rows: Subquery) -> tuple[Totals, Totals]:
     """Sum `rows` both ways in one statement, whose single snapshot makes both add up to the same total."""
-    sums = session.execute(union_all(select_sums(rows, "bucket_index"), select_sums(rows, "series_id"))).all()
-    return index_totals(sums, "bucket_index"), index_totals(sums, "series_id")
+    sums = session.execute(union_all(_select_sums(rows, "bucket_index"), _select_sums(rows, "series_id"))).all()
+    return _index_totals(sums, "bucket_index"), _index_totals(sums, "series_id")
 
 
-def select_sums(rows: Subquery, group_by: GroupColumn) -> Select[*SumRow]:
+def _select_sums(rows: Subquery, group_by: GroupColumn) -> Select[*SumRow]:
     return select(
         literal(group_by),
         rows.c[group_by],
@@ -109,7 +109,7 @@ def select_sums(rows: Subquery, group_by: GroupColumn) -> Select[*SumRow]:
     ).group_by(rows.c[group_by])
 
 
-def index_totals(sums: Sequence[SumRow], group_by: GroupColumn) -> Totals:
+def _index_totals(sums: Sequence[SumRow], group_by: GroupColumn) -> Totals:
     """Index the sums of one grouping by their key. A missing key yields an empty total."""
     return defaultdict(
         Total, {key: Total(*map(int, values)) for column_name, key, *values in sums if column_name == group_by}

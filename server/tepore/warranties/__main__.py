@@ -8,14 +8,14 @@ from sqlalchemy.orm import Session
 
 from tepore.accounts.models import User
 from tepore.database import begin_transaction
-from tepore.warranties import service
+from tepore.warranties import decisions
 from tepore.warranties.invoices import get_invoice_path
 from tepore.warranties.models import MAX_REJECTION_REASON_LENGTH, Warranty, WarrantyStatus
 
 
 @click.group()
 def cli() -> None:
-    """Review warranty registrations. The owner is told of each decision by mail."""
+    """Review warranty registrations. The owner is told of each decision in the app and by mail."""
 
 
 @cli.command("list")
@@ -38,7 +38,7 @@ def accept_warranty(warranty_id: UUID) -> None:
     """Accept a pending warranty."""
     with begin_transaction() as session:
         warranty = _get_pending_warranty(session, warranty_id)
-        service.accept_warranty(session, warranty)
+        decisions.accept_warranty(session, warranty)
     click.echo(f"Accepted {warranty.serial}")
 
 
@@ -51,7 +51,7 @@ def reject_warranty(warranty_id: UUID, reason: str) -> None:
         raise click.BadParameter(f"expected 1 to {MAX_REJECTION_REASON_LENGTH} characters", param_hint="--reason")
     with begin_transaction() as session:
         warranty = _get_pending_warranty(session, warranty_id)
-        service.reject_warranty(session, warranty, reason)
+        decisions.reject_warranty(session, warranty, reason)
     click.echo(f"Rejected {warranty.serial}")
 
 

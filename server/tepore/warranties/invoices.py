@@ -6,8 +6,8 @@ from uuid import UUID
 
 import filetype
 
-from tepore.error_handlers import BYTES_PER_MEGABYTE
 from tepore.errors import PayloadTooLargeError
+from tepore.schemas import BYTES_PER_MEGABYTE
 from tepore.settings import settings
 from tepore.warranties.errors import InvoiceTypeUnsupportedError
 from tepore.warranties.models import Warranty
@@ -22,7 +22,8 @@ def validate_invoice(content: bytes) -> str:
     """Return the content type, detected from `content` because a client can declare any name and type."""
     if len(content) > MAX_INVOICE_BYTES:
         raise PayloadTooLargeError(max_megabytes=MAX_INVOICE_MEGABYTES)
-    content_type: str | None = filetype.guess_mime(content)
+    # filetype does not know "heix", the brand of 10-bit HEIC.
+    content_type: str | None = "image/heic" if content[4:12] == b"ftypheix" else filetype.guess_mime(content)
     if content_type not in EXTENSIONS_BY_CONTENT_TYPE:
         raise InvoiceTypeUnsupportedError
     return content_type

@@ -1,14 +1,13 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
-from uuid import UUID
 
-from sqlalchemy import String, UniqueConstraint, func, select
-from sqlalchemy.orm import Mapped, column_property, mapped_column
+from sqlalchemy import String, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
 
 from tepore.accounts.models import UserForeignKey
 from tepore.clock import get_utc_now
 from tepore.database import Base, UuidPrimaryKey
-from tepore.devices.models import MAX_SERIAL_LENGTH, Device
+from tepore.devices.models import MAX_SERIAL_LENGTH
 
 MAX_SELLER_LENGTH = 80
 MAX_REJECTION_REASON_LENGTH = 500
@@ -25,7 +24,7 @@ class Warranty(Base):
     __table_args__ = (UniqueConstraint("owner_id", "serial"),)
 
     id: Mapped[UuidPrimaryKey]
-    owner_id: Mapped[UserForeignKey] = mapped_column()
+    owner_id: Mapped[UserForeignKey]
     serial: Mapped[str] = mapped_column(String(MAX_SERIAL_LENGTH))
     purchase_date: Mapped[date]
     seller: Mapped[str] = mapped_column(String(MAX_SELLER_LENGTH))
@@ -34,16 +33,4 @@ class Warranty(Base):
     rejection_reason: Mapped[str | None] = mapped_column(String(MAX_REJECTION_REASON_LENGTH))
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
     decided_at: Mapped[datetime | None]
-
-    # Looked up by serial, because the product may be paired or removed after the warranty is registered.
-    device_id: Mapped[UUID | None] = column_property(
-        select(Device.id)
-        .where(Device.owner_id == owner_id, func.upper(Device.serial) == serial)
-        .limit(1)
-        .correlate_except(Device)
-        .scalar_subquery()
-    )
-
-    @property
-    def invoice_uri(self) -> str | None:
-        return f"/warranties/{self.id}/invoice" if self.invoice_content_type else None
+    has_unpublished_decision: Mapped[bool] = mapped_column(default=False, index=True)

@@ -4,11 +4,11 @@ from uuid import UUID
 from fastapi import APIRouter, Form
 from fastapi.responses import FileResponse
 
+from tepore.accounts.locking import LockedOwnerId
 from tepore.auth.dependencies import CurrentUser
-from tepore.commands.locking import LockedOwnerId
 from tepore.database import DatabaseSession
 from tepore.errors import NotFoundError
-from tepore.warranties import service
+from tepore.warranties import queries, service
 from tepore.warranties.invoices import EXTENSIONS_BY_CONTENT_TYPE, MAX_INVOICE_BYTES, get_invoice_path
 from tepore.warranties.schemas import Warranty, WarrantyCreate
 
@@ -20,7 +20,7 @@ router = APIRouter(prefix="/warranties", tags=["warranties"])
 @router.get("")
 def list_warranties(user: CurrentUser, session: DatabaseSession) -> list[Warranty]:
     """List the account's warranties, newest first."""
-    return [Warranty.model_validate(warranty) for warranty in service.list_warranties(session, user.id)]
+    return queries.list_warranty_responses(session, user.id)
 
 
 @router.post("", status_code=201, max_body_size=MAX_INVOICE_BYTES + MULTIPART_OVERHEAD_BYTES)
@@ -30,12 +30,12 @@ def create_warranty(
     session: DatabaseSession,
 ) -> Warranty:
     """Register a warranty, which stays pending until an operator decides. It replaces a rejected one."""
-    return Warranty.model_validate(service.create_warranty(session, owner_id, request))
+    return queries.get_warranty_response(session, service.create_warranty(session, owner_id, request))
 
 
 @router.get("/{warranty_id}")
 def get_warranty(warranty_id: UUID, user: CurrentUser, session: DatabaseSession) -> Warranty:
-    return Warranty.model_validate(service.get_owned_warranty(session, user.id, warranty_id))
+    return queries.get_warranty_response(session, queries.get_owned_warranty(session, user.id, warranty_id))
 
 
 @router.get(
@@ -43,7 +43,7 @@ def get_warranty(warranty_id: UUID, user: CurrentUser, session: DatabaseSession)
     responses={200: {"content": {content_type: {} for content_type in EXTENSIONS_BY_CONTENT_TYPE}}},
 )
 def download_invoice(warranty_id: UUID, user: CurrentUser, session: DatabaseSession) -> FileResponse:
-    warranty = service.get_owned_warranty(session, user.id, warranty_id)
+    warranty = queries.get_owned_warranty(session, user.id, warranty_id)
     path = get_invoice_path(warranty)
     if path is None:
         raise NotFoundError

@@ -20,6 +20,7 @@ class ZoneBatchCreate(ApiModel):
 
 
 class ZoneUpdate(ApiModel):
+    installation_id: UUID = Field(default=OMITTED, description="Cannot be changed.")
     name: Name = OMITTED
     parent_zone_id: UUID | None = OMITTED
 

@@ -12,6 +12,7 @@ from tepore.installations.queries import get_owned_installation
 from tepore.names import fold_name
 from tepore.realtime.events import Resource, publish_resource_changed
 from tepore.schedules.delivery import redeliver_schedules
+from tepore.schemas import OMITTED
 from tepore.zones.errors import (
     ZoneCycleError,
     ZoneHasSubZonesError,
@@ -59,6 +60,8 @@ def create_zones(
 
 
 def update_zone(session: Session, owner_id: UUID, zone: Zone, changes: ZoneUpdate) -> None:
+    if changes.installation_id not in (OMITTED, zone.installation_id):
+        raise NotFoundError
     zones = list_zones(session, zone.installation_id)
     if "name" in changes.model_fields_set:
         _validate_unique_names([changes.name], [other_zone for other_zone in zones if other_zone is not zone])

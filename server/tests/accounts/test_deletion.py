@@ -18,10 +18,6 @@ AUTHORIZATION = AuthorizationRequest(
 )
 
 
-def delete_account(account, password):
-    return account.client.request("DELETE", "/account", json={"password": password})
-
-
 def dump_application_tables():
     return {name: rows for name, rows in dump_database().items() if name in metadata.tables}
 
@@ -54,7 +50,7 @@ def test_deletion_leaves_only_rows_of_other_accounts(account, create_account, fi
     deleted_account = create_account()
     fill_every_table(deleted_account)
 
-    delete_account(deleted_account, deleted_account.password)
+    deleted_account.request_deletion()
     deliver_mails()
 
     assert dump_application_tables() == expected_tables
@@ -63,7 +59,7 @@ def test_deletion_leaves_only_rows_of_other_accounts(account, create_account, fi
 def test_broker_holds_nothing_of_deleted_account(account, fill_every_table):
     ids = fill_every_table(account)
 
-    delete_account(account, account.password)
+    account.request_deletion()
 
     messages = drain_broker_messages()
     assert len(messages) == 3
@@ -75,20 +71,20 @@ def test_deletion_leaves_only_files_of_other_accounts(account, other_account, su
     expected_paths = list(invoice_directory.rglob("*"))
     submit_warranty(b"%PDF-1.7", owner=account)
 
-    delete_account(account, account.password)
+    account.request_deletion()
 
     assert list(invoice_directory.rglob("*")) == expected_paths
 
 
 def test_deletion_requires_password(account):
-    response = delete_account(account, "wrong password")
+    response = account.request_deletion(password="wrong password")
 
     assert (response.status_code, response.json()["code"]) == (403, "incorrect_password")
     assert account.client.get("/account").status_code == 200
 
 
 def test_deletion_signs_out_every_phone(account, second_login):
-    delete_account(account, account.password)
+    account.request_deletion()
 
     assert second_login.client.get("/account").status_code == 401
 
@@ -96,7 +92,7 @@ def test_deletion_signs_out_every_phone(account, second_login):
 def test_deletion_is_confirmed_by_mail(create_account, deliver_mails):
     account = create_account(locale="es")
 
-    delete_account(account, account.password)
+    account.request_deletion()
 
     [mail] = deliver_mails()
     assert (mail["To"], mail["Subject"]) == (account.email, "Tu cuenta de Tepore se ha eliminado")

@@ -22,7 +22,7 @@ def test_update_changes_only_named_fields(create_account):
     assert get_preferences(account) == ("it", "F", False)
 
 
-@pytest.mark.parametrize("changes", [{"locale": "xx"}, {"unit": "K"}, {"email": "other@example.com"}])
+@pytest.mark.parametrize("changes", [{"locale": "xx"}, {"unit": "K"}, {"unit": None}, {"email": "other@example.com"}])
 def test_invalid_update_changes_nothing(account, changes):
     response = account.client.patch("/account", json={"notificationsEnabled": False, **changes})
 

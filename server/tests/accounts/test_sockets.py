@@ -18,16 +18,15 @@ def test_logout_closes_only_its_own_socket(client, app_socket, second_login, con
 
 def test_password_change_closes_sockets_of_other_phones(account, app_socket, second_login, connect_app):
     second_socket = connect_app(second_login)
-    body = {"currentPassword": account.password, "newPassword": "a new password"}
 
-    account.client.post("/auth/change-password", json=body)
+    account.change_password()
 
     assert wait_until(lambda: not second_socket.is_connected)
     assert app_socket.is_connected
 
 
 def test_deletion_closes_app_and_heater_sockets(account, app_socket, heater):
-    account.client.request("DELETE", "/account", json={"password": account.password})
+    account.request_deletion()
 
     assert wait_until(lambda: not app_socket.is_connected)
     assert wait_until(lambda: not heater.is_connected)

@@ -28,10 +28,10 @@ def set_state():
 def run_checks(deliver_mails):
     """Check for alerts at each of `minutes`, and return the subjects of all mails so far."""
 
-    def check_at(*minutes):
+    def check_alerts_at(*minutes):
         for minute in minutes:
             with begin_transaction() as session:
                 check_alerts(session, START + timedelta(minutes=minute))
         return [mail["Subject"] for mail in deliver_mails()]
 
-    return check_at
+    return check_alerts_at

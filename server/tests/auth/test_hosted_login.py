@@ -103,7 +103,6 @@ def test_code_is_bound_to_its_request(exchange_code, fields):
 
 
 def test_password_change_revokes_code(account, exchange_code):
-    body = {"currentPassword": account.password, "newPassword": "a new password"}
-    account.client.post("/auth/change-password", json=body)
+    account.change_password()
 
     assert exchange_code().json()["code"] == "invalid_authorization_code"

@@ -2,14 +2,10 @@ import re
 
 import pytest
 
+from tepore.auth.passwords import verify_password
 from tests.support.database_dump import dump_database
 
 NEW_PASSWORD = "a new password"
-
-
-def change_password(account, current_password):
-    body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
-    return account.client.post("/auth/change-password", json=body)
 
 
 @pytest.fixture
@@ -20,21 +16,31 @@ def reset_url(client, account, deliver_mails):
 
 
 def test_change_replaces_password(account, log_in):
-    change_password(account, account.password)
+    account.change_password(newPassword=NEW_PASSWORD)
 
     assert log_in(account.email, account.password).status_code == 401
     assert log_in(account.email, NEW_PASSWORD).status_code == 200
 
 
 def test_change_signs_out_only_other_phones(account, second_login):
-    change_password(account, account.password)
+    account.change_password()
 
     assert account.client.get("/account").status_code == 200
     assert second_login.client.get("/account").status_code == 401
 
 
+def test_login_that_overlaps_change_is_refused(account, log_in, monkeypatch):
+    def verify_during_change(password, password_hash):
+        account.change_password()
+        return verify_password(password, password_hash)
+
+    monkeypatch.setattr("tepore.auth.service.verify_password", verify_during_change)
+
+    assert log_in(account.email, account.password).status_code == 401
+
+
 def test_change_requires_current_password(account, log_in):
-    response = change_password(account, "wrong password")
+    response = account.change_password(currentPassword="wrong password")
 
     assert (response.status_code, response.json()["code"]) == (403, "incorrect_password")
     assert log_in(account.email, account.password).status_code == 200

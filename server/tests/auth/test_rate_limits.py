@@ -1,3 +1,5 @@
+import socket
+
 import pytest
 from fastapi.testclient import TestClient
 from limits.storage import storage_from_string
@@ -12,6 +14,14 @@ def blocked_account(account, log_in):
     for _ in range(20):
         log_in(account.email, "wrong password")
     return account
+
+
+@pytest.fixture
+def unreachable_redis_url():
+    """The URL of a port that this test holds without listening, so connections are refused."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield f"redis://127.0.0.1:{bound_socket.getsockname()[1]}"
 
 
 @pytest.mark.parametrize("path", ["/auth/signup", "/auth/login", "/auth/forgot-password", "/auth/recover"])
@@ -46,9 +56,7 @@ def test_block_does_not_apply_to_another_address(blocked_account):
 
 
 def test_block_applies_to_deletion_password(blocked_account):
-    response = blocked_account.client.request("DELETE", "/account", json={"password": blocked_account.password})
-
-    assert response.json()["code"] == "rate_limited"
+    assert blocked_account.request_deletion().json()["code"] == "rate_limited"
 
 
 @pytest.mark.parametrize("email", ["known@example.com", "unknown@example.com"])

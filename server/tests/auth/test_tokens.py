@@ -36,7 +36,7 @@ def test_access_token_is_not_a_refresh_token(account, refresh_tokens):
     assert refresh_tokens(account.access_token).status_code == 401
 
 
-def test_refresh_after_a_summer_returns_new_tokens(account, advance_clock, refresh_tokens, get_account):
+def test_refresh_after_200_days_returns_new_tokens(account, advance_clock, refresh_tokens, get_account):
     advance_clock(days=200)
 
     tokens = refresh_tokens(account.refresh_token).json()

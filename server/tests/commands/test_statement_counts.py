@@ -6,7 +6,7 @@ import pytest
 
 from tepore.clock import get_utc_now
 from tepore.commands.schemas import AppCommand
-from tepore.commands.service import execute_command
+from tepore.commands.service import process_command
 from tepore.database import begin_transaction
 
 
@@ -14,7 +14,7 @@ from tepore.database import begin_transaction
 def operations(account, installation, zone):
     def send_command(**payload):
         with begin_transaction() as session:
-            execute_command(session, UUID(account.id), AppCommand.model_validate(payload), get_utc_now())
+            process_command(session, UUID(account.id), AppCommand.model_validate(payload), get_utc_now())
 
     return {
         "zone command": lambda: send_command(zoneId=zone["id"], set={"setpointC": 26, "hotelMode": True}),

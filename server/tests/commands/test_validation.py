@@ -1,5 +1,6 @@
 import math
-from uuid import uuid4
+
+import pytest
 
 INVALID_VALUES = [
     {},
@@ -49,8 +50,9 @@ def test_command_requires_exactly_one_target(app_socket, installation, zone):
     assert [ack["error"]["code"] for ack in acks] == ["validation_failed"] * 2
 
 
-def test_unknown_target_is_not_found(app_socket):
-    targets = [{field: str(uuid4())} for field in ("deviceId", "zoneId", "installationId")]
+@pytest.mark.parametrize("target_id", ["abc", "00000000-0000-4000-8000-000000000000"])
+def test_unknown_target_is_not_found(app_socket, target_id):
+    targets = [{field: target_id} for field in ("deviceId", "zoneId", "installationId")]
 
     acks = [app_socket.send_command({"mode": "eco"}, **target) for target in targets]
 

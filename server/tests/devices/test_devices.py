@@ -76,6 +76,18 @@ def test_device_takes_settings_of_installation_that_it_enters(
     assert (device["zoneId"], device["mode"]) == (None, "auto")
 
 
+def test_move_tells_phones_to_refetch_both_installations(
+    account, installation, create_installation, register_device, patch_device, connect_app
+):
+    device, office = register_device(), create_installation()
+    app_socket = connect_app(account)
+
+    patch_device(device["id"], installationId=office["id"])
+
+    assert app_socket.wait_for_event("resource_changed", resource="devices", installationId=installation["id"])
+    assert app_socket.wait_for_event("resource_changed", resource="devices", installationId=office["id"])
+
+
 def test_zone_outside_named_installation_is_not_found(zone, create_installation, register_device, patch_device):
     error = patch_device(register_device()["id"], zoneId=zone["id"], installationId=create_installation()["id"])
 
@@ -105,6 +117,20 @@ def test_report_updates_readings(app_socket, heater, get_device):
 
     assert readings.items() <= app_socket.wait_for_event("state", tempC=6.4).items()
     assert get_device(heater.id)["currentTempC"] == 6.4
+
+
+def test_report_without_heating_state_derives_it_from_power(app_socket, heater):
+    heater.report_state(tempC=18, powerW=1000)
+    assert app_socket.wait_for_event("state", tempC=18)["heatingState"] == "heating"
+
+    heater.report_state(tempC=21, powerW=0)
+    assert app_socket.wait_for_event("state", tempC=21)["heatingState"] == "idle"
+
+
+def test_report_may_write_brightness_as_float(app_socket, heater):
+    heater.report_state(tempC=18, brightnessPct=40.0)
+
+    assert app_socket.wait_for_event("state", tempC=18)["brightnessPct"] == 40
 
 
 def test_report_cannot_give_radiator_a_floor_probe(app_socket, heater):

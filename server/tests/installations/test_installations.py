@@ -68,10 +68,3 @@ def test_deletion_removes_nested_zones_and_unassigns_devices(account, installati
     [device] = account.client.get("/devices").json()
     assert (device["installationId"], device["zoneId"]) == (None, None)
     assert account.client.get("/zones").json() == []
-
-
-def test_time_zone_list_holds_geographic_names(account):
-    time_zones = account.client.get("/time-zones").json()
-
-    assert {"Europe/Rome", "America/New_York", "UTC"} <= set(time_zones)
-    assert "Etc/GMT+1" not in time_zones

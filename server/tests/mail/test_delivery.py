@@ -56,8 +56,21 @@ def test_refused_mail_is_retried(account, request_reset, smtp_sink, deliver_mail
     assert [mail["To"] for mail in deliver_mails()] == [account.email]
 
 
+@pytest.mark.parametrize(("refusal", "expected_mail_count"), [("450 Greylisted", 1), ("550 No such user", 0)])
+def test_only_temporary_recipient_refusal_is_retried(
+    account, request_reset, smtp_sink, deliver_mails, refusal, expected_mail_count
+):
+    smtp_sink.recipient_refusal = refusal
+    request_reset(account)
+    deliver_mails()
+
+    smtp_sink.recipient_refusal = None
+
+    assert len(deliver_mails()) == expected_mail_count
+
+
 def test_broker_outage_does_not_fail_request(account, broker_outage):
-    assert account.client.request("DELETE", "/account", json={"password": account.password}).status_code == 204
+    assert account.request_deletion().status_code == 204
 
 
 def test_mail_is_delivered_after_broker_outage(account, request_reset, broker_outage, run_requeue_task, smtp_sink):

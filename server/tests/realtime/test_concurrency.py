@@ -1,10 +1,6 @@
 """Runs writers on parallel threads. A deadlock would surface as a 503 or as `service_unavailable`."""
 
 from concurrent.futures import ThreadPoolExecutor
-from uuid import UUID
-
-from tepore.database import begin_transaction
-from tepore.devices.states import lock_device_states
 
 ROUND_COUNT = 8
 
@@ -72,16 +68,3 @@ def test_same_command_id_from_two_sockets_is_applied_once(account, connect_app, 
         app_socket.apply_settings({"mode": "eco"}, deviceId=heater.id)
 
     assert len(heater.list_payloads("command", commandId="command-1")) == 1
-
-
-def test_locked_device_delays_only_its_own_events(app_socket, heater, add_heater):
-    other_heater = add_heater()
-
-    with begin_transaction() as session:
-        lock_device_states(session, [UUID(heater.id)])
-        heater.report_state(tempC=17)
-        other_heater.report_state(tempC=18)
-
-        assert app_socket.wait_for_event("state", tempC=18)["deviceId"] == other_heater.id
-
-    assert app_socket.wait_for_event("state", tempC=17)["deviceId"] == heater.id

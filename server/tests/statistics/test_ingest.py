@@ -10,6 +10,14 @@ def test_energy_event_is_acknowledged_after_the_commit(heater, get_statistics):
     assert get_statistics("device", {"id": heater.id}, "week", "2025-01-06")["totalKWh"] == 168
 
 
+def test_energy_event_ignores_unknown_fields(heater, get_statistics):
+    [sample] = build_samples("2025-01-06T07:00Z")
+
+    heater.call("energy", {"samples": [sample | {"deviceId": heater.id}], "fieldOfNewerFirmware": 1})
+
+    assert get_statistics("device", {"id": heater.id}, "week", "2025-01-06")["totalKWh"] == 0.25
+
+
 def test_energy_event_refuses_more_than_672_samples(heater):
     response = heater.call("energy", {"samples": build_samples("2025-01-06T00:00Z", sample_count=673)})
 

@@ -38,6 +38,12 @@ def test_period_is_the_calendar_period_of_the_date(
     assert (buckets[0]["periodStart"], len(buckets)) == (expected_start, expected_bucket_count)
 
 
+def test_date_that_a_time_zone_skipped_has_no_buckets(create_installation, get_statistics):
+    installation = create_installation(timeZone="Pacific/Apia")
+
+    assert get_statistics("installation", installation, "day", "2011-12-30")["buckets"] == []
+
+
 def test_date_defaults_to_today_in_the_installation_time_zone(installation, get_statistics):
     statistics = get_statistics("installation", installation, "day", now=datetime.fromisoformat("2027-01-13T23:30Z"))
 

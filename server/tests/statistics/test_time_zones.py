@@ -7,7 +7,7 @@ from hypothesis import strategies as st
 from sqlalchemy import delete
 
 from tepore.database import begin_transaction
-from tepore.installations.time_zones import list_time_zones
+from tepore.installations.time_zones import read_country_codes
 from tepore.statistics.models import EnergySample
 from tepore.statistics.tasks import rebuild_stale_rollups
 from tests.support.samples import build_samples
@@ -16,7 +16,7 @@ PERIOD_KEY_FORMATS = {"day": "%Y-%m-%d", "week": "%G-%V", "month": "%Y-%m", "yea
 SLOT_OFFSETS = range(-2 * 96, 2 * 96)
 EVERY_SLOT = dict.fromkeys(SLOT_OFFSETS, 250)
 
-time_zones = st.sampled_from(list_time_zones())
+time_zones = st.sampled_from(sorted(read_country_codes()))
 dates = st.dates(date(2020, 1, 1), date(2027, 1, 1))
 first_dates = dates.flatmap(lambda value: st.sampled_from([value.replace(day=1), value.replace(month=1, day=1)]))
 watt_hours_by_slot_offset = st.dictionaries(st.sampled_from(SLOT_OFFSETS), st.integers(0, 375), min_size=40)
@@ -93,6 +93,15 @@ def test_totals_follow_a_new_time_zone_before_the_rebuild(moved_installation, ge
     buckets = get_statistics("installation", moved_installation, "week")["buckets"]
 
     assert [bucket["kWh"] for bucket in buckets[:2]] == [0.25, None]
+
+
+def test_scan_beyond_the_limit_is_refused_until_the_rebuild(account, moved_installation, monkeypatch):
+    monkeypatch.setattr("tepore.settings.settings.statistics_scan_limit", 0)
+    path = f"/stats?targetType=installation&targetId={moved_installation['id']}&period=year&date=2027-01-12"
+
+    assert account.client.get(path).json()["code"] == "statistics_rebuilding"
+    rebuild_stale_rollups()
+    assert account.client.get(path).json()["totalKWh"] == 0.25
 
 
 def test_rebuilt_rollup_includes_samples_that_arrived_while_it_was_stale(

@@ -3,7 +3,10 @@ from uuid import uuid4
 import pytest
 from click.testing import CliRunner
 
+from tepore.database import begin_transaction
 from tepore.warranties.__main__ import cli
+from tepore.warranties.decisions import publish_decisions
+from tests.support.waiting import wait_until
 
 
 def run_command(*arguments):
@@ -39,6 +42,26 @@ def test_rejection_reason_is_shown_and_mailed(account, warranty_id, deliver_mail
     warranty = account.client.get(f"/warranties/{warranty_id}").json()
     assert (warranty["status"], warranty["rejectionReason"]) == ("rejected", "The invoice is unreadable.")
     assert "The invoice is unreadable." in deliver_mails()[0].get_body("plain").get_content()
+
+
+@pytest.mark.parametrize("arguments", [["accept"], ["reject", "--reason", "Unreadable"]], ids=["accept", "reject"])
+def test_decision_tells_phones_to_refetch_warranties(warranty_id, app_socket, arguments):
+    run_command(*arguments, warranty_id)
+
+    assert app_socket.wait_for_event("resource_changed") == {"resource": "warranties", "installationId": None}
+
+
+def test_decision_is_published_once(account, warranty_id, app_socket):
+    run_command("accept", warranty_id)
+
+    for _ in range(2):
+        with begin_transaction() as session:
+            publish_decisions(session)
+    # Events are ordered, so this one follows every earlier one.
+    account.client.patch("/account", json={"unit": "F"})
+    app_socket.wait_for_event("resource_changed", resource="account")
+
+    assert len(wait_until(lambda: app_socket.list_payloads("resource_changed", resource="warranties"))) == 1
 
 
 def test_rejected_warranty_is_replaced_with_its_invoice(account, submit_warranty, warranty_id, invoice_directory):

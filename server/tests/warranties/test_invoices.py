@@ -20,6 +20,12 @@ def test_owner_downloads_same_bytes_with_detected_type(account, submit_warranty,
     assert response.headers["Content-Type"] == content_type
 
 
+def test_ten_bit_heic_is_accepted(submit_warranty):
+    warranty = submit_warranty(b"\x00\x00\x00\x18ftypheix\x00\x00\x00\x00mif1heix").json()
+
+    assert warranty["invoiceContentType"] == "image/heic"
+
+
 def test_invoice_is_stored_under_generated_name(account, submit_warranty, invoice_directory):
     warranty = submit_warranty(PDF, filename="../fattura.html").json()
 

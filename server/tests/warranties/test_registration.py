@@ -37,9 +37,15 @@ def test_serial_ignores_case_and_spaces(submit_warranty):
     assert submit_warranty(serial=" tp-12 34\u00a0").json()["serial"] == "TP-1234"
 
 
-@pytest.mark.parametrize("serial", ["  ", "TP1", "X" * 41, "https://example.com/a?b"])
+@pytest.mark.parametrize("serial", ["  ", "X" * 41, "https://example.com/a?b"])
 def test_malformed_serial_is_refused(submit_warranty, serial):
     assert submit_warranty(serial=serial).json()["code"] == "serial_invalid"
+
+
+def test_short_serial_of_paired_device_is_accepted(register_device, submit_warranty):
+    device = register_device(serial="A1")
+
+    assert submit_warranty(serial="A1").json()["deviceId"] == device["id"]
 
 
 def test_duplicate_serial_is_refused(submit_warranty):

@@ -36,6 +36,12 @@ def test_zones_are_listed_in_natural_order(account, post_zones):
     assert list_zone_names(account) == ["attic", "Room 2", "Room 10"]
 
 
+def test_order_ignores_accents(account, post_zones):
+    post_zones(["Extension", "Étage"])
+
+    assert list_zone_names(account) == ["Étage", "Extension"]
+
+
 def test_list_is_filtered_by_installation(account, installation, zone, create_installation, create_zone):
     create_zone("Living room", installation=create_installation())
 
@@ -85,6 +91,12 @@ def test_rename_to_name_of_other_zone_is_refused(account, zone, create_zone):
     create_zone("Kitchen")
 
     assert account.client.patch(f"/zones/{zone['id']}", json={"name": "kitchen"}).json()["code"] == "zone_name_taken"
+
+
+def test_update_may_repeat_the_installation_id(account, zone):
+    body = {"installationId": zone["installationId"], "parentZoneId": None, "name": "Lounge"}
+
+    assert account.client.patch(f"/zones/{zone['id']}", json=body).json() == zone | body
 
 
 def test_rename_may_change_only_case(account, zone):
