@@ -71,5 +71,6 @@ def _store_energy_report(session: Session, device: DeviceIdentity, report: Energ
 
 def _build_refusal(device: DeviceIdentity, exception: Exception) -> Payload:
     error = convert_exception(exception)
-    logger.warning("Refused an event from device %s: %s", device.id, error)
+    if isinstance(exception, ValidationError):
+        logger.warning("Refused an invalid event from device %s: %s", device.id, error)
     return {"ok": False, "error": error.to_response().model_dump()}
