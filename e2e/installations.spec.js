@@ -28,26 +28,30 @@ test("a new installation takes the phone's time zone and opens its Dashboard", a
   );
 });
 
-test('editing saves a time zone found by search', async ({ page, account, openApp }) => {
-  const installation = await account.createInstallation();
+test('editing saves a time zone found by its German name', async ({
+  page,
+  account,
+  installation,
+  openApp,
+}) => {
   await openApp(`/installation-form?installationId=${installation.id}`);
 
-  await page.getByRole('button', { name: 'Time zone, Europe/Rome' }).click();
-  await page.getByRole('searchbox').fill('são paulo');
-  await page.getByRole('radio', { name: 'Sao Paulo' }).click();
+  await page.getByRole('button', { name: 'Time zone, Rome, Italy' }).click();
+  await page.getByRole('searchbox').fill('Wien');
+  await page.getByRole('radio', { name: 'Vienna' }).click();
   await page.getByRole('button', { name: 'Save changes' }).click();
 
   await expect(page.getByRole('heading', { name: 'Installations' })).toBeVisible();
-  expect(await listInstallations(account)).toMatchObject([{ timeZone: 'America/Sao_Paulo' }]);
+  expect(await listInstallations(account)).toMatchObject([{ timeZone: 'Europe/Vienna' }]);
 });
 
 test('deleting an installation leaves its product unassigned', async ({
   page,
   account,
+  installation,
   addHeater,
   openApp,
 }) => {
-  const installation = await account.createInstallation();
   await addHeater({ installation });
   await openApp(`/installations/${installation.id}`);
 

@@ -4,6 +4,7 @@ import { createHeatingRoutes } from './routes/heating.js';
 import { createPairingRoutes } from './routes/pairings.js';
 import { createScheduleRoutes } from './routes/schedules.js';
 import { createStatisticsRoutes } from './routes/statistics.js';
+import { createTimeZoneRoutes } from './routes/timeZones.js';
 import { createWarrantyRoutes } from './routes/warranties.js';
 
 /** Each takes the fake backend and returns its feature's route handlers. */
@@ -14,5 +15,6 @@ export const routeFactories = [
   createPairingRoutes,
   createScheduleRoutes,
   createStatisticsRoutes,
+  createTimeZoneRoutes,
   createWarrantyRoutes,
 ];

@@ -1,15 +1,11 @@
-import { captureDialog, captureScreen } from '../support/capture.js';
+import { captureDialog, captureScreen, clickByRole } from '../support/capture.js';
 
 const getEditPath = ({ home }) => `/installation-form?installationId=${home.id}`;
-
-const pressButton =
-  (key) =>
-  ({ page, t }) =>
-    page.getByRole('button', { name: t(key) }).click();
 
 captureScreen('installations', { path: '/', empty: async () => '/' });
 
 captureDialog('installations-unassigned', {
+  sizes: ['small-de'],
   setUp: async ({ account, addHeater }) => {
     const installation = await account.createInstallation();
     await addHeater({ installation });
@@ -19,11 +15,16 @@ captureDialog('installations-unassigned', {
   },
 });
 
-captureScreen('installation-create', { path: '/installation-form', states: [] });
+captureScreen('installation-create', {
+  sizes: ['phone'],
+  path: '/installation-form',
+  states: [],
+});
 
 captureScreen('installation-edit', { path: getEditPath, states: ['loading', 'failed'] });
 
 captureDialog('installation-invalid', {
+  sizes: ['phone', 'small-de'],
   path: '/installation-form',
   prepare: async ({ page, t }) => {
     await page.getByRole('textbox', { name: t('installationForm.price') }).fill('0,2,5');
@@ -32,16 +33,19 @@ captureDialog('installation-invalid', {
 });
 
 captureDialog('installation-time-zone', {
+  sizes: ['phone', 'small-de'],
   path: getEditPath,
-  prepare: pressButton('installationForm.timeZone'),
+  prepare: clickByRole('button', 'installationForm.timeZone'),
 });
 
 captureDialog('installation-currency', {
+  sizes: ['phone'],
   path: getEditPath,
-  prepare: pressButton('installationForm.currency'),
+  prepare: clickByRole('button', 'installationForm.currency'),
 });
 
 captureDialog('installation-delete', {
+  sizes: ['small-de'],
   path: getEditPath,
-  prepare: pressButton('installationForm.delete'),
+  prepare: clickByRole('button', 'installationForm.delete'),
 });

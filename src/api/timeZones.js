@@ -1,10 +1,6 @@
 import { apiClient } from './client.js';
 
-/**
- * Fetches the IANA time zone names that the server accepts.
- * @returns {Promise<string[]>}
- */
-export async function fetchTimeZones() {
-  const response = await apiClient.get('/time-zones');
-  return response.data;
+/** @returns {Promise<import('./schema').TimeZone[]>} With cities and countries in `locale`. */
+export async function fetchTimeZones(locale) {
+  return (await apiClient.get('/time-zones', { params: { locale } })).data;
 }

@@ -1,5 +1,4 @@
 export const MAX_PRICE_PER_KWH = 1_000_000;
-export const MAX_PRICE_DECIMALS = 4;
 
 /**
  * Parses a typed price. It may have a decimal comma or point, spaces and a currency symbol.

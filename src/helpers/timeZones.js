@@ -2,13 +2,9 @@ import { rawTimeZones } from '@vvo/tzdb';
 import memoize from 'lodash/memoize.js';
 import { IANAZone } from 'luxon';
 
-function findTimeZoneGroup(timeZone) {
-  return rawTimeZones.find(({ group }) => group.includes(timeZone));
-}
-
 /** Lists the aliases of `timeZone`, then the time zones with its offset and daylight saving time. */
 function listEquivalentTimeZones(timeZone) {
-  const ownGroup = findTimeZoneGroup(timeZone);
+  const ownGroup = rawTimeZones.find(({ group }) => group.includes(timeZone));
   if (!ownGroup) {
     return [];
   }
@@ -31,3 +27,13 @@ function listEquivalentTimeZones(timeZone) {
 export const getSupportedTimeZone = memoize((timeZone) =>
   [timeZone, ...listEquivalentTimeZones(timeZone)].find(IANAZone.isValidZone),
 );
+
+/** @returns {string[]} The English names of the largest cities in `timeZone`. */
+export function listMainCities(timeZone) {
+  return rawTimeZones.find(({ name }) => name === timeZone)?.mainCities ?? [];
+}
+
+/** @returns {string} "New York" for "America/New_York". */
+export function getTimeZoneCity(timeZone) {
+  return timeZone.split('/').at(-1).replaceAll('_', ' ');
+}

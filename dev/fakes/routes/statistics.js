@@ -19,6 +19,5 @@ export function buildStatistics(fields) {
 export function createStatisticsRoutes(backend) {
   return {
     'GET /stats': ({ query }) => buildStatistics({ ...backend.statistics, period: query.period }),
-    'GET /time-zones': () => ['America/New_York', 'Europe/London', 'Europe/Rome', 'UTC'],
   };
 }

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -90,11 +91,13 @@ function OptionRow({ option, isSelected, onSelect }) {
   );
 }
 
+/** `keywords` are searched but not shown. Labels that start with `searchText` come first. */
 function filterOptions(options, searchText) {
   const foldedSearchText = foldText(searchText);
-  return options.filter(({ label, description }) =>
-    foldText(`${label} ${description ?? ''}`).includes(foldedSearchText),
+  const matches = options.filter(({ label, description = '', keywords = '' }) =>
+    foldText(`${label} ${description} ${keywords}`).includes(foldedSearchText),
   );
+  return partition(matches, ({ label }) => foldText(label).startsWith(foldedSearchText)).flat();
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.jsx';
+import ConnectionBanner from '../../components/ConnectionBanner.jsx';
 import UnsavedChangesGuard from '../../components/dialogs/UnsavedChangesGuard.jsx';
 import FormError from '../../components/fields/FormError.jsx';
 import NameField from '../../components/fields/NameField.jsx';
@@ -16,7 +17,7 @@ import TimeZoneField from './TimeZoneField.jsx';
 import { useInstallationForm } from './useInstallationForm.js';
 
 /** Edits `installation`, or creates one when it is null. */
-export default function InstallationForm({ installation }) {
+export default function InstallationForm({ installation, focusedField }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showSuccess } = useToast();
@@ -56,10 +57,11 @@ export default function InstallationForm({ installation }) {
         </>
       }
     >
+      <ConnectionBanner hint={t('connection.saveHint')} />
       <InstallationTypeField control={control} />
       <NameField control={control} autoCapitalize="words" />
       <TimeZoneField control={control} />
-      <PriceFields control={control} />
+      <PriceFields control={control} autoFocus={focusedField === 'price'} />
       {!isNew && <DeleteInstallationRow name={installation.name} mutation={deleteMutation} />}
       <UnsavedChangesGuard hasChanges={isDirty && !savedId && !isDeleted} />
     </Screen>

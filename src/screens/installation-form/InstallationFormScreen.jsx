@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
 import { useInstallation } from '../../hooks/useInstallations.js';
-import { sizes } from '../../theme.js';
+import { sizes, spacing } from '../../theme.js';
 import InstallationForm from './InstallationForm.jsx';
 
 const TYPE_FIELD_HEIGHT = 136;
 
 export default function InstallationFormScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const installationId = route.params?.installationId;
+  const { installationId, focusedField } = route.params ?? {};
   const installationQuery = useInstallation(installationId);
 
   // The last loaded record is kept, so the form stays mounted while a deletion closes the screen.
@@ -22,13 +23,11 @@ export default function InstallationFormScreen({ navigation, route }) {
   }
 
   if (installation || !installationId) {
-    return <InstallationForm installation={installation} />;
+    return <InstallationForm installation={installation} focusedField={focusedField} />;
   }
   return (
     <Screen title={t('installationForm.editTitle')} onClose={() => navigation.goBack()}>
-      <QueryBoundary query={installationQuery} placeholder={<FormSkeleton />}>
-        {() => null}
-      </QueryBoundary>
+      <QueryBoundary query={installationQuery} placeholder={<FormSkeleton />} />
     </Screen>
   );
 }
@@ -36,9 +35,18 @@ export default function InstallationFormScreen({ navigation, route }) {
 function FormSkeleton() {
   return (
     <>
-      <Skeleton height={TYPE_FIELD_HEIGHT} />
+      <View style={styles.types}>
+        <Skeleton height={TYPE_FIELD_HEIGHT} style={styles.type} />
+        <Skeleton height={TYPE_FIELD_HEIGHT} style={styles.type} />
+      </View>
+      <Skeleton height={sizes.field} />
       <Skeleton height={sizes.field} />
       <Skeleton height={sizes.field} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  types: { flexDirection: 'row', gap: spacing.gap },
+  type: { flex: 1 },
+});

@@ -48,3 +48,36 @@ test('closing with a typed name asks first', async () => {
 
   expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });
+
+test('saving a new name keeps a price that another phone has set meanwhile', async () => {
+  const { backend } = await renderEditForm();
+  await screen.findByLabelText('Name');
+  backend.installations[0].pricePerKWh = 0.31;
+
+  await submitForm({ Name: 'Chalet' }, 'Save changes');
+
+  await screen.findByText('Installation saved');
+  expect(backend.installations[0]).toMatchObject({ name: 'Chalet', pricePerKWh: 0.31 });
+});
+
+describe('time zone', () => {
+  test.each([
+    ['wien', 'Vienna', 'Vienna, Austria'],
+    [' OSTERREICH', 'Vienna', 'Vienna, Austria'],
+    ['Milan', 'Rome', 'Rome, Italy'],
+  ])('searching for "%s" finds %s', async (searchText, city, expectedValue) => {
+    await renderEditForm({ timeZone: 'Europe/Bucharest' });
+    await pressByRole('button', 'Time zone, Bucharest, Romania');
+
+    fireEvent.changeText(await screen.findByRole('searchbox'), searchText);
+    await pressByRole('radio', city);
+
+    expect(screen.getByLabelText(`Time zone, ${expectedValue}`)).toBeOnTheScreen();
+  });
+
+  test('an alias that the list lacks shows as its city', async () => {
+    await renderEditForm({ timeZone: 'America/Buenos_Aires' });
+
+    expect(await screen.findByLabelText('Time zone, Buenos Aires')).toBeOnTheScreen();
+  });
+});

@@ -16,7 +16,7 @@ import { colors, spacing } from '../../theme.js';
 const EXAMPLE_PRICE = 0.25;
 const COMMON_CURRENCIES = 'EUR GBP CHF USD AUD CAD CZK DKK HUF MXN NOK NZD PLN RON SEK'.split(' ');
 
-export default function PriceFields({ control }) {
+export default function PriceFields({ control, autoFocus }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
 
@@ -40,6 +40,7 @@ export default function PriceFields({ control }) {
           name="price"
           rules={{ validate: validatePrice }}
           label={t('installationForm.price')}
+          autoFocus={autoFocus}
           inputMode="decimal"
           returnKeyType="done"
           style={styles.price}

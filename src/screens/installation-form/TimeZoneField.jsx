@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import OptionDialog from '../../components/dialogs/OptionDialog.jsx';
 import SelectField from '../../components/fields/SelectField.jsx';
+import { getTimeZoneCity, listMainCities } from '../../helpers/timeZones.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useTimeZones } from '../../hooks/useTimeZones.js';
 
-function formatTimeZone(timeZone) {
-  return timeZone.replaceAll('_', ' ');
-}
-
-function createOption(timeZone) {
-  const description = formatTimeZone(timeZone);
-  return { value: timeZone, label: description.split('/').pop(), description };
+/** @param {import('../../api/schema').TimeZone} timeZone */
+function createOption({ name, city, country, searchTerms }) {
+  const keywords = [...searchTerms, name, ...listMainCities(name)].join(' ');
+  return { value: name, label: city, description: country, keywords };
 }
 
 export default function TimeZoneField({ control }) {
@@ -22,6 +20,12 @@ export default function TimeZoneField({ control }) {
   const { field, fieldState } = useController({ control, name: 'timeZone' });
   const { data: timeZones = [], error, refetch } = useTimeZones();
   const [isOpen, setIsOpen] = useState(false);
+  const options = timeZones.map(createOption);
+  // The list is empty while it loads, and lacks aliases that a phone can report ("Asia/Calcutta").
+  const selectedOption = options.find(({ value }) => value === field.value) ?? {
+    value: field.value,
+    label: getTimeZoneCity(field.value),
+  };
 
   function handleOpen() {
     if (error) {
@@ -34,7 +38,7 @@ export default function TimeZoneField({ control }) {
     <>
       <SelectField
         label={t('installationForm.timeZone')}
-        value={formatTimeZone(field.value)}
+        value={[selectedOption.label, selectedOption.description].filter(Boolean).join(', ')}
         error={isOpen && error ? getErrorMessage(error) : fieldState.error?.message}
         onPress={handleOpen}
       />
@@ -42,7 +46,7 @@ export default function TimeZoneField({ control }) {
         visible={isOpen && !error}
         title={t('installationForm.timeZone')}
         searchLabel={t('installationForm.timeZoneSearch')}
-        options={[...new Set([field.value, ...timeZones])].map(createOption)}
+        options={[...new Set([selectedOption, ...options])]}
         value={field.value}
         onSelect={field.onChange}
         onDismiss={() => setIsOpen(false)}

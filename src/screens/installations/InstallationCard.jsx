@@ -5,6 +5,7 @@ import AppText from '../../components/AppText.jsx';
 import Badge from '../../components/Badge.jsx';
 import Card from '../../components/Card.jsx';
 import DuskScene from '../../components/illustrations/DuskScene.jsx';
+import Skeleton from '../../components/Skeleton.jsx';
 import { summarizeDevices } from '../../helpers/deviceSummary.js';
 import { getHolidayStatus } from '../../helpers/target.js';
 import { useDevices } from '../../hooks/useDevices.js';
@@ -43,6 +44,19 @@ export default function InstallationCard({ installation, onPress }) {
         heatingCount={summary?.heatingCount}
         offlineCount={summary?.offlineCount}
       />
+    </Card>
+  );
+}
+
+export function InstallationCardSkeleton() {
+  return (
+    <Card style={styles.card}>
+      <Skeleton height={SCENE_HEIGHT} style={[styles.skeleton, styles.sceneSkeleton]} />
+      <View style={styles.skeletonLines}>
+        <Skeleton width="55%" height={22} style={styles.skeleton} />
+        <Skeleton width="35%" height={14} style={styles.skeleton} />
+        <Skeleton width="70%" height={24} style={styles.skeleton} />
+      </View>
     </Card>
   );
 }
@@ -93,5 +107,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.small,
   },
   titles: { flex: 1 },
+  skeleton: { backgroundColor: colors.raised },
+  sceneSkeleton: { borderRadius: 0 },
+  skeletonLines: { gap: spacing.small, padding: spacing.card },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, padding: spacing.card, paddingTop: 0 },
 });

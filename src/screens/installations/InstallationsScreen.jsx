@@ -2,20 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { refetchResources } from '../../api/queryClient.js';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import DuskScene from '../../components/illustrations/DuskScene.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
-import Skeleton from '../../components/Skeleton.jsx';
 import { useInstallations } from '../../hooks/useInstallations.js';
+import { useRefresh } from '../../hooks/useRecords.js';
 import { spacing } from '../../theme.js';
-import InstallationCard from './InstallationCard.jsx';
+import InstallationCard, { InstallationCardSkeleton } from './InstallationCard.jsx';
 import UnassignedDevicesRow from './UnassignedDevicesRow.jsx';
 
-const CARD_HEIGHT = 252;
 const HEADER_HEIGHT = 68;
 const SCENE_HEIGHT_RATIO = 0.38;
 
@@ -24,6 +22,7 @@ export default function InstallationsScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const sceneHeight = useWindowDimensions().height * SCENE_HEIGHT_RATIO;
   const installationsQuery = useInstallations();
+  const refresh = useRefresh();
   const isEmpty = installationsQuery.data?.length === 0;
   const handleCreate = () => navigation.navigate('InstallationForm');
 
@@ -42,7 +41,7 @@ export default function InstallationsScreen({ navigation }) {
           />
         )
       }
-      onRefresh={() => refetchResources(['installations', 'devices'])}
+      onRefresh={refresh}
     >
       {isEmpty ? (
         <NoInstallations sceneHeight={sceneHeight} onCreate={handleCreate} />
@@ -82,8 +81,8 @@ function NoInstallations({ sceneHeight, onCreate }) {
 function InstallationList({ query, onOpen }) {
   const placeholder = (
     <>
-      <Skeleton height={CARD_HEIGHT} />
-      <Skeleton height={CARD_HEIGHT} />
+      <InstallationCardSkeleton />
+      <InstallationCardSkeleton />
     </>
   );
 
