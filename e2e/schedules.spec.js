@@ -130,9 +130,8 @@ test('a zone inherits again once its own schedule is removed', async ({
   const { zone, target } = await createLivingRoom(account);
   await account.saveSchedule(target, Array(672).fill('off'));
   await openApp(`/schedules/zone/${zone.id}`);
-  await expect(page.getByText("This zone's own schedule")).toBeVisible();
+  await expect(page.getByText('This zone’s own schedule')).toBeVisible();
 
-  await page.getByRole('button', { name: 'More options' }).click();
   await page.getByRole('button', { name: 'Remove own schedule' }).click();
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
 

@@ -1,4 +1,4 @@
-import { captureDialog, captureScreen } from '../support/capture.js';
+import { captureDialog, captureScreen, clickByRole } from '../support/capture.js';
 import { dragAcrossSlots } from '../support/scheduleGrid.js';
 
 const inheritedPath = ({ zones }) => `/schedules/zone/${zones['Living room'].id}`;
@@ -13,12 +13,6 @@ async function setUpLongNames({ account }) {
     name: 'Sala colazioni e veranda del primo piano',
   });
   return `/schedules/zone/${zone.id}`;
-}
-
-async function pressButtons({ page, t }, ...keys) {
-  for (const key of keys) {
-    await page.getByRole('button', { name: t(key) }).click();
-  }
 }
 
 async function startPainting({ page, t }) {
@@ -39,53 +33,58 @@ async function paintSlots({ page, t }) {
 
 captureScreen('schedule-editor', { path: inheritedPath });
 
-captureDialog('schedule-painting', { path: inheritedPath, prepare: startPainting });
+captureDialog('schedule-painting', {
+  sizes: ['phone', 'small-de'],
+  path: inheritedPath,
+  prepare: startPainting,
+});
 
 captureDialog('schedule-copy-day', {
+  sizes: ['phone', 'small-de'],
   path: inheritedPath,
   prepare: async ({ page, t }) => {
-    await pressButtons({ page, t }, 'schedule.copy.action');
+    await page.getByRole('button', { name: t('schedule.copy.action') }).click();
     await page.getByRole('radio', { name: t('schedule.dayGroups.weekdays') }).click();
   },
 });
 
 captureDialog('schedule-block', {
+  sizes: ['phone', 'small-de'],
   path: inheritedPath,
   prepare: async (context) => {
-    await pressButtons(context, 'schedule.block.title', 'schedule.block.start');
+    await clickByRole('button', 'schedule.block.title', 'schedule.block.start')(context);
     await context.page.getByTestId('date-time-picker').fill('22:30');
-    await pressButtons(context, 'common.done');
+    await clickByRole('button', 'common.done')(context);
   },
 });
 
-captureDialog('schedule-menu', {
-  path: ownPath,
-  prepare: (context) => pressButtons(context, 'common.moreOptions'),
-});
-
 captureDialog('schedule-templates', {
+  sizes: ['phone', 'small-de'],
   path: ownPath,
-  prepare: (context) => pressButtons(context, 'common.moreOptions', 'schedule.templates.title'),
+  prepare: clickByRole('button', 'schedule.templates.action'),
 });
 
 captureDialog('schedule-remove', {
+  sizes: ['phone'],
   path: ownPath,
-  prepare: (context) => pressButtons(context, 'common.moreOptions', 'schedule.remove.action'),
+  prepare: clickByRole('button', 'schedule.remove.action'),
 });
 
 captureDialog('schedule-auto-offer', {
+  sizes: ['small-de'],
   setUp: setUpLongNames,
   prepare: async (context) => {
     await paintSlots(context);
-    await pressButtons(context, 'schedule.save');
+    await clickByRole('button', 'schedule.save')(context);
   },
 });
 
 captureDialog('schedule-save-failed', {
+  sizes: ['small-de'],
   setUp: setUpLongNames,
   prepare: async (context) => {
     await paintSlots(context);
     await context.page.route('**/schedules/**', (route) => route.abort());
-    await pressButtons(context, 'schedule.save');
+    await clickByRole('button', 'schedule.save')(context);
   },
 });

@@ -9,17 +9,9 @@ function getSchedulePath({ targetType, targetId }) {
   return `/schedules/${targetType}/${targetId}`;
 }
 
-/** @returns {Promise<Schedule[]>} The own schedules of the installation and of its zones. */
-export async function fetchSchedules(installationId) {
-  return (await apiClient.get('/schedules', { params: { installationId } })).data;
-}
-
-/**
- * @param {Target} target
- * @returns {Promise<Schedule>} The effective schedule; its `targetId` names its source.
- */
-export async function fetchSchedule(target) {
-  return (await apiClient.get(getSchedulePath(target))).data;
+/** @returns {Promise<Schedule[]>} The own schedules of the account's installations, zones and devices. */
+export async function fetchSchedules() {
+  return (await apiClient.get('/schedules')).data;
 }
 
 /**

@@ -1,10 +1,12 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { refetchResources } from '../api/queryClient.js';
-import { deleteSchedule, fetchSchedule, fetchSchedules, saveSchedule } from '../api/schedules.js';
+import { refetchResources, updateCachedList } from '../api/queryClient.js';
+import { deleteSchedule, fetchSchedules, saveSchedule } from '../api/schedules.js';
 import { findNextChange, getSlotMode } from '../helpers/schedule.js';
+import { findEffectiveSchedule } from '../helpers/scheduleInheritance.js';
 import { resolveInheritedValues } from '../helpers/zoneInheritance.js';
 import { useNow } from './useNow.js';
+import { useRecord } from './useRecords.js';
 import { useZones } from './useZones.js';
 
 /**
@@ -16,9 +18,8 @@ import { useZones } from './useZones.js';
  * @property {ReturnType<typeof findNextChange>} nextChange
  */
 
-function getScheduleKey({ targetType, targetId }) {
-  return ['schedules', targetType, targetId];
-}
+/** One account-wide list, so that every target's schedule is available offline. */
+export const schedulesQuery = { queryKey: ['schedules'], queryFn: fetchSchedules };
 
 function buildStatus(schedule, now) {
   return {
@@ -29,9 +30,21 @@ function buildStatus(schedule, now) {
   };
 }
 
-/** Queries the effective schedule of `target`. */
-export function useSchedule(target) {
-  return useQuery({ queryKey: getScheduleKey(target), queryFn: () => fetchSchedule(target) });
+/** Replaces the cached own schedule of `target` with `ownSchedules`, which holds one or none. */
+function cacheOwnSchedules({ targetId }, ownSchedules) {
+  refetchResources(['schedules']);
+  updateCachedList('schedules', (schedules) => [
+    ...schedules.filter((schedule) => schedule.targetId !== targetId),
+    ...ownSchedules,
+  ]);
+}
+
+/** Queries the effective schedule of a target. `data` is null if the target does not exist. */
+export function useSchedule({ targetType, targetId }) {
+  const queries = [useQuery(schedulesQuery), useZones(), useRecord(targetType, targetId)];
+  const [schedules, zones, record] = queries.map((query) => query.data);
+  const queryWithoutData = queries.find((query) => !query.data);
+  return queryWithoutData ?? { data: findEffectiveSchedule(schedules, zones, record) };
 }
 
 /**
@@ -41,48 +54,33 @@ export function useSchedule(target) {
 export function useScheduleStatus(target) {
   const { data: schedule } = useSchedule(target);
   const now = useNow();
-  return schedule && buildStatus(schedule, now);
+  return schedule ? buildStatus(schedule, now) : undefined;
 }
 
-/**
- * Loads the statuses of all of an installation's zones with one request.
- * @returns {Map<string, ScheduleStatus>} By zone id; empty until the schedules have loaded.
- */
+/** @returns {Map<string, ScheduleStatus>} By zone id; empty until the schedules have loaded. */
 export function useZoneScheduleStatuses(installationId) {
   const { data: zones = [] } = useZones(installationId);
-  const { data: schedules = [] } = useQuery({
-    queryKey: ['schedules', { installationId }],
-    queryFn: () => fetchSchedules(installationId),
-  });
+  const { data: schedules = [] } = useQuery(schedulesQuery);
   const now = useNow();
 
-  const ownSchedules = new Map(schedules.map((schedule) => [schedule.targetId, schedule]));
-  const zoneSchedules = resolveInheritedValues(
-    zones,
-    ownSchedules,
-    ownSchedules.get(installationId),
+  const ownStatuses = new Map(
+    schedules.map((schedule) => [schedule.targetId, buildStatus(schedule, now)]),
   );
-  return new Map(
-    [...zoneSchedules].map(([zoneId, schedule]) => [zoneId, buildStatus(schedule, now)]),
-  );
+  return resolveInheritedValues(zones, ownStatuses, ownStatuses.get(installationId));
 }
 
 /** The mutation takes the 672 slots and stores them as the own schedule of `target`. */
 export function useSaveSchedule(target) {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (slots) => saveSchedule(target, slots),
-    onSuccess: (schedule) => {
-      refetchResources(['schedules']);
-      queryClient.setQueryData(getScheduleKey(target), schedule);
-    },
+    onSuccess: (schedule) => cacheOwnSchedules(target, [schedule]),
   });
 }
 
-/** Removes the own schedule of `target`, and settles once the inherited one has loaded. */
+/** Removes the own schedule of `target`, which then inherits one. */
 export function useDeleteSchedule(target) {
   return useMutation({
     mutationFn: () => deleteSchedule(target),
-    onSuccess: () => refetchResources(['schedules']),
+    onSuccess: () => cacheOwnSchedules(target, []),
   });
 }

@@ -1,3 +1,5 @@
+import uniqBy from 'lodash/uniqBy.js';
+
 import { buildTemplateSlots } from '../../../src/helpers/scheduleTemplates.js';
 
 /** @returns {import('../../../src/api/schema').Schedule} Comfort from 07:00 to 23:00, otherwise Eco. */
@@ -13,7 +15,7 @@ export function buildSchedule(fields) {
   };
 }
 
-/** A target without an element in `backend.schedules` gets the default of `buildSchedule`. */
+/** An installation without an element in `backend.schedules` gets the default of `buildSchedule`. */
 export function createScheduleRoutes(backend) {
   backend.schedules ??= [];
 
@@ -21,19 +23,15 @@ export function createScheduleRoutes(backend) {
     backend.schedules = backend.schedules.filter(({ targetId }) => targetId !== params.targetId);
   }
 
-  const findSchedule = (id) =>
-    backend.schedules.find(({ targetId }) => targetId === id) ?? buildSchedule();
+  const listDefaultSchedules = () =>
+    backend.installations.map(({ id, timeZone }) => buildSchedule({ targetId: id, timeZone }));
 
   return {
-    'GET /schedules': ({ query }) => [
-      findSchedule(query.installationId),
-      ...backend.schedules.filter(({ targetType }) => targetType === 'zone'),
-    ],
-    'GET /schedules/:targetType/:targetId': ({ params }) => findSchedule(params.targetId),
+    'GET /schedules': () => uniqBy([...backend.schedules, ...listDefaultSchedules()], 'targetId'),
     'PUT /schedules/:targetType/:targetId': ({ params, body }) => {
       removeSchedule({ params });
       backend.schedules.push(buildSchedule({ ...params, ...body }));
-      return findSchedule(params.targetId);
+      return backend.schedules.at(-1);
     },
     'DELETE /schedules/:targetType/:targetId': removeSchedule,
   };

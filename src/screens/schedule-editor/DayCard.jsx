@@ -12,9 +12,10 @@ import { colors, spacing } from '../../theme.js';
 import BlockDialog from './BlockDialog.jsx';
 import CopyDayDialog from './CopyDayDialog.jsx';
 import DayGrid from './DayGrid.jsx';
+import DayStepper from './DayStepper.jsx';
 
 /** The selected day of `draft`, enlarged. */
-export default function DayCard({ draft, dayIndex, paintMode }) {
+export default function DayCard({ draft, dayIndex, paintMode, onSelectDay }) {
   const { t } = useTranslation();
   const day = t(`schedule.days.${dayIndex}`);
   const [openDialog, setOpenDialog] = useState(null);
@@ -38,12 +39,9 @@ export default function DayCard({ draft, dayIndex, paintMode }) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" variant="row" style={styles.title}>
-          {day}
-        </AppText>
+        <DayStepper dayIndex={dayIndex} onChange={onSelectDay} />
         <Button
           variant="text"
-          icon="content-copy"
           label={t('schedule.copy.action')}
           onPress={() => setOpenDialog('copy')}
         />
@@ -75,9 +73,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    marginRight: -10,
+    marginHorizontal: -spacing.gap,
     marginBottom: -spacing.tiny,
   },
-  title: { flexGrow: 1 },
   hint: { marginTop: spacing.small, textAlign: 'center' },
 });

@@ -10,6 +10,7 @@ import { formatTwoDigits } from '../../helpers/scheduleEditing.js';
 import { colors, modeColors, modeIcons, slotColors } from '../../theme.js';
 import {
   CELL_HEIGHT,
+  CELL_RADIUS,
   getSelectedRange,
   HOURS_PER_ROW,
   LABEL_HEIGHT,
@@ -20,7 +21,6 @@ import RangeTooltip from './RangeTooltip.jsx';
 import { usePaintGesture } from './usePaintGesture.js';
 
 const HOUR_GAP = 3;
-const CELL_RADIUS = 8;
 
 /** One day in four rows of six hours. `onPaint` receives the range that a drag or tap selects. */
 export default function DayGrid({ label, daySlots, paintMode, onPaint }) {

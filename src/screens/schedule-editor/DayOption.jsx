@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -5,12 +6,12 @@ import AppText from '../../components/AppText.jsx';
 import Touchable from '../../components/Touchable.jsx';
 import { colors, opacities, radii, sizes } from '../../theme.js';
 
-export default function DayOption({ role, dayIndex, selected, disabled, onPress }) {
+export default function DayOption({ dayIndex, selected, disabled, onPress }) {
   const { t } = useTranslation();
 
   return (
     <Touchable
-      role={role}
+      role="checkbox"
       aria-checked={selected}
       aria-label={t(`schedule.days.${dayIndex}`)}
       disabled={disabled}
@@ -18,12 +19,12 @@ export default function DayOption({ role, dayIndex, selected, disabled, onPress 
       onPress={onPress}
     >
       <AppText
-        variant="label"
+        variant="link"
         color={selected ? colors.background : colors.text}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {t(`schedule.shortDays.${dayIndex}`)}
+        {upperFirst(t(`schedule.shortDays.${dayIndex}`))}
       </AppText>
     </Touchable>
   );

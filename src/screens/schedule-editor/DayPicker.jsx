@@ -7,6 +7,8 @@ import { DAY_INDEXES, WEEKDAY_INDEXES, WEEKEND_INDEXES } from '../../helpers/sch
 import { spacing } from '../../theme.js';
 import DayOption from './DayOption.jsx';
 
+// Seven touch targets do not fit across a dialog.
+const DAY_ROWS = [WEEKDAY_INDEXES, WEEKEND_INDEXES];
 const DAY_GROUPS = { weekdays: WEEKDAY_INDEXES, weekend: WEEKEND_INDEXES, all: DAY_INDEXES };
 
 /** Selects days of the week, one by one or as a group. `disabledDayIndex` is never selected. */
@@ -15,18 +17,19 @@ export default function DayPicker({ dayIndexes, disabledDayIndex, onChange }) {
 
   return (
     <View style={styles.picker}>
-      <View style={styles.days}>
-        {DAY_INDEXES.map((dayIndex) => (
-          <DayOption
-            key={dayIndex}
-            role="checkbox"
-            dayIndex={dayIndex}
-            selected={dayIndexes.includes(dayIndex)}
-            disabled={dayIndex === disabledDayIndex}
-            onPress={() => onChange(xor(dayIndexes, [dayIndex]))}
-          />
-        ))}
-      </View>
+      {DAY_ROWS.map((rowDayIndexes) => (
+        <View key={rowDayIndexes[0]} style={styles.days}>
+          {rowDayIndexes.map((dayIndex) => (
+            <DayOption
+              key={dayIndex}
+              dayIndex={dayIndex}
+              selected={dayIndexes.includes(dayIndex)}
+              disabled={dayIndex === disabledDayIndex}
+              onPress={() => onChange(xor(dayIndexes, [dayIndex]))}
+            />
+          ))}
+        </View>
+      ))}
       <View style={styles.groups}>
         {Object.entries(DAY_GROUPS).map(([groupName, groupIndexes]) => {
           const selectableIndexes = groupIndexes.filter((index) => index !== disabledDayIndex);

@@ -9,47 +9,57 @@ import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useSaveSchedule } from '../../hooks/useSchedule.js';
 import { useToast } from '../../hooks/useToast.js';
 
-/** Saves the draft, then offers Auto to a target that is in another mode. */
-export default function SaveScheduleButton({ target, targetName, targetMode, draft }) {
+/** Saves the draft, then offers Auto if `record`, which `target` names, is in another mode. */
+export default function SaveScheduleButton({ target, record, draft, onAutoSelected }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { showSuccess } = useToast();
   const { sendCommand } = useControl(target);
-  const saving = useSaveSchedule(target);
+  const saveMutation = useSaveSchedule(target);
   const [isOfferingAuto, setIsOfferingAuto] = useState(false);
-  const hasDraftFailed = saving.isError && saving.variables === draft.slots;
+  const hasDraftFailed = saveMutation.isError && saveMutation.variables === draft.slots;
+  const { name } = record;
+  const mode = record.globalMode ?? record.mode;
 
   function handleSaved(_schedule, submittedSlots) {
     draft.markSaved(submittedSlots);
-    if (targetMode === 'auto') {
+    if (record.online === false) {
+      showSuccess(t('schedule.savedOffline', { name }));
+    } else if (mode === 'auto') {
       showSuccess(t('schedule.saved'));
     } else {
       setIsOfferingAuto(true);
     }
   }
 
-  function handleAutoConfirm() {
-    sendCommand({ mode: 'auto' });
+  function closeAutoOffer() {
     setIsOfferingAuto(false);
+    showSuccess(t('schedule.saved'));
+  }
+
+  function handleAutoConfirm() {
+    closeAutoOffer();
+    sendCommand({ mode: 'auto' });
+    onAutoSelected();
   }
 
   return (
     <>
-      <FormError message={hasDraftFailed ? getErrorMessage(saving.error) : null} />
+      <FormError message={hasDraftFailed ? getErrorMessage(saveMutation.error) : null} />
       <Button
         label={t('schedule.save')}
         disabled={!draft.hasChanges}
-        loading={saving.isPending}
-        onPress={() => saving.mutate(draft.slots, { onSuccess: handleSaved })}
+        loading={saveMutation.isPending}
+        onPress={() => saveMutation.mutate(draft.slots, { onSuccess: handleSaved })}
       />
       <ConfirmDialog
         visible={isOfferingAuto}
         title={t('schedule.auto.title')}
-        message={t('schedule.auto.message', { name: targetName, mode: t(`modes.${targetMode}`) })}
+        message={t('schedule.auto.message', { name, mode: t(`modes.${mode}`) })}
         confirmLabel={t('schedule.auto.confirm')}
         cancelLabel={t('schedule.auto.decline')}
         onConfirm={handleAutoConfirm}
-        onDismiss={() => setIsOfferingAuto(false)}
+        onDismiss={closeAutoOffer}
       />
     </>
   );

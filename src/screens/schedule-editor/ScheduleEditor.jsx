@@ -10,10 +10,10 @@ import IconButton from '../../components/IconButton.jsx';
 import Screen from '../../components/Screen.jsx';
 import { getDayIndex, getSlotIndex, SLOT_MODES } from '../../helpers/schedule.js';
 import DayCard from './DayCard.jsx';
-import DayTabs from './DayTabs.jsx';
+import RemoveScheduleButton from './RemoveScheduleButton.jsx';
 import SaveScheduleButton from './SaveScheduleButton.jsx';
-import ScheduleMenu from './ScheduleMenu.jsx';
 import ScheduleSource from './ScheduleSource.jsx';
+import TemplatesButton from './TemplatesButton.jsx';
 import { useScheduleDraft } from './useScheduleDraft.js';
 import WeekCard from './WeekCard.jsx';
 
@@ -27,18 +27,26 @@ function useIsShortWindow() {
   return height - insets.top - insets.bottom < MIN_FULL_LAYOUT_HEIGHT;
 }
 
+/** Differs from most of `slots`, so that the first drag changes something. */
+function getInitialPaintMode(slots) {
+  const comfortSlotCount = slots.filter((mode) => mode === 'comfort').length;
+  return comfortSlotCount > slots.length / 2 ? 'eco' : 'comfort';
+}
+
 /** `record` is the device, zone or installation that `target` names. */
 export default function ScheduleEditor({ target, record, schedule, onBack }) {
   const { t } = useTranslation();
   const draft = useScheduleDraft(schedule.slots);
-  const [paintMode, setPaintMode] = useState('comfort');
+  const [paintMode, setPaintMode] = useState(() => getInitialPaintMode(schedule.slots));
   const [dayIndex, setDayIndex] = useState(() =>
     getDayIndex(getSlotIndex(new Date(), schedule.timeZone)),
   );
   const isInherited = schedule.targetId !== target.targetId;
   const canInherit = Boolean(record.installationId);
   const isShort = useIsShortWindow();
-  const dayCard = <DayCard draft={draft} dayIndex={dayIndex} paintMode={paintMode} />;
+  const dayCard = (
+    <DayCard draft={draft} dayIndex={dayIndex} paintMode={paintMode} onSelectDay={setDayIndex} />
+  );
 
   return (
     <Screen
@@ -47,17 +55,17 @@ export default function ScheduleEditor({ target, record, schedule, onBack }) {
       onBack={onBack}
       actions={
         <>
+          <RemoveScheduleButton
+            target={target}
+            targetName={record.name}
+            isRemovable={canInherit && !isInherited}
+            onRemoved={draft.discardEdits}
+          />
           <IconButton
             icon="undo"
             label={t('schedule.undo')}
             disabled={!draft.canUndo}
             onPress={draft.undoEdit}
-          />
-          <ScheduleMenu
-            target={target}
-            targetName={record.name}
-            draft={draft}
-            isRemovable={canInherit && !isInherited}
           />
         </>
       }
@@ -66,15 +74,14 @@ export default function ScheduleEditor({ target, record, schedule, onBack }) {
           <ModeSelector modes={SLOT_MODES} value={paintMode} onChange={setPaintMode} />
           <SaveScheduleButton
             target={target}
-            targetName={record.name}
-            targetMode={record.globalMode ?? record.mode}
+            record={record}
             draft={draft}
+            onAutoSelected={onBack}
           />
         </>
       }
     >
-      <ConnectionBanner hint={t('schedule.offlineHint')} />
-      {isShort && <DayTabs selectedDayIndex={dayIndex} onSelectDay={setDayIndex} />}
+      <ConnectionBanner hint={t('connection.saveHint')} />
       {isShort && dayCard}
       <WeekCard slots={draft.slots} selectedDayIndex={dayIndex} onSelectDay={setDayIndex}>
         <ScheduleSource
@@ -82,6 +89,7 @@ export default function ScheduleEditor({ target, record, schedule, onBack }) {
           isInherited={isInherited}
           hasChanges={draft.hasChanges}
         />
+        <TemplatesButton onSelect={(slots) => draft.editSlots(() => slots)} />
       </WeekCard>
       {!isShort && dayCard}
       <UnsavedChangesGuard hasChanges={draft.hasChanges} />

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
-import Skeleton from '../../components/Skeleton.jsx';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useSchedule } from '../../hooks/useSchedule.js';
 import ScheduleEditor from './ScheduleEditor.jsx';
+import ScheduleSkeleton from './ScheduleSkeleton.jsx';
 
 export default function ScheduleEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -34,18 +34,8 @@ export default function ScheduleEditorScreen({ navigation, route }) {
     >
       <QueryBoundary
         query={recordQuery.data ? scheduleQuery : recordQuery}
-        placeholder={<EditorSkeleton />}
+        placeholder={<ScheduleSkeleton />}
       />
     </Screen>
-  );
-}
-
-function EditorSkeleton() {
-  return (
-    <>
-      <Skeleton height={270} />
-      <Skeleton height={310} />
-      <Skeleton height={58} />
-    </>
   );
 }

@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
-import { buildInstallation, buildZone } from '../../../dev/fakes/records.js';
+import { buildDevice, buildInstallation, buildZone } from '../../../dev/fakes/records.js';
 import { pressByRole } from '../../../dev/testing/interactions.js';
 import { renderApp } from '../../../dev/testing/render.jsx';
 import { advanceTime } from '../../../dev/testing/timers.js';
@@ -19,13 +19,14 @@ const getPoint = (rowIndex, columnIndex) => ({
   y: rowIndex * ROW_HEIGHT + 1,
 });
 
-/** Opens the schedule of a zone in Auto that inherits it, with Monday and Off selected. */
-async function openEditor() {
+/** Opens an inherited schedule, by default of a zone in Auto, with Monday and Off selected. */
+async function openEditor(path = '/schedules/zone/zone-1') {
   const backend = createFakeBackend({
     installations: [buildInstallation()],
     zones: [buildZone({ mode: 'auto' })],
+    devices: [buildDevice({ online: false })],
   });
-  await renderApp({ path: '/schedules/zone/zone-1', backend });
+  await renderApp({ path, backend });
   fireEvent(await screen.findByLabelText(/^Hours of/), 'layout', {
     nativeEvent: { layout: { width: 24 * SLOT_WIDTH } },
   });
@@ -88,6 +89,14 @@ test('undo reverts only the last edit', async () => {
   expect(readDay('Monday')).toBe('Off 00:00 – 23:00, Eco 23:00 – 24:00');
 });
 
+test('the day before Monday is Sunday', async () => {
+  await openEditor();
+
+  await pressByRole('button', 'Previous day');
+
+  expect(screen.getByLabelText('Hours of Sunday')).toBeOnTheScreen();
+});
+
 test('a day is copied to the weekend', async () => {
   await openEditor();
   await dragBetween(getPoint(0, 0), getPoint(3, 23));
@@ -118,8 +127,7 @@ test('a block entered by its times continues past midnight', async () => {
 test('a template replaces the week', async () => {
   await openEditor();
 
-  await pressByRole('button', 'More options');
-  await pressByRole('button', 'Start from a template');
+  await pressByRole('button', 'Templates');
   await pressByRole('button', 'Office hours');
 
   expect(readDay('Friday')).toContain('Comfort 08:00 – 18:00');
@@ -143,4 +151,13 @@ test('an edit made while a save is in flight stays in the draft', async () => {
 
   await screen.findByText('Schedule saved');
   expect(readDay('Monday')).toBe('Off 00:00 – 24:00');
+});
+
+test('saving for an offline product says when the schedule will reach it', async () => {
+  await openEditor('/schedules/device/device-1');
+  await dragBetween(getPoint(0, 0), getPoint(1, 23));
+
+  await pressByRole('button', 'Save schedule');
+
+  expect(await screen.findByText(/Bay window gets it when it’s back online/)).toBeOnTheScreen();
 });

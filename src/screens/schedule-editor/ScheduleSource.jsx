@@ -38,10 +38,11 @@ export default function ScheduleSource({ schedule, isInherited, hasChanges }) {
 
 const styles = StyleSheet.create({
   row: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: spacing.small,
+    paddingLeft: spacing.small,
     paddingVertical: spacing.tiny,
   },
   text: { flex: 1 },

@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -12,7 +13,7 @@ import { colors, fonts, maxFontScales, radii, sizes, spacing } from '../../theme
 
 const DAY_LABEL_WIDTH = 40;
 
-/** The weekly programming bar. It grows into the screen's free height; `children` precede it. */
+/** The weekly programming bar. It grows into the screen's free height; `children` are its header. */
 export default function WeekCard({ slots, selectedDayIndex, onSelectDay, children }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
@@ -20,7 +21,7 @@ export default function WeekCard({ slots, selectedDayIndex, onSelectDay, childre
 
   return (
     <Card style={styles.card}>
-      {children}
+      <View style={styles.header}>{children}</View>
       <View role="radiogroup" aria-label={t('schedule.week')} style={styles.days}>
         {DAY_INDEXES.map((dayIndex) => (
           <DayRow
@@ -57,7 +58,7 @@ function DayRow({ dayIndex, daySlots, labelWidth, selected, onPress }) {
         color={selected ? colors.text : colors.textSecondary}
         style={[{ width: labelWidth }, selected && styles.selectedLabel]}
       >
-        {t(`schedule.shortDays.${dayIndex}`)}
+        {upperFirst(t(`schedule.shortDays.${dayIndex}`))}
       </AppText>
       <ScheduleBar daySlots={daySlots} style={styles.bar} />
     </Touchable>
@@ -65,7 +66,8 @@ function DayRow({ dayIndex, daySlots, labelWidth, selected, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: spacing.small },
+  card: { flexGrow: 1, padding: spacing.small, paddingTop: 0 },
+  header: { flexDirection: 'row', alignItems: 'center' },
   days: { flexGrow: 1, justifyContent: 'space-evenly' },
   row: {
     flexGrow: 1,
@@ -73,7 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     maxHeight: sizes.row,
     paddingHorizontal: spacing.small,
-    paddingVertical: 3,
+    paddingVertical: 2,
     borderRadius: radii.tile,
   },
   selectedRow: { backgroundColor: colors.raised },

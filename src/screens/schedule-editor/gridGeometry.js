@@ -5,6 +5,7 @@ export const HOURS_PER_ROW = 24 / ROW_COUNT;
 export const SLOTS_PER_ROW = HOURS_PER_ROW * SLOTS_PER_HOUR;
 export const LABEL_HEIGHT = 19;
 export const CELL_HEIGHT = 37;
+export const CELL_RADIUS = 8;
 export const ROW_HEIGHT = LABEL_HEIGHT + CELL_HEIGHT;
 
 /**
