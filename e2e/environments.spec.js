@@ -3,10 +3,10 @@ import { expect, test } from './support/fixtures.js';
 test('an environment created from a suggestion is applied with one tap', async ({
   page,
   account,
+  installation,
   addHeater,
   openApp,
 }) => {
-  const installation = await account.createInstallation();
   const floor = await account.createZone({ installation, name: 'First floor' });
   const nursery = await account.createZone({ installation, parent: floor, name: 'Nursery' });
   const floorHeater = await addHeater({ installation, zone: floor });

@@ -18,11 +18,13 @@ captureScreen('environments', {
 });
 
 captureScreen('environments-no-zones', {
+  sizes: ['phone'],
   setUp: async ({ account }) => getViewPath(await account.createInstallation()),
   states: [],
 });
 
 captureDialog('environments-applied', {
+  sizes: ['phone', 'small-de'],
   setUp: async ({ account }) => {
     const installation = await account.createInstallation();
     const zone = await account.createZone({ installation, name: 'Living room' });
@@ -40,13 +42,19 @@ captureDialog('environments-applied', {
 });
 
 captureDialog('environments-new', {
+  sizes: ['phone', 'small-de'],
   path: homePath,
   prepare: ({ page, t }) => page.getByRole('button', { name: t('environments.new') }).click(),
 });
 
-captureDialog('environments-menu', { path: homePath, prepare: openAwayMenu });
+captureDialog('environments-menu', {
+  sizes: ['phone'],
+  path: homePath,
+  prepare: openAwayMenu,
+});
 
 captureDialog('environments-delete', {
+  sizes: ['phone'],
   path: homePath,
   prepare: async ({ page, t }) => {
     await openAwayMenu({ page, t });
@@ -60,6 +68,7 @@ captureScreen('environment-editor', {
 });
 
 captureDialog('environment-editor-hotel', {
+  sizes: ['phone', 'small-de'],
   path: ({ hotel }) => `/installations/${hotel.id}/environment?suggestion=night`,
   prepare: ({ page, t }) =>
     page.getByRole('button', { name: t('environments.editor.allZones') }).click(),

@@ -1,5 +1,6 @@
 import countBy from 'lodash/countBy.js';
 
+import { SLOT_MODES } from './schedule.js';
 import { clampSetpoint, getModeTargetC, getSetpointRange } from './temperature.js';
 import { resolveInheritedValues } from './zoneInheritance.js';
 import { getSubtreeZoneIds, getZonePath } from './zoneTree.js';
@@ -62,8 +63,10 @@ export function getEntryTemperatureC({ mode, setpointC }) {
  * @returns {string} The number of zones in each mode, such as "3 Comfort · 2 Eco".
  */
 export function summarizeEntries(entries, t) {
-  return Object.entries(countBy(entries, 'mode'))
-    .map(([mode, zoneCount]) => `${zoneCount}${NO_BREAK_SPACE}${t(`modes.${mode}`)}`)
+  const zoneCounts = countBy(entries, 'mode');
+  return [...SLOT_MODES, 'auto']
+    .filter((mode) => mode in zoneCounts)
+    .map((mode) => `${zoneCounts[mode]}${NO_BREAK_SPACE}${t(`modes.${mode}`)}`)
     .join(' · ');
 }
 
@@ -86,7 +89,8 @@ export function isEnvironmentActive({ entries }, zones) {
 }
 
 /**
- * Copies `changes` to a zone and its sub-zones. A zone without an entry starts from its settings.
+ * Copies `changes` to a zone and its sub-zones. A mode also adds the zones that have no entry,
+ * at their present setpoints; a setpoint leaves them out.
  * @param {Entry[]} entries Resolved entries.
  * @param {Zone[]} zones
  * @param {string | null} zoneId Null for every zone.
@@ -98,9 +102,8 @@ export function updateEntries(entries, zones, zoneId, changes) {
   const changedZoneIds = getSubtreeZoneIds(zones, zoneId);
   return zones.flatMap((zone) => {
     const entry = entriesByZoneId.get(zone.id);
-    return changedZoneIds.has(zone.id)
-      ? { ...buildEntry(zone), ...entry, ...changes }
-      : (entry ?? []);
+    const isChanged = changedZoneIds.has(zone.id) && (entry || changes.mode);
+    return isChanged ? { ...buildEntry(zone), ...entry, ...changes } : (entry ?? []);
   });
 }
 

@@ -87,6 +87,14 @@ describe('editing', () => {
     );
   });
 
+  test('a setpoint for all zones leaves an excluded zone out', () => {
+    expect(updateEntries(entries, zones, null, { setpointC: 21 })).toEqual([
+      buildEntry('floor', 'eco', 21),
+      buildEntry('bedroom', 'eco', 21),
+      buildEntry('study', 'off', 21),
+    ]);
+  });
+
   test('an excluded sub-zone is not reached through its parent', () => {
     expect(resolveEntries(excludeZone(entries, zones, 'bedroom'), zones)).toEqual([
       buildEntry('study', 'off', 22),

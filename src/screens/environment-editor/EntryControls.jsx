@@ -51,8 +51,8 @@ export default function EntryControls({ entry, isHotelMode, onChange, onExclude 
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.small, paddingHorizontal: spacing.small, paddingBottom: spacing.small },
-  setpointRow: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.small },
+  controls: { gap: spacing.small, paddingHorizontal: spacing.card, paddingBottom: spacing.small },
+  setpointRow: { flexDirection: 'row', alignItems: 'center' },
   setpointLabel: { flex: 1 },
   setpoint: { minWidth: 56, textAlign: 'center' },
 });

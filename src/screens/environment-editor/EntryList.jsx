@@ -1,71 +1,70 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import xor from 'lodash/xor.js';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import AppText from '../../components/AppText.jsx';
 import SearchField from '../../components/fields/SearchField.jsx';
+import LiveList from '../../components/lists/LiveList.jsx';
 import SectionLabel from '../../components/lists/SectionLabel.jsx';
-import { flattenZoneTree, searchZones } from '../../helpers/zoneTree.js';
+import { buildSearchRows, buildTreeRows } from '../../helpers/zoneRows.js';
 import { colors, spacing } from '../../theme.js';
 import EntryRow from './EntryRow.jsx';
 
 const MIN_SEARCHABLE_ZONE_COUNT = 9;
 const SEARCH_DEBOUNCE_MS = 150;
-const ALL_ZONES_ROW = { zone: null };
+const ALL_ZONES_ROW = { key: 'all', zone: null, depth: 0, isFirst: true, isLast: true };
 
 function buildRows(zones, searchText) {
   if (searchText.trim()) {
-    return searchZones(zones, searchText).map((zone) => ({ zone }));
+    return buildSearchRows(zones, searchText);
   }
-
-  const treeRows = flattenZoneTree(zones).map((row, index, rows) => ({
-    ...row,
-    isGroupEnd: !rows[index + 1]?.depth,
-  }));
+  const treeRows = buildTreeRows(zones, []);
   return zones.length > 1 ? [ALL_ZONES_ROW, ...treeRows] : treeRows;
-}
-
-function getRowKey({ zone }) {
-  return zone?.id ?? 'all';
 }
 
 /** The zone tree with each zone's entry. `children` scroll with the list, above it. */
 export default function EntryList({ zones, entries, onChange, children }) {
   const { t } = useTranslation();
+  const listRef = useRef(null);
+  const [childrenHeight, setChildrenHeight] = useState(0);
   const [searchText, setSearchText] = useState('');
   const [debouncedSearchText] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
-  const [expandedRowKey, setExpandedRowKey] = useState(null);
+  const [expandedRowKeys, setExpandedRowKeys] = useState([]);
 
-  function renderRow(row) {
-    const rowKey = getRowKey(row);
-    const isExpanded = rowKey === expandedRowKey;
-    return (
-      <EntryRow
-        {...row}
-        zones={zones}
-        entries={entries}
-        isExpanded={isExpanded}
-        onToggle={() => setExpandedRowKey(isExpanded ? null : rowKey)}
-        onChange={onChange}
-      />
-    );
-  }
+  // Otherwise `children` fill the space above the keyboard, which then covers the results.
+  const handleSearchFocus = () =>
+    listRef.current.scrollToOffset({ offset: childrenHeight, animated: true });
 
   return (
-    <FlashList
+    <LiveList
+      ref={listRef}
       data={buildRows(zones, debouncedSearchText)}
-      keyExtractor={getRowKey}
-      renderItem={({ item }) => renderRow(item)}
+      renderItem={({ item: row }) => (
+        <EntryRow
+          row={row}
+          zones={zones}
+          entries={entries}
+          isExpanded={expandedRowKeys.includes(row.key)}
+          onToggle={() => setExpandedRowKeys(xor(expandedRowKeys, [row.key]))}
+          onChange={onChange}
+        />
+      )}
       ListHeaderComponent={
-        <View style={styles.header}>
-          {children}
+        <View style={[styles.column, styles.header]}>
+          <View
+            style={styles.column}
+            onLayout={(event) => setChildrenHeight(event.nativeEvent.layout.height)}
+          >
+            {children}
+          </View>
           <SectionLabel>{t('environments.editor.zones')}</SectionLabel>
           {zones.length >= MIN_SEARCHABLE_ZONE_COUNT && (
             <SearchField
-              label={t('environments.editor.search')}
+              label={t('zones.search')}
               value={searchText}
+              onFocus={handleSearchFocus}
               onChangeText={setSearchText}
             />
           )}
@@ -73,19 +72,15 @@ export default function EntryList({ zones, entries, onChange, children }) {
       }
       ListEmptyComponent={
         <AppText color={colors.textSecondary} style={styles.emptyText}>
-          {zones.length > 0
-            ? t('environments.editor.noMatches', { query: debouncedSearchText })
-            : t('environments.noZones.title')}
+          {zones.length > 0 ? t('search.noResults') : t('environments.noZones.title')}
         </AppText>
       }
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      showsVerticalScrollIndicator={false}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.gap, paddingBottom: spacing.gap },
+  column: { gap: spacing.gap },
+  header: { paddingBottom: spacing.gap },
   emptyText: { padding: spacing.large, textAlign: 'center' },
 });

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../components/Icon.jsx';
+import CardSegment from '../../components/lists/CardSegment.jsx';
 import ListRow from '../../components/lists/ListRow.jsx';
-import RowDivider from '../../components/lists/RowDivider.jsx';
 import {
   excludeZone,
   getEntryTemperatureC,
@@ -11,7 +10,7 @@ import {
   updateEntries,
 } from '../../helpers/environments.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { colors, modeColors, modeIcons, radii, spacing } from '../../theme.js';
+import { colors, modeColors, modeIcons, spacing } from '../../theme.js';
 import EntryControls from './EntryControls.jsx';
 
 function findSharedEntry(entries) {
@@ -19,21 +18,13 @@ function findSharedEntry(entries) {
 }
 
 /**
- * What the environment gives `zone`, or all zones when it is null, and the controls that change it.
- * `onChange` receives all entries.
+ * What the environment gives `row.zone`, or all zones when that is null, and the controls that
+ * change it. `onChange` receives all entries.
  */
-export default function EntryRow({
-  zone,
-  zones,
-  entries,
-  depth = 0,
-  isGroupEnd = true,
-  isExpanded,
-  onToggle,
-  onChange,
-}) {
+export default function EntryRow({ row, zones, entries, isExpanded, onToggle, onChange }) {
   const { t } = useTranslation();
   const { formatSetpoint } = useFormatters();
+  const { zone, depth, isFirst, isLast } = row;
   const zoneId = zone?.id ?? null;
   const rowEntries = zone ? entries.filter((entry) => entry.zoneId === zoneId) : entries;
   const entry = findSharedEntry(rowEntries);
@@ -51,8 +42,7 @@ export default function EntryRow({
   }
 
   return (
-    <View style={[styles.row, depth === 0 && styles.groupStart, isGroupEnd && styles.groupEnd]}>
-      {depth > 0 && <RowDivider />}
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <ListRow
         aria-expanded={isExpanded}
         icon={zone ? (modeIcons[entry?.mode] ?? 'minus') : 'floor-plan'}
@@ -73,16 +63,6 @@ export default function EntryRow({
           onExclude={rowEntries.length > 0 && (() => onChange(excludeZone(entries, zones, zoneId)))}
         />
       )}
-    </View>
+    </CardSegment>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { backgroundColor: colors.surface },
-  groupStart: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  groupEnd: {
-    marginBottom: spacing.gap,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-});

@@ -8,6 +8,7 @@ import { useEnvironment } from '../../hooks/useEnvironments.js';
 import { useZones } from '../../hooks/useZones.js';
 import { sizes } from '../../theme.js';
 import EnvironmentForm from './EnvironmentForm.jsx';
+import { IconPickerSkeleton } from './IconPicker.jsx';
 
 function buildDefaultValues(t, { environment, suggestion, zones }) {
   if (environment) {
@@ -55,8 +56,9 @@ function FormSkeleton() {
   return (
     <>
       <Skeleton height={sizes.field} />
-      <Skeleton height={104} />
-      <Skeleton height={4 * sizes.row} />
+      <IconPickerSkeleton />
+      <Skeleton height={sizes.row} />
+      <Skeleton height={3 * sizes.row} />
     </>
   );
 }

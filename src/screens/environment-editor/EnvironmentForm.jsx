@@ -25,8 +25,8 @@ export default function EnvironmentForm({
 }) {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
-  const saving = useSaveEnvironment(installationId, environmentId);
-  const { control, submitForm, errorMessage } = useMutationForm(saving, {
+  const saveMutation = useSaveEnvironment(installationId, environmentId);
+  const { control, submitForm, errorMessage } = useMutationForm(saveMutation, {
     defaultValues,
     onSuccess: ({ name }) => showSuccess(t('environments.editor.saved', { name })),
   });
@@ -38,10 +38,10 @@ export default function EnvironmentForm({
   });
 
   useEffect(() => {
-    if (saving.isSuccess) {
+    if (saveMutation.isSuccess) {
       onClose();
     }
-  }, [saving.isSuccess, onClose]);
+  }, [saveMutation.isSuccess, onClose]);
 
   return (
     <Screen
@@ -53,7 +53,7 @@ export default function EnvironmentForm({
           <FormError message={entriesState.error?.message ?? errorMessage} />
           <Button
             label={t('environments.editor.save')}
-            loading={saving.isPending}
+            loading={saveMutation.isPending}
             onPress={submitForm}
           />
         </>
@@ -64,11 +64,11 @@ export default function EnvironmentForm({
         entries={resolveEntries(entriesField.value, zones)}
         onChange={entriesField.onChange}
       >
-        <ConnectionBanner hint={t('schedule.offlineHint')} />
+        <ConnectionBanner hint={t('connection.saveHint')} />
         <NameField control={control} />
         <IconPicker control={control} />
       </EntryList>
-      <UnsavedChangesGuard hasChanges={isDirty && !saving.isSuccess} />
+      <UnsavedChangesGuard hasChanges={isDirty && !saveMutation.isSuccess} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ENVIRONMENT_ICONS } from '../../components/environmentIcons.js';
 import Icon from '../../components/Icon.jsx';
+import Skeleton from '../../components/Skeleton.jsx';
 import Touchable from '../../components/Touchable.jsx';
 import { colors, radii, spacing } from '../../theme.js';
 
@@ -28,6 +29,16 @@ export default function IconPicker({ control }) {
           </Touchable>
         );
       })}
+    </View>
+  );
+}
+
+export function IconPickerSkeleton() {
+  return (
+    <View style={styles.options}>
+      {Object.keys(ENVIRONMENT_ICONS).map((icon) => (
+        <Skeleton key={icon} style={styles.option} />
+      ))}
     </View>
   );
 }

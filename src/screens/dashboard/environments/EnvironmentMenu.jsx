@@ -45,7 +45,7 @@ export default function EnvironmentMenu({ environment, style, onEdit }) {
 function DeleteDialog({ environment, onDismiss }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const deletion = useDeleteEnvironment(environment.id);
+  const deleteMutation = useDeleteEnvironment(environment.id);
 
   return (
     <ConfirmDialog
@@ -54,9 +54,9 @@ function DeleteDialog({ environment, onDismiss }) {
       title={t('environments.delete.title', { name: environment.name })}
       message={t('environments.delete.message')}
       confirmLabel={t('common.delete')}
-      loading={deletion.isPending}
-      error={deletion.error && getErrorMessage(deletion.error)}
-      onConfirm={() => deletion.mutate(undefined, { onSuccess: onDismiss })}
+      loading={deleteMutation.isPending}
+      error={deleteMutation.error && getErrorMessage(deleteMutation.error)}
+      onConfirm={() => deleteMutation.mutate(undefined, { onSuccess: onDismiss })}
       onDismiss={onDismiss}
     />
   );

@@ -22,7 +22,7 @@ export const TILE_HEIGHT = 168;
 export default function EnvironmentTile({ environment, zones, onEdit }) {
   const { t } = useTranslation();
   const { showSuccess, showError } = useToast();
-  const application = useApplyEnvironment(environment.id);
+  const applyMutation = useApplyEnvironment(environment.id);
   const { name } = environment;
   const icon = ENVIRONMENT_ICONS[environment.icon];
   const entries = resolveEntries(environment.entries, zones);
@@ -30,7 +30,7 @@ export default function EnvironmentTile({ environment, zones, onEdit }) {
 
   // Unlike the callbacks of `mutate`, the promise settles even if the user has left this view.
   function handleApply() {
-    application
+    applyMutation
       .mutateAsync()
       .then(
         () => showSuccess(t('environments.applied', { name, count: entries.length })),
@@ -41,15 +41,15 @@ export default function EnvironmentTile({ environment, zones, onEdit }) {
   return (
     <View style={styles.tile}>
       <Card
-        aria-busy={application.isPending}
-        disabled={application.isPending}
+        aria-busy={applyMutation.isPending}
+        disabled={applyMutation.isPending}
         glowTint={icon.color}
         style={styles.card}
         onPress={entries.length > 0 ? handleApply : onEdit}
       >
         <Icon name={icon.name} size={32} color={icon.color} />
         <View style={styles.status}>
-          {application.isPending ? (
+          {applyMutation.isPending ? (
             <Badge icon="progress-clock" label={t('environments.applying')} color={icon.color} />
           ) : (
             isActive && <Badge icon="check" label={t('environments.active')} color={icon.color} />

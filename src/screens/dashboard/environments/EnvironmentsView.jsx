@@ -18,7 +18,8 @@ import NewEnvironmentDialog from './NewEnvironmentDialog.jsx';
 
 const COLUMN_COUNT = 2;
 
-export default function EnvironmentsView({ installationId }) {
+/** `header` scrolls with the view. */
+export default function EnvironmentsView({ installationId, header }) {
   const navigation = useNavigation();
   const zonesQuery = useZones(installationId);
   const environmentsQuery = useEnvironments(installationId);
@@ -33,6 +34,7 @@ export default function EnvironmentsView({ installationId }) {
       showsVerticalScrollIndicator={false}
       refreshControl={<PullToRefresh onRefresh={refresh} />}
     >
+      {header}
       <QueryBoundary
         query={zonesQuery.data ? environmentsQuery : zonesQuery}
         placeholder={<GridSkeleton />}

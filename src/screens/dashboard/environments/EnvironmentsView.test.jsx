@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../dev/fakes/backend.js';
-import { Refusal } from '../../../../dev/fakes/httpAdapter.js';
 import { buildInstallation, buildZone } from '../../../../dev/fakes/records.js';
 import { buildEnvironment } from '../../../../dev/fakes/routes/environments.js';
 import { pressByRole } from '../../../../dev/testing/interactions.js';
@@ -15,10 +14,6 @@ async function openEnvironments(environment = buildEnvironment()) {
   });
   await renderApp({ path: '/installations/installation-1?view=environments', backend });
   return backend;
-}
-
-function refuseRoute(backend, routeKey, refusal) {
-  backend.routes[routeKey] = () => Promise.reject(refusal);
 }
 
 test('an environment created from the current settings is active', async () => {
@@ -49,11 +44,7 @@ test('an edited entry shows on the tile', async () => {
 
 test('a refused save shows the reason and keeps the form', async () => {
   const backend = await openEnvironments();
-  refuseRoute(
-    backend,
-    'POST /environments',
-    new Refusal(409, 'environment_limit_reached', { limit: 100 }),
-  );
+  backend.refuseRoute('POST /environments', 409, 'environment_limit_reached', { limit: 100 });
 
   await pressByRole('button', 'New environment');
   await pressByRole('button', 'Away');
@@ -63,9 +54,9 @@ test('a refused save shows the reason and keeps the form', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Away');
 });
 
-test('a refused application shows the reason and is not active', async () => {
+test('an environment that fails to apply shows the reason and is not active', async () => {
   const backend = await openEnvironments();
-  refuseRoute(backend, 'POST /environments/:id/apply', new Refusal(404, 'not_found'));
+  backend.refuseRoute('POST /environments/:id/apply', 404, 'not_found');
 
   await pressByRole('button', 'Night');
 
@@ -78,7 +69,7 @@ test('deleting the last environment shows the empty state', async () => {
 
   await pressByRole('button', 'Options for Night');
   await pressByRole('button', 'Delete');
-  await screen.findByText('Delete Night?');
+  await screen.findByText('Delete “Night”?');
   await pressByRole('button', 'Delete');
 
   expect(await screen.findByText('Every room in one tap')).toBeOnTheScreen();
