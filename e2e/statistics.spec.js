@@ -73,7 +73,8 @@ test('a price typed with a decimal comma gives the estimated cost', async ({
   await openApp(home.path);
 
   await page.getByRole('button', { name: 'Set price' }).click();
-  await page.getByRole('textbox', { name: 'Price per kWh' }).fill('0,25');
+  await expect(page.getByRole('textbox', { name: 'Price per kWh' })).toBeFocused();
+  await page.keyboard.type('0,25');
   await page.getByRole('button', { name: 'Save changes' }).click();
 
   await expect(page.getByRole('button', { name: 'Estimated cost, €23.10' })).toBeVisible();

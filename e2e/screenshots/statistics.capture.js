@@ -13,12 +13,14 @@ const openPreviousPeriod =
 captureScreen('statistics', { ...TWO_WEEKS, requests: /stats/, empty: async () => '/statistics' });
 
 captureScreen('statistics-zone', {
+  sizes: ['phone', 'small-de'],
   ...TWO_WEEKS,
   path: ({ zones }) => `/statistics/zone/${zones['Living room'].id}`,
-  requests: /stats/,
+  states: [],
 });
 
 captureDialog('statistics-no-data', {
+  sizes: ['phone', 'small-de'],
   setUp: async ({ account }) => {
     await account.createInstallation({ name: 'Ferienwohnung am Vierwaldstättersee Nr 2' });
     return '/statistics';
@@ -26,6 +28,7 @@ captureDialog('statistics-no-data', {
 });
 
 captureDialog('statistics-targets', {
+  sizes: ['phone', 'small-de'],
   ...TWO_WEEKS,
   prepare: ({ page, t, demo }) =>
     page
@@ -34,12 +37,14 @@ captureDialog('statistics-targets', {
 });
 
 captureDialog('statistics-day-fahrenheit', {
+  sizes: ['phone', 'small-de'],
   ...TWO_WEEKS,
   unit: 'F',
   prepare: openPreviousPeriod('day'),
 });
 
 captureScreen('statistics-hotel-month', {
+  sizes: ['phone', 'small-de'],
   ...FULL_HISTORY,
   path: ({ hotel }) => `/statistics/installation/${hotel.id}?period=month`,
   states: [],
@@ -47,4 +52,8 @@ captureScreen('statistics-hotel-month', {
     page.getByRole('button', { name: t('statistics.ranking.showSubZones') }).click(),
 });
 
-captureDialog('statistics-year', { ...FULL_HISTORY, prepare: openPreviousPeriod('year') });
+captureDialog('statistics-year', {
+  sizes: ['phone', 'small-de'],
+  ...FULL_HISTORY,
+  prepare: openPreviousPeriod('year'),
+});

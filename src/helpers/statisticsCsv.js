@@ -47,12 +47,13 @@ export function createStatisticsCsv(statistics, { path, unit, decimalSeparator, 
   const formatBucketDate = ({ periodStart }) =>
     periodStart.slice(0, BUCKET_DATE_PATTERNS[period].length).replace('T', ' ');
 
+  const costHeader = currency ? t('statistics.csv.cost', { currency }) : t('statistics.cost');
   const header = [
     t('statistics.csv.name'),
     t('statistics.period'),
     t('statistics.csv.energy'),
     t('statistics.csv.temperature', { unit: `°${unit}` }),
-    ...(cost === null ? [] : [t('statistics.csv.cost', { currency })]),
+    ...(cost === null ? [] : [costHeader]),
   ];
   const rows = [
     ...buckets.map((bucket) => createRow(path, formatBucketDate(bucket), bucket)),

@@ -1,4 +1,5 @@
 import { buildStatistics } from '../../dev/fakes/routes/statistics.js';
+import { i18n } from '../services/i18n.js';
 import { createStatisticsCsv } from './statisticsCsv.js';
 
 const FIGURES = { kWh: 1234.5, avgTempC: -1.5, cost: null };
@@ -62,4 +63,10 @@ test.each([
   expect(createLines({ flatRanking: [{ name, ...FIGURES }] })[4]).toBe(
     `${expectedCell},total,1234.5,-1.5`,
   );
+});
+
+test('the cost header names no currency when the price has none', () => {
+  const [header] = createLines({ cost: 308.625, currency: null }, { t: i18n.t });
+
+  expect(header).toMatch(/,Estimated cost$/);
 });

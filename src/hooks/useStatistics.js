@@ -8,18 +8,22 @@ import { useInstallation } from './useInstallations.js';
 import { useNow } from './useNow.js';
 import { useRecords } from './useRecords.js';
 
-/** @typedef {{ targetType: 'device' | 'zone' | 'installation', targetId: string }} Target */
+/** @typedef {import('../helpers/commands.js').Target} Target */
 
 // No socket event announces a sample, and heaters send one every 15 minutes.
 const REFETCH_INTERVAL_MS = 5 * 60 * 1000;
+// Browsed periods would otherwise accumulate in the persisted cache, at about 30 KB each for a hotel.
+const PAST_PERIOD_GC_TIME_MS = 5 * 60 * 1000;
 
 /**
  * Queries a target's statistics for one calendar period.
  * @param {Target} target
- * @param {import('../api/schema').Period} period
- * @param {string} date A local `YYYY-MM-DD` inside the period.
+ * @param {object} options
+ * @param {import('../api/schema').Period} options.period
+ * @param {string} options.date A local `YYYY-MM-DD` inside the period.
+ * @param {boolean} [options.isPastPeriod]
  */
-export function useStatistics({ targetType, targetId }, period, date) {
+export function useStatistics({ targetType, targetId }, { period, date, isPastPeriod }) {
   const params = { targetType, targetId, period, date };
   const isFocused = useIsFocused();
 
@@ -30,6 +34,7 @@ export function useStatistics({ targetType, targetId }, period, date) {
     subscribed: isFocused,
     staleTime: 0,
     refetchInterval: REFETCH_INTERVAL_MS,
+    ...(isPastPeriod && { gcTime: PAST_PERIOD_GC_TIME_MS }),
   });
 }
 
@@ -58,5 +63,5 @@ export function useTargetDetails({ targetType, targetId }) {
 export function useTodayEnergy(deviceId) {
   const target = { targetType: 'device', targetId: deviceId };
   const { today } = useTargetDetails(target);
-  return useStatistics(target, 'day', today).data?.totalKWh ?? null;
+  return useStatistics(target, { period: 'day', date: today }).data?.totalKWh ?? null;
 }

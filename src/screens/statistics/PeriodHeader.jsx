@@ -11,7 +11,7 @@ import { colors, spacing } from '../../theme.js';
 export default function PeriodHeader({ report }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { period, startDate, today, hasNextPeriod, query, stepPeriod } = report;
+  const { period, startDate, today, isPastPeriod, query, stepPeriod } = report;
   const periodLabel = createPeriodLabels(period, formatters).formatPeriod(startDate, today);
   const total = formatters.formatKilowattHours(query.data?.totalKWh);
   const [totalNumber, totalUnit] = total.split(/\s(?=kWh)/);
@@ -41,7 +41,7 @@ export default function PeriodHeader({ report }) {
         icon="chevron-right"
         variant="raised"
         label={t('statistics.nextPeriod')}
-        disabled={!hasNextPeriod}
+        disabled={!isPastPeriod}
         onPress={() => stepPeriod(1)}
       />
     </View>

@@ -12,9 +12,9 @@ import RankingRow from './RankingRow.jsx';
 const INITIAL_ROW_COUNT = 10;
 const PAGE_ROW_COUNT = 50;
 
-export default function RankingCard({ statistics, onOpenTarget }) {
+/** `isFlat` lists every sub-zone instead of the next level down. */
+export default function RankingCard({ statistics, isFlat, onToggleFlat, onOpenTarget }) {
   const { t } = useTranslation();
-  const [isFlat, setIsFlat] = useState(false);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const { ranking, flatRanking, totalKWh, currency } = statistics;
 
@@ -40,7 +40,7 @@ export default function RankingCard({ statistics, onOpenTarget }) {
             label={
               isFlat ? t('statistics.ranking.showMainZones') : t('statistics.ranking.showSubZones')
             }
-            onPress={() => setIsFlat(!isFlat)}
+            onPress={onToggleFlat}
             style={styles.levelButton}
           />
         )}

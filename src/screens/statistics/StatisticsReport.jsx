@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,8 +10,10 @@ import QueryBoundary from '../../components/QueryBoundary.jsx';
 import SegmentedControl from '../../components/SegmentedControl.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
 import { PERIODS } from '../../helpers/periods.js';
-import { colors, radii, spacing } from '../../theme.js';
-import EnergyChart, { CHART_HEIGHT } from './chart/EnergyChart.jsx';
+import { spacing } from '../../theme.js';
+import ChartSkeleton from './chart/ChartSkeleton.jsx';
+import EnergyChart from './chart/EnergyChart.jsx';
+import OpenTargetRow from './OpenTargetRow.jsx';
 import PeriodHeader from './PeriodHeader.jsx';
 import PeriodTotals from './PeriodTotals.jsx';
 import RankingCard from './RankingCard.jsx';
@@ -21,12 +24,17 @@ const TOTALS_HEIGHT = 68;
 export default function StatisticsReport({ report }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { target, installation, period, pastDate, startDate, query } = report;
+  // Held here because the ranking unmounts while another period loads.
+  const [isRankingFlat, setIsRankingFlat] = useState(false);
+  const { target, name, installation, period, pastDate, startDate, query } = report;
   const statistics = query.data;
   const hasSamples = Boolean(statistics) && statistics.totalKWh !== null;
 
   const handleEditPrice = () =>
-    navigation.navigate('InstallationForm', { installationId: installation?.id });
+    navigation.navigate('InstallationForm', {
+      installationId: installation?.id,
+      focusedField: 'price',
+    });
   const handleOpenTarget = ({ targetType, targetId }) =>
     navigation.push('TargetStatistics', {
       targetType,
@@ -46,10 +54,7 @@ export default function StatisticsReport({ report }) {
       />
       <Card style={styles.chartCard}>
         <PeriodHeader report={report} />
-        <QueryBoundary
-          query={query}
-          placeholder={<Skeleton height={CHART_HEIGHT} style={styles.skeleton} />}
-        >
+        <QueryBoundary query={query} placeholder={<ChartSkeleton />}>
           {({ buckets }) =>
             hasSamples ? (
               <EnergyChart
@@ -75,7 +80,15 @@ export default function StatisticsReport({ report }) {
         />
       )}
       {statistics?.ranking.length > 0 && (
-        <RankingCard statistics={statistics} onOpenTarget={handleOpenTarget} />
+        <RankingCard
+          statistics={statistics}
+          isFlat={isRankingFlat}
+          onToggleFlat={() => setIsRankingFlat(!isRankingFlat)}
+          onOpenTarget={handleOpenTarget}
+        />
+      )}
+      {Boolean(name) && target.targetType !== 'installation' && (
+        <OpenTargetRow target={target} name={name} />
       )}
     </>
   );
@@ -83,5 +96,4 @@ export default function StatisticsReport({ report }) {
 
 const styles = StyleSheet.create({
   chartCard: { gap: spacing.small },
-  skeleton: { borderRadius: radii.field, backgroundColor: colors.raised },
 });

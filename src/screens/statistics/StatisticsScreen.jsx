@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
+import Card from '../../components/Card.jsx';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
@@ -12,12 +13,11 @@ import { findById } from '../../helpers/collections.js';
 import { useInstallations } from '../../hooks/useInstallations.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { sizes, spacing } from '../../theme.js';
+import ChartSkeleton from './chart/ChartSkeleton.jsx';
 import ExportButton from './ExportButton.jsx';
 import StatisticsReport from './StatisticsReport.jsx';
 import TargetPicker from './TargetPicker.jsx';
 import { useStatisticsReport } from './useStatisticsReport.js';
-
-const CHART_CARD_HEIGHT = 340;
 
 export default function StatisticsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -89,7 +89,9 @@ function ReportSkeleton() {
   return (
     <>
       <Skeleton height={sizes.touchTarget} />
-      <Skeleton height={CHART_CARD_HEIGHT} />
+      <Card>
+        <ChartSkeleton />
+      </Card>
     </>
   );
 }

@@ -21,16 +21,23 @@ const STATISTICS = {
   changePct: -8.2,
 };
 
-async function renderStatistics({ statistics, unit = 'C', devices = [] } = {}) {
+async function renderStatistics({
+  path = '/statistics',
+  statistics,
+  unit = 'C',
+  devices = [],
+} = {}) {
   const backend = createFakeBackend({
     installations: [buildInstallation()],
     devices,
     statistics: { ...STATISTICS, ...statistics },
   });
   backend.account.unit = unit;
-  await renderApp({ path: '/statistics', backend });
+  await renderApp({ path, backend });
   await screen.findByLabelText('11 Jan – 17 Jan, 12.0 kWh');
-  return { getLastQuery: () => backend.requests.findLast(({ path }) => path === '/stats').query };
+  return {
+    getLastQuery: () => backend.requests.findLast((request) => request.path === '/stats').query,
+  };
 }
 
 test('shows the average, the cost and the change', async () => {
@@ -99,4 +106,28 @@ test('the picker finds one of 240 products', async () => {
 
   await screen.findByLabelText('11 Jan – 17 Jan, 12.0 kWh');
   expect(getLastQuery()).toMatchObject({ targetType: 'device', targetId: 'device-240' });
+});
+
+test('the ranking keeps listing sub-zones in another period', async () => {
+  const buildEntry = (name) => ({ targetType: 'zone', targetId: name, name, kWh: 12, cost: null });
+  await renderStatistics({
+    statistics: { ranking: [buildEntry('Floor 1')], flatRanking: [buildEntry('Room 117')] },
+  });
+  await pressByRole('button', 'All sub-zones');
+
+  await pressByRole('button', 'Previous period');
+
+  await screen.findByLabelText('4 Jan – 10 Jan, 12.0 kWh');
+  expect(screen.getByLabelText('Room 117, 12.0 kWh')).toBeOnTheScreen();
+});
+
+test("a product's statistics lead to its controls", async () => {
+  await renderStatistics({
+    path: '/statistics/device/device-1',
+    devices: [buildDevice({ zoneId: null })],
+  });
+
+  await pressByRole('button', 'Open Bay window');
+
+  expect(await screen.findByRole('heading', { name: 'Bay window' })).toBeOnTheScreen();
 });

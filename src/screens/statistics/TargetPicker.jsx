@@ -32,15 +32,6 @@ function selectDeviceNames(devices) {
 export default function TargetPicker({ target, name, onChange }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { data: installations = [] } = useInstallations();
-  const { data: zones = [] } = useZones();
-  const { data: devices = [] } = useDevices(undefined, selectDeviceNames);
-  const targets = listTargets({ installations, zones, devices });
-
-  function handleSelect(targetId) {
-    const { targetType } = targets.find(({ record }) => record.id === targetId);
-    onChange({ targetType, targetId });
-  }
 
   return (
     <>
@@ -54,21 +45,40 @@ export default function TargetPicker({ target, name, onChange }) {
         </AppText>
         <Icon name="chevron-down" size={20} color={colors.textSecondary} />
       </Touchable>
-      <OptionDialog
-        visible={isOpen}
-        title={t('statistics.chooseTarget')}
-        searchLabel={t('statistics.targetSearch')}
-        options={targets.map(({ targetType, record, parentNames }) => ({
-          value: record.id,
-          label: record.name,
-          description: parentNames.join(' · '),
-          ...TARGET_ICONS[targetType === 'installation' ? record.type : targetType],
-        }))}
-        value={target.targetId}
-        onSelect={handleSelect}
-        onDismiss={() => setIsOpen(false)}
-      />
+      {isOpen && (
+        <TargetDialog target={target} onSelect={onChange} onDismiss={() => setIsOpen(false)} />
+      )}
     </>
+  );
+}
+
+function TargetDialog({ target, onSelect, onDismiss }) {
+  const { t } = useTranslation();
+  const { data: installations = [] } = useInstallations();
+  const { data: zones = [] } = useZones();
+  const { data: devices = [] } = useDevices(undefined, selectDeviceNames);
+  const targets = listTargets({ installations, zones, devices });
+
+  function handleSelect(targetId) {
+    const { targetType } = targets.find(({ record }) => record.id === targetId);
+    onSelect({ targetType, targetId });
+  }
+
+  return (
+    <OptionDialog
+      visible
+      title={t('statistics.chooseTarget')}
+      searchLabel={t('statistics.targetSearch')}
+      options={targets.map(({ targetType, record, parentNames }) => ({
+        value: record.id,
+        label: record.name,
+        description: parentNames.join(' · '),
+        ...TARGET_ICONS[targetType === 'installation' ? record.type : targetType],
+      }))}
+      value={target.targetId}
+      onSelect={handleSelect}
+      onDismiss={onDismiss}
+    />
   );
 }
 

@@ -20,7 +20,8 @@ export function useStatisticsReport(target, initial = {}) {
 
   const currentStartDate = getPeriodStart(period, today);
   const startDate = getPeriodStart(period, pastDate ?? today);
-  const query = useStatistics(target, period, startDate);
+  const isPastPeriod = startDate < currentStartDate;
+  const query = useStatistics(target, { period, date: startDate, isPastPeriod });
 
   function stepPeriod(offset) {
     const date = getPeriodStart(period, startDate, offset);
@@ -35,7 +36,7 @@ export function useStatisticsReport(target, initial = {}) {
     period,
     pastDate,
     startDate,
-    hasNextPeriod: startDate < currentStartDate,
+    isPastPeriod,
     query,
     setPeriod,
     stepPeriod,

@@ -7,9 +7,10 @@ import { useFormatters } from '../../../hooks/useFormatters.js';
 import { colors } from '../../../theme.js';
 import PlotArea from './PlotArea.jsx';
 
+export const BAR_RADIUS = 7;
+
 const HEIGHT = 116;
 const BAR_CHART_INSETS = { top: 18, right: 14, bottom: 34, left: 10 };
-const BAR_RADIUS = 7;
 const UNSELECTED_OPACITY = 0.55;
 // A bucket of 0 kWh keeps a visible bar, which tells it from a gap.
 const MIN_BAR_HEIGHT = 2;
