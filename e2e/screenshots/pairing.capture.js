@@ -3,6 +3,8 @@ import { expect } from '@playwright/test';
 import { captureDialog, captureScreen } from '../support/capture.js';
 import { createWizardPage } from '../support/pairingWizard.js';
 
+const WITH_TABLET = { sizes: ['phone', 'small-de', 'tablet'] };
+
 async function setUpNewInstallation({ account }) {
   const installation = await account.createInstallation();
   const zone = await account.createZone({ installation, name: 'Living room' });
@@ -16,9 +18,11 @@ async function setUpExistingHeater({ account, addHeater }) {
 }
 
 /** Runs `operateWizard`, then captures the page once it shows the text of `expectedKey`. */
-function captureWizard(name, expectedKey, operateWizard, setUp = setUpNewInstallation) {
+function captureWizard(name, expectedKey, operateWizard, captureOptions) {
   captureDialog(`pairing-${name}`, {
-    setUp,
+    setUp: setUpNewInstallation,
+    sizes: ['phone', 'small-de'],
+    ...captureOptions,
     async prepare({ page, t, simulator }) {
       await operateWizard(createWizardPage(page, t), { page, simulator });
       await expect(page.getByText(t(`pairing.${expectedKey}`), { exact: true })).toBeVisible();
@@ -28,7 +32,19 @@ function captureWizard(name, expectedKey, operateWizard, setUp = setUpNewInstall
 
 captureScreen('pairing-prepare', { setUp: setUpNewInstallation, states: ['offline'] });
 
-captureWizard('networks', 'network.title', (wizard) => wizard.getButton('common.continue').click());
+captureDialog('pairing-locked', {
+  setUp: setUpExistingHeater,
+  sizes: ['phone', 'small-de'],
+  prepare: ({ account, simulator }) =>
+    account.applySettings({ deviceId: simulator.heaters[0].id }, { lock: true }),
+});
+
+captureWizard(
+  'networks',
+  'network.title',
+  (wizard) => wizard.getButton('common.continue').click(),
+  WITH_TABLET,
+);
 
 captureWizard('password', 'network.password', (wizard) => wizard.selectNetwork('Aurora'));
 
@@ -36,20 +52,35 @@ captureWizard('hidden-network', 'network.nameRequired', (wizard) => wizard.submi
 
 captureWizard('5-ghz', 'network.unsupportedTitle', (wizard) => wizard.selectNetwork('Aurora Fast'));
 
-captureWizard('help-video', 'video.captions.password', async (wizard) => {
-  await wizard.selectNetwork('Aurora Fast');
-  await wizard.getButton('pairing.video.help').click();
-  await wizard.getButton('pairing.video.play').click();
-});
+captureWizard(
+  'help-video',
+  'video.captions.password',
+  async (wizard) => {
+    await wizard.selectNetwork('Aurora Fast');
+    await wizard.getButton('pairing.video.help').click();
+    await wizard.getButton('pairing.video.play').click();
+  },
+  WITH_TABLET,
+);
 
 captureWizard('send', 'send.title', async (wizard, { page }) => {
   await page.route('**/credentials', () => {});
   await wizard.submitHiddenNetwork('Hidden');
 });
 
-captureWizard('wait', 'wait.rejoinHint', (wizard) => wizard.submitHiddenNetwork('Slow'));
+captureWizard(
+  'wait',
+  'wait.rejoinHint',
+  (wizard) => wizard.submitHiddenNetwork('Slow'),
+  WITH_TABLET,
+);
 
-captureWizard('finish', 'finish.title', (wizard) => wizard.submitHiddenNetwork('Aurora Guests'));
+captureWizard(
+  'finish',
+  'finish.title',
+  (wizard) => wizard.submitHiddenNetwork('Aurora Guests'),
+  WITH_TABLET,
+);
 
 captureWizard('wrong-password', 'failures.wrong_password.title', (wizard) =>
   wizard.submitHiddenNetwork('Aurora'),
@@ -59,8 +90,11 @@ captureWizard('network-not-found', 'failures.network_not_found.title', (wizard) 
   wizard.submitHiddenNetwork('Aurora Fast'),
 );
 
-captureWizard('unreachable', 'failures.heater_unreachable.title', (wizard) =>
-  wizard.submitHiddenNetwork('Unreachable'),
+captureWizard(
+  'unreachable',
+  'failures.heater_unreachable.title',
+  (wizard) => wizard.submitHiddenNetwork('Unreachable'),
+  WITH_TABLET,
 );
 
 captureWizard('timeout', 'failures.registration_timeout.title', async (wizard, { page }) => {
@@ -79,7 +113,7 @@ captureWizard(
   'different-heater',
   'failures.different_heater.title',
   (wizard) => wizard.getButton('common.continue').click(),
-  setUpExistingHeater,
+  { setUp: setUpExistingHeater },
 );
 
 captureWizard(
@@ -89,5 +123,5 @@ captureWizard(
     simulator.enterPairingMode(simulator.heaters[0]);
     return wizard.submitHiddenNetwork('Aurora Guests');
   },
-  setUpExistingHeater,
+  { setUp: setUpExistingHeater },
 );

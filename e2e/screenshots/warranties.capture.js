@@ -1,90 +1,100 @@
 import { expect } from '@playwright/test';
 
 import { buildWarranty } from '../../dev/fakes/routes/warranties.js';
-import { captureDialog, captureScreen } from '../support/capture.js';
+import { captureDialog, captureScreen, clickByRole } from '../support/capture.js';
 import { attachInvoice, PDF_INVOICE } from '../support/warrantyForm.js';
 
-const INVOICE_FIELDS = { invoiceUri: '/invoice', invoiceContentType: 'application/pdf' };
+const PHONE_SIZES = ['phone', 'small-de'];
+const REJECTED_WARRANTY = buildWarranty({
+  invoiceUri: '/invoice',
+  invoiceContentType: 'application/pdf',
+  status: 'rejected',
+  rejectionReason: 'The invoice shows another serial number.',
+});
 
-/** Only an operator can decide a warranty, so the list is answered in the browser. */
-async function showDecidedWarranties({ page, demo }) {
-  const { id: deviceId, identity } = demo.heaters['Towel rail'];
-  const warranties = [
-    ...demo.warranties,
-    buildWarranty({
-      ...INVOICE_FIELDS,
-      id: 'accepted',
-      status: 'accepted',
-      deviceId,
-      serial: identity.serial,
-    }),
-    buildWarranty({
-      ...INVOICE_FIELDS,
-      id: 'rejected',
-      status: 'rejected',
-      rejectionReason: 'The invoice shows another serial number.',
-    }),
-  ];
+/** The demo has no rejected warranty, so the list is answered in the browser. */
+async function addRejectedWarranty({ page, demo }) {
+  const json = [...demo.warranties, REJECTED_WARRANTY];
   await page.route('**/warranties', (route) =>
-    route.request().isNavigationRequest() ? route.fallback() : route.fulfill({ json: warranties }),
+    route.request().isNavigationRequest() ? route.fallback() : route.fulfill({ json }),
   );
   await page.reload();
 }
 
-function pressButton({ page, t }, key) {
-  return page.getByRole('button', { name: t(`warranties.${key}`) }).click();
+async function openRejectedWarranty(context) {
+  await addRejectedWarranty(context);
+  await clickByRole('button', 'warranties.statuses.rejected.label')(context);
 }
 
 const getFormPath = ({ heaters }) => `/warranty-form?deviceId=${heaters['Bay window'].id}`;
 
 captureScreen('warranties', {
   path: '/warranties',
-  prepare: showDecidedWarranties,
+  prepare: addRejectedWarranty,
   empty: async () => '/warranties',
 });
 
 captureScreen('warranty-pending', { path: ({ warranties }) => `/warranties/${warranties[0].id}` });
 
-for (const status of ['accepted', 'rejected']) {
-  captureScreen(`warranty-${status}`, {
-    path: '/warranties',
-    states: [],
-    async prepare(context) {
-      await showDecidedWarranties(context);
-      await pressButton(context, `statuses.${status}.label`);
-    },
-  });
-}
+captureScreen('warranty-accepted', {
+  path: ({ warranties }) => `/warranties/${warranties[1].id}`,
+  sizes: ['phone'],
+  states: [],
+});
 
-captureScreen('warranty-form', { path: getFormPath, empty: async () => '/warranty-form' });
+captureScreen('warranty-rejected', {
+  path: '/warranties',
+  sizes: PHONE_SIZES,
+  states: [],
+  prepare: openRejectedWarranty,
+});
+
+captureDialog('warranty-resubmission', {
+  path: '/warranties',
+  sizes: PHONE_SIZES,
+  async prepare(context) {
+    await openRejectedWarranty(context);
+    await clickByRole('button', 'warranties.detail.resubmit')(context);
+  },
+});
+
+captureScreen('warranty-form', {
+  path: getFormPath,
+  states: ['loading', 'offline'],
+  empty: async () => '/warranty-form',
+});
 
 captureDialog('warranty-form-errors', {
   path: getFormPath,
+  sizes: PHONE_SIZES,
   async prepare({ page, t }) {
     await attachInvoice(page, PDF_INVOICE, t('warranties.invoice.attach'));
-    await pressButton({ page, t }, 'register');
+    await clickByRole('button', 'warranties.register')({ page, t });
   },
 });
 
 captureDialog('warranty-product', {
   path: '/warranty-form',
-  prepare: (context) => pressButton(context, 'form.chooseProduct'),
+  sizes: PHONE_SIZES,
+  prepare: clickByRole('button', 'warranties.form.chooseProduct'),
 });
 
 captureDialog('warranty-date', {
   path: '/warranty-form',
-  prepare: (context) => pressButton(context, 'purchaseDate'),
+  sizes: PHONE_SIZES,
+  prepare: clickByRole('button', 'warranties.purchaseDate'),
 });
 
 captureDialog('warranty-scanner', {
   path: '/warranty-form',
-  prepare: (context) => pressButton(context, 'scanner.title'),
+  prepare: clickByRole('button', 'warranties.scanner.title'),
 });
 
 captureDialog('warranty-scanner-denied', {
   path: '/warranty-form',
+  sizes: PHONE_SIZES,
   async prepare({ page, t }) {
-    await pressButton({ page, t }, 'scanner.title');
+    await clickByRole('button', 'warranties.scanner.title')({ page, t });
     await page.getByRole('button', { name: 'TP-R' }).click({ delay: 1_000 });
     await expect(page.getByText(t('warranties.scanner.deniedTitle'))).toBeVisible();
   },

@@ -39,7 +39,10 @@ export default function WarrantiesScreen({ navigation }) {
       }
       scroll={!hasWarranties}
     >
-      <ConnectionBanner />
+      <ConnectionBanner
+        updatedAt={warrantiesQuery.dataUpdatedAt}
+        hint={t('warranties.offlineHint')}
+      />
       <QueryBoundary query={warrantiesQuery} placeholder={<WarrantiesSkeleton />}>
         {(warranties) =>
           hasWarranties ? (
@@ -65,5 +68,5 @@ export default function WarrantiesScreen({ navigation }) {
 }
 
 function WarrantiesSkeleton() {
-  return [0, 1, 2].map((index) => <Skeleton key={index} height={108} />);
+  return [0, 1, 2].map((index) => <Skeleton key={index} height={104} />);
 }

@@ -28,7 +28,10 @@ export default function WarrantyDetailScreen({ navigation, route }) {
       onBack={navigation.goBack}
       onRefresh={warrantyQuery.refetch}
     >
-      <ConnectionBanner />
+      <ConnectionBanner
+        updatedAt={warrantyQuery.dataUpdatedAt}
+        hint={t('warranties.detail.offlineHint')}
+      />
       <QueryBoundary query={warrantyQuery} placeholder={<WarrantySkeleton />}>
         {(warranty) => (
           <>

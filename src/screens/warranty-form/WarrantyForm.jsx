@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
+import ConnectionBanner from '../../components/ConnectionBanner.jsx';
 import UnsavedChangesGuard from '../../components/dialogs/UnsavedChangesGuard.jsx';
 import FormError from '../../components/fields/FormError.jsx';
 import FormTextField from '../../components/fields/FormTextField.jsx';
@@ -57,6 +58,7 @@ export default function WarrantyForm({ defaultValues, rejectedWarranty }) {
       }
       onClose={navigation.goBack}
     >
+      <ConnectionBanner hint={t('warranties.offlineHint')} />
       {rejectedWarranty && (
         <Banner
           tone="warning"

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Screen from '../../components/Screen.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
 import { useDevice } from '../../hooks/useDevices.js';
 import { useWarranty } from '../../hooks/useWarranties.js';
+import { radii, sizes, spacing } from '../../theme.js';
 import WarrantyForm from './WarrantyForm.jsx';
 
 /** The `deviceId` param fills in the serial; `warrantyId` fills in a rejected warranty's fields. */
@@ -19,8 +21,11 @@ export default function WarrantyFormScreen({ navigation, route }) {
   if ((deviceId || warrantyId) && isLoadingSource) {
     return (
       <Screen title={t('warranties.register')} onClose={navigation.goBack}>
-        <Skeleton height={104} />
-        <Skeleton height={192} />
+        <Skeleton height={112} />
+        <Skeleton height={sizes.field} style={styles.field} />
+        <Skeleton height={sizes.field} style={styles.field} />
+        <Skeleton height={sizes.field} style={styles.field} />
+        <Skeleton height={sizes.row} style={styles.invoice} />
       </Screen>
     );
   }
@@ -32,3 +37,8 @@ export default function WarrantyFormScreen({ navigation, route }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  field: { borderRadius: radii.field },
+  invoice: { marginTop: 2 * spacing.gutter },
+});
