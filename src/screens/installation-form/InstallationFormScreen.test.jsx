@@ -75,6 +75,15 @@ describe('time zone', () => {
     expect(screen.getByLabelText(`Time zone, ${expectedValue}`)).toBeOnTheScreen();
   });
 
+  test('a city that starts with the search text precedes a country that does', async () => {
+    await renderEditForm({ timeZone: 'Europe/Bucharest' });
+    await pressByRole('button', 'Time zone, Bucharest, Romania');
+
+    fireEvent.changeText(await screen.findByRole('searchbox'), 'rom');
+
+    expect(screen.getAllByRole('radio', { name: /Rom/ })[0]).toHaveTextContent(/Italy/);
+  });
+
   test('an alias that the list lacks shows as its city', async () => {
     await renderEditForm({ timeZone: 'America/Buenos_Aires' });
 
