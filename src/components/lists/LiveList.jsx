@@ -27,5 +27,5 @@ export default function LiveList(listProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.gutter },
+  content: { flexGrow: 1, paddingBottom: spacing.gutter },
 });

@@ -35,6 +35,7 @@ function ZoneSkeleton() {
   return (
     <>
       <Skeleton height={160} />
+      <Skeleton height={60} />
       <Skeleton height={90} />
       <Skeleton height={120} />
       <Skeleton height={120} />
