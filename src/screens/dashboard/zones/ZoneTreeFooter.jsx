@@ -1,19 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/Button.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
-import ListRow from '../../../components/lists/ListRow.jsx';
-import RowGroup from '../../../components/lists/RowGroup.jsx';
 import NewZoneDialog from '../../../components/zones/NewZoneDialog.jsx';
 import ZoneRangeDialog from '../../../components/zones/ZoneRangeDialog.jsx';
-import { useDeviceCount } from '../../../hooks/useDevices.js';
-import { colors, spacing } from '../../../theme.js';
+import { spacing } from '../../../theme.js';
 import UnassignedRow from './UnassignedRow.jsx';
 
-/** The unassigned devices, and the next steps of setting up the installation. */
+/** The unassigned devices, and the actions that add zones. */
 export default function ZoneTreeFooter({ installation, hasZones }) {
   const { t } = useTranslation();
   const [openDialog, setOpenDialog] = useState(null);
@@ -24,9 +20,7 @@ export default function ZoneTreeFooter({ installation, hasZones }) {
   return (
     <View style={styles.footer}>
       <UnassignedRow installationId={installationId} />
-      {hasZones ? (
-        <FirstProductRow installationId={installationId} />
-      ) : (
+      {!hasZones && (
         <EmptyState
           icon="floor-plan"
           title={t('zones.emptyTitle')}
@@ -53,26 +47,6 @@ export default function ZoneTreeFooter({ installation, hasZones }) {
       {openDialog === 'newZone' && <NewZoneDialog {...dialogProps} />}
       {openDialog === 'zoneRange' && <ZoneRangeDialog {...dialogProps} />}
     </View>
-  );
-}
-
-function FirstProductRow({ installationId }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { data: deviceCount } = useDeviceCount(installationId);
-  if (deviceCount !== 0) {
-    return null;
-  }
-
-  return (
-    <RowGroup glowTint={colors.accent}>
-      <ListRow
-        icon="radiator"
-        title={t('products.addFirst')}
-        subtitle={t('products.addFirstHint')}
-        onPress={() => navigation.navigate('Pairing', { installationId })}
-      />
-    </RowGroup>
   );
 }
 

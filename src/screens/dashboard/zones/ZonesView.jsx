@@ -18,6 +18,7 @@ import { useZoneScheduleStatuses } from '../../../hooks/useSchedule.js';
 import { useZones } from '../../../hooks/useZones.js';
 import { colors, durations, spacing } from '../../../theme.js';
 import AnimatedCell, { CellAnimationContext } from './AnimatedCell.jsx';
+import FirstProductRow from './FirstProductRow.jsx';
 import InstallationControls from './InstallationControls.jsx';
 import ZonesSkeleton from './ZonesSkeleton.jsx';
 import ZoneTreeFooter from './ZoneTreeFooter.jsx';
@@ -53,6 +54,7 @@ function ZoneTree({ installation, control, zones, header }) {
   );
   const [typedText, setTypedText] = useState('');
   const [searchText] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
+  const hasZones = zones.length > 0;
   const isSearching = searchText !== '';
   const rows = isSearching
     ? buildSearchRows(zones, searchText)
@@ -93,7 +95,8 @@ function ZoneTree({ installation, control, zones, header }) {
             {!isSearching && control && (
               <InstallationControls installation={installation} control={control} />
             )}
-            {zones.length > 0 && (
+            {!isSearching && hasZones && <FirstProductRow installationId={installation.id} />}
+            {hasZones && (
               <SearchField
                 label={t('zones.search')}
                 value={typedText}
@@ -104,9 +107,7 @@ function ZoneTree({ installation, control, zones, header }) {
         }
         ListEmptyComponent={isSearching ? <NoMatches searchText={searchText} /> : null}
         ListFooterComponent={
-          isSearching ? null : (
-            <ZoneTreeFooter installation={installation} hasZones={zones.length > 0} />
-          )
+          isSearching ? null : <ZoneTreeFooter installation={installation} hasZones={hasZones} />
         }
       />
     </CellAnimationContext>
