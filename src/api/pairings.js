@@ -4,11 +4,11 @@ import { apiClient } from './client.js';
 const POLL_TIMEOUT_MS = 4_000;
 
 /**
- * @param {string} installationId
+ * @param {import('./schema').PairingCreate} fields `deviceId` exempts it from the device limit.
  * @returns {Promise<import('./schema').PairingClaim>}
  */
-export async function createPairing(installationId) {
-  return (await apiClient.post('/pairings', { installationId })).data;
+export async function createPairing(fields) {
+  return (await apiClient.post('/pairings', fields)).data;
 }
 
 /**

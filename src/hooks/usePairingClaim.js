@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useId } from 'react';
 
+import { isOutageError } from '../api/errors.js';
 import { createPairing } from '../api/pairings.js';
 
 const RENEWAL_INTERVAL_MS = 4 * 60_000;
@@ -11,14 +12,14 @@ const MAX_USABLE_AGE_MS = 12 * 60_000;
  * Requests a claim token on mount, before the phone joins the heater's access point and loses the
  * server, and renews it periodically. A failed renewal keeps the previous token.
  *
- * @param {string} installationId
+ * @param {import('../api/schema').PairingCreate} pairingFields
  */
-export function usePairingClaim(installationId) {
+export function usePairingClaim(pairingFields) {
   const queryClient = useQueryClient();
-  const queryKey = ['pairing', 'claim', useId(), installationId];
-  const queryOptions = { queryKey, queryFn: () => createPairing(installationId), gcTime: 0 };
+  const queryKey = ['pairing', 'claim', useId(), pairingFields];
+  const queryOptions = { queryKey, queryFn: () => createPairing(pairingFields), gcTime: 0 };
 
-  useQuery({
+  const { error } = useQuery({
     ...queryOptions,
     staleTime: RENEWAL_INTERVAL_MS,
     refetchInterval: RENEWAL_INTERVAL_MS,
@@ -38,5 +39,7 @@ export function usePairingClaim(installationId) {
     queryClient.resetQueries({ queryKey });
   }
 
-  return { getClaim, replaceClaim };
+  const claimRefusal = error && !isOutageError(error) ? error : null;
+
+  return { claimRefusal, getClaim, replaceClaim };
 }

@@ -22,12 +22,13 @@ const ACCESS_POINT_RETRY_OPTIONS = {
  *
  * @param {object} options
  * @param {string} options.installationId
- * @param {string} [options.expectedSerial] Rejects any other heater, for a change of Wi-Fi.
+ * @param {string} [options.deviceId] The paired heater, for a change of Wi-Fi.
+ * @param {string} [options.expectedSerial] That heater's serial; any other is rejected.
  */
-export function usePairingWizard({ installationId, expectedSerial }) {
+export function usePairingWizard({ installationId, deviceId, expectedSerial }) {
   const { apiUrl, provisioning } = useServices();
   const { showError } = useToast();
-  const { getClaim, replaceClaim } = usePairingClaim(installationId);
+  const { claimRefusal, getClaim, replaceClaim } = usePairingClaim({ installationId, deviceId });
   const [state, setState] = useState({ step: 'prepare' });
   const [heater, setHeater] = useState(null);
   const [sentPairingId, setSentPairingId] = useState(null);
@@ -83,6 +84,7 @@ export function usePairingWizard({ installationId, expectedSerial }) {
   return {
     step: registration.device ? 'finish' : state.step,
     failure: registration.device ? null : (state.failure ?? registration.failure),
+    claimRefusal,
     attempt: state.attempt,
     heater,
     registration,

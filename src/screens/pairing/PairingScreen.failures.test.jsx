@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { buildDevice } from '../../../dev/fakes/records.js';
 import { emitAppState } from '../../../dev/testing/appState.js';
 import { pressByRole } from '../../../dev/testing/interactions.js';
@@ -10,6 +11,7 @@ import {
   sendCredentials,
   submitPassword,
 } from '../../../dev/testing/pairingWizard.js';
+import { renderApp } from '../../../dev/testing/render.jsx';
 import { advanceTime } from '../../../dev/testing/timers.js';
 
 /** Moves the clock without running timers, as a suspended app observes it. */
@@ -95,6 +97,15 @@ test('refuses to change the Wi-Fi of a heater with another serial', async () => 
   expect(
     await screen.findByText('The product in pairing mode isn’t “Bay window”.'),
   ).toBeOnTheScreen();
+});
+
+test('reports a refused claim before the phone joins the access point', async () => {
+  const backend = createFakeBackend();
+  backend.refuseRoute('POST /pairings', 404, 'not_found');
+
+  await renderApp({ path: '/pairing?installationId=installation-1', backend });
+
+  expect(await screen.findByText('This no longer exists.')).toBeOnTheScreen();
 });
 
 test.each(['lock', 'hotelMode'])('warns that %s prevents pairing mode', async (setting) => {

@@ -19,7 +19,11 @@ import WifiChangedStep from './WifiChangedStep.jsx';
 export default function PairingScreen({ navigation, route }) {
   const { installationId, deviceId } = route.params;
   const existingDevice = useDevice(deviceId).data;
-  const wizard = usePairingWizard({ installationId, expectedSerial: existingDevice?.serial });
+  const wizard = usePairingWizard({
+    installationId,
+    deviceId,
+    expectedSerial: existingDevice?.serial,
+  });
   // Both outlive their step, so a retry and "Add another" keep the network and the zone.
   const networkForm = useForm({ defaultValues: { ssid: '', password: '', isManual: false } });
   const [zoneId, setZoneId] = useState(route.params.zoneId ?? null);
@@ -40,6 +44,7 @@ export default function PairingScreen({ navigation, route }) {
       return (
         <PrepareStep
           device={existingDevice}
+          claimRefusal={wizard.claimRefusal}
           isScanning={wizard.isScanning}
           onContinue={wizard.scanNetworks}
         />

@@ -3,6 +3,7 @@ import { dehydrate } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useAudioPlayer } from 'expo-audio';
 
+import { buildDevice } from '../../../dev/fakes/records.js';
 import { pressByRole } from '../../../dev/testing/interactions.js';
 import {
   openWizard,
@@ -97,6 +98,14 @@ test('keeps the Wi-Fi password out of server requests and storage', async () => 
   expect(storedText).toContain('TP-R-4F7K2M9Q');
   expect(storedText).not.toContain('correct horse');
   expect(JSON.stringify(backend.requests)).not.toContain('correct horse');
+});
+
+test('names the heater in the claim for a change of Wi-Fi', async () => {
+  const { backend } = await openWizard({ device: buildDevice({ id: 'device-1' }) });
+
+  const { body } = backend.requests.find(({ path }) => path === '/pairings');
+
+  expect(body).toEqual({ installationId: 'installation-1', deviceId: 'device-1' });
 });
 
 test('plays the chime once when the heater registers', async () => {

@@ -3,8 +3,10 @@ import { useWindowDimensions } from 'react-native';
 
 import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
+import FormError from '../../components/fields/FormError.jsx';
 import ListRow from '../../components/lists/ListRow.jsx';
 import RowGroup from '../../components/lists/RowGroup.jsx';
+import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import CaptionedVideo from './CaptionedVideo.jsx';
 import { openWifiSettings } from './systemSettings.js';
 import WizardPage from './WizardPage.jsx';
@@ -13,8 +15,9 @@ import WizardPage from './WizardPage.jsx';
 const MIN_VIDEO_FIRST_HEIGHT = 800;
 
 /** `device` is the paired heater whose Wi-Fi is being changed, if any. */
-export default function PrepareStep({ device, isScanning, onContinue }) {
+export default function PrepareStep({ device, claimRefusal, isScanning, onContinue }) {
   const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
   const isVideoFirst = useWindowDimensions().height >= MIN_VIDEO_FIRST_HEIGHT;
 
   return (
@@ -28,6 +31,7 @@ export default function PrepareStep({ device, isScanning, onContinue }) {
       }
       footer={<Button label={t('common.continue')} loading={isScanning} onPress={onContinue} />}
     >
+      <FormError message={claimRefusal && getErrorMessage(claimRefusal)} />
       {(device?.lock || device?.hotelMode) && (
         <Banner
           tone="warning"
