@@ -10,7 +10,7 @@ export const INVOICE_EXTENSIONS = {
   'image/heic': 'heic',
 };
 
-const SERIAL_PATTERN = /^[A-Z0-9._:-]{4,40}$/;
+const SERIAL_PATTERN = /^[A-Z0-9._:-]{1,40}$/;
 const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
@@ -13,15 +12,8 @@ import WarrantyList from './WarrantyList.jsx';
 export default function WarrantiesScreen({ navigation }) {
   const { t } = useTranslation();
   const warrantiesQuery = useWarranties();
-  const { refetch } = warrantiesQuery;
   const hasWarranties = warrantiesQuery.data?.length > 0;
   const openForm = () => navigation.navigate('WarrantyForm');
-
-  // An operator's decision emits no socket event.
-  useEffect(
-    () => navigation.addListener('focus', () => refetch({ cancelRefetch: false })),
-    [navigation, refetch],
-  );
 
   return (
     <Screen
@@ -39,16 +31,13 @@ export default function WarrantiesScreen({ navigation }) {
       }
       scroll={!hasWarranties}
     >
-      <ConnectionBanner
-        updatedAt={warrantiesQuery.dataUpdatedAt}
-        hint={t('warranties.offlineHint')}
-      />
+      <ConnectionBanner hint={t('warranties.offlineHint')} />
       <QueryBoundary query={warrantiesQuery} placeholder={<WarrantiesSkeleton />}>
         {(warranties) =>
           hasWarranties ? (
             <WarrantyList
               warranties={warranties}
-              onRefresh={refetch}
+              onRefresh={warrantiesQuery.refetch}
               onSelect={(warrantyId) => navigation.navigate('WarrantyDetail', { warrantyId })}
             />
           ) : (

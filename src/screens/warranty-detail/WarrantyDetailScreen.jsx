@@ -28,10 +28,7 @@ export default function WarrantyDetailScreen({ navigation, route }) {
       onBack={navigation.goBack}
       onRefresh={warrantyQuery.refetch}
     >
-      <ConnectionBanner
-        updatedAt={warrantyQuery.dataUpdatedAt}
-        hint={t('warranties.detail.offlineHint')}
-      />
+      <ConnectionBanner hint={t('warranties.detail.offlineHint')} />
       <QueryBoundary query={warrantyQuery} placeholder={<WarrantySkeleton />}>
         {(warranty) => (
           <>

@@ -76,7 +76,7 @@ function AttachedInvoice({ invoice: { name, sizeBytes }, uploadProgress, onRemov
     <ListRow
       icon="file-document-outline"
       title={name}
-      subtitle={sizeBytes === undefined ? undefined : formatSize()}
+      subtitle={formatSize()}
       trailing={
         <IconButton
           variant="plain"
