@@ -18,6 +18,8 @@ export function createPreviewServices() {
     tokenStorage: createFakeTokenStorage(),
     pickDocument: pickBrowserDocument,
     shareFile: downloadFile,
+    // The two stand-ins above keep no files.
+    clearFileCache() {},
     BarcodeScanner: FakeBarcodeScanner,
     DateTimePicker: FakeDateTimePicker,
   };

@@ -15,6 +15,7 @@ export function createTestServices(backend) {
     push: createFakePushService({ userId: backend.account.id }),
     pickDocument: jest.fn(),
     shareFile: jest.fn(),
+    clearFileCache: jest.fn(),
     BarcodeScanner: FakeBarcodeScanner,
     DateTimePicker: TextDateTimePicker,
   };

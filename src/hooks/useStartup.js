@@ -15,16 +15,16 @@ const FONT_ASSETS = {
 };
 
 /** Loads the fonts and the stored state, with no network. Returns true once the app can render. */
-export function useStartup({ apiUrl, tokenStorage }) {
+export function useStartup(services) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
-    configureApiClient({ baseURL: apiUrl });
-    const { restored, stopPersisting } = persistLocalState(tokenStorage);
+    configureApiClient({ baseURL: services.apiUrl });
+    const { restored, stopPersisting } = persistLocalState(services);
     restored.then(() => setIsRestored(true));
     return stopPersisting;
-  }, [apiUrl, tokenStorage]);
+  }, [services]);
 
   return isRestored && (areFontsLoaded || fontError !== null);
 }

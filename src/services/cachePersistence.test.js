@@ -21,7 +21,7 @@ const waitForWrites = () => jest.advanceTimersByTimeAsync(5000);
 async function startPersisting() {
   const tokenStorage = createFakeTokenStorage();
   await tokenStorage.saveTokens(TEST_TOKENS);
-  const localState = persistLocalState(tokenStorage);
+  const localState = persistLocalState({ tokenStorage, clearFileCache: jest.fn() });
   await localState.restored;
   unsubscribeFunctions = [localState.stopPersisting, persistCacheChanges()];
 }

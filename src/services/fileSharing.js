@@ -1,13 +1,14 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { SHARED_FILES_DIRECTORY } from './fileCache.js';
 
 /**
  * Writes `content` to the cache directory and opens the system share sheet on it.
  * @param {{ fileName: string, mimeType: string, content: string | Uint8Array }} file
  */
 export async function shareFile({ fileName, mimeType, content }) {
-  const file = new File(Paths.cache, sanitizeFileName(fileName));
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, SHARED_FILES_DIRECTORY, sanitizeFileName(fileName));
+  file.create({ intermediates: true, overwrite: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
 }

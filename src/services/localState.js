@@ -8,11 +8,12 @@ import {
 } from '../stores/pendingPreferences.js';
 import { usePreferencesStore } from '../stores/preferences.js';
 
-async function clearAccountData(tokenStorage) {
+async function clearAccountData({ tokenStorage, clearFileCache }) {
   queryClient.clear();
   clearCommands();
   clearPendingPreferences();
   await Promise.all([tokenStorage.clearTokens(), persistOptions.persister.removeClient()]);
+  clearFileCache();
 }
 
 async function restoreTokens(tokenStorage) {
@@ -26,9 +27,10 @@ async function restoreTokens(tokenStorage) {
  * stored tokens current. Without tokens, nothing of an account remains in storage.
  * @returns {{restored: Promise<void>, stopPersisting: () => void}}
  */
-export function persistLocalState(tokenStorage) {
+export function persistLocalState(services) {
+  const { tokenStorage } = services;
   const stopPersisting = useAuthenticationStore.subscribe(({ tokens }) =>
-    tokens ? tokenStorage.saveTokens(tokens) : clearAccountData(tokenStorage),
+    tokens ? tokenStorage.saveTokens(tokens) : clearAccountData(services),
   );
   const restored = Promise.allSettled([
     persistQueryClientRestore(persistOptions),

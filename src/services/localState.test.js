@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 
 import { createFakeTokenStorage } from '../../dev/fakes/tokenStorage.js';
 import { getTokens } from '../stores/authentication.js';
@@ -24,12 +25,14 @@ const VERSION_1_STORAGE = [
 
 async function restoreState(loadTokens) {
   await AsyncStorage.multiSet(VERSION_1_STORAGE);
-  const { restored, stopPersisting } = persistLocalState({
-    ...createFakeTokenStorage(),
-    loadTokens,
-  });
+  const services = {
+    tokenStorage: { ...createFakeTokenStorage(), loadTokens },
+    clearFileCache: jest.fn(),
+  };
+  const { restored, stopPersisting } = persistLocalState(services);
   await restored;
   stopPersisting();
+  return services;
 }
 
 test('preferences in storage version 1 are restored', async () => {
@@ -48,6 +51,12 @@ test('stored commands are discarded when there are no tokens', async () => {
   await restoreState(async () => null);
 
   expect(getCommands()).toEqual([]);
+});
+
+test('cached files are deleted when there are no tokens', async () => {
+  const { clearFileCache } = await restoreState(async () => null);
+
+  await waitFor(() => expect(clearFileCache).toHaveBeenCalled());
 });
 
 test('an unreadable token storage starts the app signed out', async () => {

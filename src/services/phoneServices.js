@@ -2,6 +2,7 @@ import BarcodeScanner from './BarcodeScanner.jsx';
 import { createConnection } from './connection.js';
 import DateTimePicker from './DateTimePicker.jsx';
 import { pickDocument } from './documentPicker.js';
+import { clearFileCache } from './fileCache.js';
 import { shareFile } from './fileSharing.js';
 import { createProvisioningClient } from './provisioning.js';
 import { createPushService } from './push.js';
@@ -22,6 +23,7 @@ export function createPhoneServices({ apiUrl, accessPointUrl }) {
     provisioning: createProvisioningClient(accessPointUrl),
     pickDocument,
     shareFile,
+    clearFileCache,
     BarcodeScanner,
     DateTimePicker,
   };
