@@ -8,7 +8,7 @@ from tepore.auth.tokens import hash_secret
 from tepore.devices import schemas
 from tepore.devices.models import Device, DeviceState
 from tepore.devices.states import build_status
-from tepore.errors import NotFoundError, UnauthorizedError
+from tepore.errors import NotFoundError
 from tepore.names import get_natural_sort_key
 
 
@@ -25,12 +25,12 @@ def get_owned_device(session: Session, owner_id: UUID, device_id: UUID) -> Devic
     return device
 
 
-def authenticate_device_token(session: Session, device_token: str) -> DeviceIdentity:
-    token_hash = hash_secret(device_token)
-    device = session.execute(select(Device.id, Device.owner_id).where(Device.token_hash == token_hash)).first()
-    if device is None:
-        raise UnauthorizedError
-    return DeviceIdentity(device.id, device.owner_id, token_hash)
+def authenticate_device_tokens(session: Session, device_tokens: list[str]) -> list[DeviceIdentity | None]:
+    """Return the device of each token, or None for an unknown token."""
+    token_hashes = [hash_secret(device_token) for device_token in device_tokens]
+    query = select(Device.id, Device.owner_id, Device.token_hash).where(Device.token_hash.in_(token_hashes))
+    identities_by_token_hash = {row.token_hash: DeviceIdentity(*row) for row in session.execute(query)}
+    return [identities_by_token_hash.get(token_hash) for token_hash in token_hashes]
 
 
 def get_device_response(session: Session, device: Device) -> schemas.Device:

@@ -1,9 +1,11 @@
+from sqlalchemy.orm import Session
+
 from tepore.auth.service import Authentication, authenticate_access_token, filter_active_login_session_ids
 from tepore.clock import get_utc_now
 from tepore.commands.schemas import AppCommand, generate_command_id
 from tepore.commands.service import process_command
 from tepore.database import run_in_transaction
-from tepore.errors import convert_exception
+from tepore.errors import UnauthorizedError, convert_exception
 from tepore.realtime.events import get_account_room
 from tepore.realtime.namespace import AuthenticatedNamespace
 
@@ -12,7 +14,7 @@ class AppNamespace(AuthenticatedNamespace[Authentication]):
     """The namespace `/`, for phones."""
 
     def __init__(self) -> None:
-        super().__init__("/", authenticate_access_token)
+        super().__init__("/", _authenticate_access_tokens)
 
     async def on_connect(self, sid: str, environ: object, auth: object) -> None:
         authentication = await self.add_connection(sid, auth)
@@ -40,6 +42,17 @@ class AppNamespace(AuthenticatedNamespace[Authentication]):
         for sid, authentication in identities.items():
             if authentication.login_session_id not in active_ids or authentication.expires_at <= get_utc_now():
                 await self.disconnect(sid)
+
+
+def _authenticate_access_tokens(session: Session, access_tokens: list[str]) -> list[Authentication | None]:
+    return [_find_authentication(session, access_token) for access_token in access_tokens]
+
+
+def _find_authentication(session: Session, access_token: str) -> Authentication | None:
+    try:
+        return authenticate_access_token(session, access_token)
+    except UnauthorizedError:
+        return None
 
 
 def _extract_command_id(payload: object) -> str:

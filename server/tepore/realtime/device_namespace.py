@@ -1,4 +1,7 @@
 import logging
+from collections import defaultdict
+from typing import NamedTuple
+from uuid import UUID
 
 from pydantic import ValidationError
 from sqlalchemy.orm import Session
@@ -7,28 +10,34 @@ from tepore.accounts.locking import lock_account
 from tepore.clock import get_utc_now
 from tepore.commands.schemas import HeaterAck
 from tepore.devices.heater_events import Connected, Disconnected, HeaterEvent
-from tepore.devices.queries import DeviceIdentity, authenticate_device_token
+from tepore.devices.queries import DeviceIdentity, authenticate_device_tokens
 from tepore.devices.schemas import HeaterState
-from tepore.errors import convert_exception
+from tepore.errors import NotFoundError, convert_exception
 from tepore.realtime.events import Payload
 from tepore.realtime.heater_event_queue import HeaterEventQueue
 from tepore.realtime.namespace import AuthenticatedNamespace
-from tepore.realtime.transaction_limiter import TransactionLimiter
+from tepore.realtime.transaction_batcher import TransactionBatcher
 from tepore.statistics.ingest import ingest_samples
-from tepore.statistics.schemas import EnergyReport
+from tepore.statistics.schemas import EnergyReport, ReportedSample
 
 logger = logging.getLogger(__name__)
 
-MAX_CONCURRENT_ENERGY_REPORTS = 2
+# A batch holds the account's lock, and each upload can have a week of samples.
+MAX_ENERGY_BATCH_SIZE = 50
+
+
+class EnergyUpload(NamedTuple):
+    device: DeviceIdentity
+    samples: list[ReportedSample]
 
 
 class DeviceNamespace(AuthenticatedNamespace[DeviceIdentity]):
     """The namespace `/devices`, for heaters."""
 
     def __init__(self, event_queue: HeaterEventQueue) -> None:
-        super().__init__("/devices", authenticate_device_token)
+        super().__init__("/devices", authenticate_device_tokens)
         self._event_queue = event_queue
-        self._energy_limiter = TransactionLimiter(MAX_CONCURRENT_ENERGY_REPORTS)
+        self._energy_batcher = TransactionBatcher(_store_energy_uploads, MAX_ENERGY_BATCH_SIZE)
 
     async def on_connect(self, sid: str, environ: object, auth: object) -> None:
         device = await self.add_connection(sid, auth)
@@ -47,8 +56,9 @@ class DeviceNamespace(AuthenticatedNamespace[DeviceIdentity]):
     async def on_energy(self, sid: str, payload: object) -> Payload:
         device = self.identities[sid]
         try:
-            report = EnergyReport.model_validate(payload)
-            await self._energy_limiter.run_in_transaction(_store_energy_report, device, report)
+            upload = EnergyUpload(device, EnergyReport.model_validate(payload).samples)
+            if not await self._energy_batcher.submit_request(upload, partition_key=device.owner_id):
+                raise NotFoundError
         except Exception as exception:
             return _build_refusal(device, exception)
         return {"ok": True}
@@ -63,10 +73,15 @@ class DeviceNamespace(AuthenticatedNamespace[DeviceIdentity]):
         return {"ok": True}
 
 
-def _store_energy_report(session: Session, device: DeviceIdentity, report: EnergyReport) -> None:
+def _store_energy_uploads(session: Session, uploads: list[EnergyUpload]) -> list[bool]:
+    """Store the `uploads` of one account, and return for each whether its device still exists."""
     # The foreign key checks of the insert lock the zone and the installation, in another order than a command does.
-    lock_account(session, device.owner_id, shared=True)
-    ingest_samples(session, device.id, report.samples, get_utc_now())
+    lock_account(session, uploads[0].device.owner_id, shared=True)
+    samples_by_device_id: dict[UUID, list[ReportedSample]] = defaultdict(list)
+    for upload in uploads:
+        samples_by_device_id[upload.device.id] += upload.samples
+    existing_ids = ingest_samples(session, samples_by_device_id, get_utc_now())
+    return [upload.device.id in existing_ids for upload in uploads]
 
 
 def _build_refusal(device: DeviceIdentity, exception: Exception) -> Payload:

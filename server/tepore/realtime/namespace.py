@@ -10,7 +10,7 @@ from pydantic import ValidationError
 from sqlalchemy.orm import Session
 
 from tepore.errors import UnauthorizedError, convert_exception
-from tepore.realtime.transaction_limiter import TransactionLimiter
+from tepore.realtime.transaction_batcher import TransactionBatcher
 from tepore.schemas import SocketPayload
 
 Identity = TypeVar("Identity")
@@ -20,7 +20,7 @@ THROTTLE_BUDGET_SECONDS = 5
 THROTTLE_PERIOD_SECONDS = 100
 MIN_EVENT_COST_SECONDS = 0.001
 MAX_EVENT_COST_SECONDS = 0.05
-MAX_CONCURRENT_AUTHENTICATIONS = 4
+MAX_AUTHENTICATION_BATCH_SIZE = 500
 
 
 class SocketAuth(SocketPayload, extra="ignore"):
@@ -30,18 +30,20 @@ class SocketAuth(SocketPayload, extra="ignore"):
 
 
 class AuthenticatedNamespace(socketio.AsyncNamespace, Generic[Identity]):  # type: ignore[misc]
-    def __init__(self, path: str, authenticate_token: Callable[[Session, str], Identity]) -> None:
+    def __init__(self, path: str, authenticate_tokens: Callable[[Session, list[str]], list[Identity | None]]) -> None:
+        """`authenticate_tokens` returns the identity behind each token, or None for an invalid one."""
         super().__init__(path)
         self.identities: dict[str, Identity] = {}
         self._limiters: dict[str, AsyncLimiter] = {}
-        self._authenticate_token = authenticate_token
-        self._authentication_limiter = TransactionLimiter(MAX_CONCURRENT_AUTHENTICATIONS)
+        self._authentication_batcher = TransactionBatcher(authenticate_tokens, MAX_AUTHENTICATION_BATCH_SIZE)
 
     async def add_connection(self, sid: str, auth: object) -> Identity:
         """Return the identity behind `auth`, or refuse the connection with an error response as its data."""
         try:
             token = SocketAuth.model_validate(auth).token
-            identity = await self._authentication_limiter.run_in_transaction(self._authenticate_token, token)
+            identity = await self._authentication_batcher.submit_request(token)
+            if identity is None:
+                raise UnauthorizedError
         except Exception as exception:
             error = UnauthorizedError() if isinstance(exception, ValidationError) else convert_exception(exception)
             raise socketio.exceptions.ConnectionRefusedError(error.code, error.to_response().model_dump()) from None

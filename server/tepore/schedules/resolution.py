@@ -4,7 +4,7 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import CTE, ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from tepore.devices.models import Device
@@ -22,8 +22,10 @@ class EffectiveSchedule:
     source: Schedule = field(compare=False)
 
 
-def resolve_group_schedules(session: Session, installation_ids: Collection[UUID]) -> dict[UUID, EffectiveSchedule]:
-    """Return the effective schedule of each installation and of each of its zones, by id."""
+def resolve_group_schedules(
+    session: Session, installation_ids: Collection[UUID], *zone_filters: ColumnElement[bool]
+) -> dict[UUID, EffectiveSchedule]:
+    """Return the effective schedule of each installation and of its zones that match `zone_filters`, by id."""
     installation_rows = session.execute(
         select(Installation.id, Installation.time_zone, Schedule)
         .join(Schedule, Schedule.installation_id == Installation.id)
@@ -34,11 +36,8 @@ def resolve_group_schedules(session: Session, installation_ids: Collection[UUID]
         for installation_id, time_zone, schedule in installation_rows
     }
 
-    zone_rows = session.execute(
-        select(Zone.id, Zone.parent_zone_id, Zone.installation_id, Schedule)
-        .outerjoin(Schedule, Schedule.zone_id == Zone.id)
-        .where(Zone.installation_id.in_(list(schedules)))
-    )
+    zones = _select_zones_with_ancestors(Zone.installation_id.in_(list(schedules)), *zone_filters)
+    zone_rows = session.execute(select(zones, Schedule).outerjoin(Schedule, Schedule.zone_id == zones.c.id))
     parent_ids: dict[UUID, UUID] = {}
     for zone_id, parent_zone_id, installation_id, schedule in zone_rows:
         parent_ids[zone_id] = parent_zone_id or installation_id
@@ -63,7 +62,9 @@ def resolve_device_schedules(session: Session, device_filter: ColumnElement[bool
         .outerjoin(Schedule, Schedule.device_id == Device.id)
         .where(device_filter)
     ).all()
-    group_schedules = resolve_group_schedules(session, {row.installation_id for row in rows if row.installation_id})
+    installation_ids = {row.installation_id for row in rows if row.installation_id}
+    zone_ids = {row.zone_id for row in rows if row.zone_id}
+    group_schedules = resolve_group_schedules(session, installation_ids, Zone.id.in_(zone_ids))
 
     schedules = {}
     for device_id, zone_id, installation_id, time_zone, schedule in rows:
@@ -72,3 +73,9 @@ def resolve_device_schedules(session: Session, device_filter: ColumnElement[bool
         elif (group_id := zone_id or installation_id) in group_schedules:
             schedules[device_id] = group_schedules[group_id]
     return schedules
+
+
+def _select_zones_with_ancestors(*zone_filters: ColumnElement[bool]) -> CTE:
+    query = select(Zone.id, Zone.parent_zone_id, Zone.installation_id)
+    zones = query.where(*zone_filters).cte(recursive=True)
+    return zones.union(query.join(zones, Zone.id == zones.c.parent_zone_id))

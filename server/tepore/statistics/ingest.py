@@ -1,7 +1,8 @@
-"""Stores the samples of a heater's `energy` event."""
+"""Stores the samples of heaters' `energy` events."""
 
 import logging
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -11,12 +12,11 @@ from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from tepore.devices.models import Device
-from tepore.errors import NotFoundError
 from tepore.statistics.models import CENTIDEGREES_PER_DEGREE, MILLIWATT_HOURS_PER_KWH, EnergySample, EnergySeries
 from tepore.statistics.periods import HOUR, SAMPLE_DURATION, get_local_date
 from tepore.statistics.rollup import recompute_days
 from tepore.statistics.schemas import ReportedSample
-from tepore.statistics.scope import get_device_time_zone
+from tepore.statistics.series import lock_current_series
 
 logger = logging.getLogger(__name__)
 
@@ -25,21 +25,28 @@ MAX_ABSOLUTE_TEMP_C = 100
 MIN_PERIOD_START = datetime(1970, 1, 1, tzinfo=UTC)
 WATTS_PER_KILOWATT = 1000
 
+SamplesBySeries = Mapping[EnergySeries, Sequence[ReportedSample]]
 
-def ingest_samples(session: Session, device_id: UUID, samples: Sequence[ReportedSample], now: datetime) -> None:
-    """Store the plausible `samples` and update the rollup. A `period_start` that is already stored is ignored."""
-    device = session.get(Device, device_id)
-    if device is None:
-        raise NotFoundError
 
-    accepted_samples = _drop_implausible_samples(device, samples, now)
-    if not accepted_samples:
-        return
+def ingest_samples(
+    session: Session, samples_by_device_id: Mapping[UUID, Sequence[ReportedSample]], now: datetime
+) -> set[UUID]:
+    """Store the plausible samples, update the rollup, and return the ids of the devices that exist.
 
-    series = lock_current_series(session, device)
-    _insert_samples(session, series, accepted_samples)
-    time_zone = ZoneInfo(series.rollup_time_zone)
-    recompute_days(session, series, {get_local_date(sample.period_start, time_zone) for sample in accepted_samples})
+    A `period_start` that is already stored is ignored.
+    """
+    devices = session.scalars(select(Device).where(Device.id.in_(list(samples_by_device_id)))).all()
+    samples_by_device = {
+        device: samples
+        for device in devices
+        if (samples := _drop_implausible_samples(device, samples_by_device_id[device.id], now))
+    }
+    if samples_by_device:
+        series_by_device = lock_current_series(session, samples_by_device)
+        samples_by_series = {series_by_device[device]: samples for device, samples in samples_by_device.items()}
+        _insert_samples(session, samples_by_series)
+        _update_rollups(session, samples_by_series)
+    return {device.id for device in devices}
 
 
 def _drop_implausible_samples(device: Device, samples: Sequence[ReportedSample], now: datetime) -> list[ReportedSample]:
@@ -59,20 +66,7 @@ def _drop_implausible_samples(device: Device, samples: Sequence[ReportedSample],
     return [sample for sample in samples if is_plausible(sample)]
 
 
-def lock_current_series(session: Session, device: Device) -> EnergySeries:
-    """Lock the series for the installation and zone that `device` is in, creating it if necessary."""
-    key = {"device_id": device.id, "installation_id": device.installation_id, "zone_id": device.zone_id}
-    # Locking by primary key: a locking search could use another index and wait for other devices' rows.
-    if series_id := session.scalar(select(EnergySeries.id).filter_by(**key)):
-        return session.get_one(EnergySeries, series_id, with_for_update=True)
-
-    series = EnergySeries(owner_id=device.owner_id, rollup_time_zone=get_device_time_zone(session, device), **key)
-    session.add(series)
-    session.flush()
-    return series
-
-
-def _insert_samples(session: Session, series: EnergySeries, samples: Sequence[ReportedSample]) -> None:
+def _insert_samples(session: Session, samples_by_series: SamplesBySeries) -> None:
     rows = [
         {
             "series_id": series.id,
@@ -81,6 +75,17 @@ def _insert_samples(session: Session, series: EnergySeries, samples: Sequence[Re
             "milliwatt_hours": round(sample.kwh * MILLIWATT_HOURS_PER_KWH),
             "centidegrees": round(sample.avg_temp_c * CENTIDEGREES_PER_DEGREE),
         }
+        for series, samples in samples_by_series.items()
         for sample in samples
     ]
     session.execute(insert(EnergySample).on_duplicate_key_update(series_id=EnergySample.series_id), rows)
+
+
+def _update_rollups(session: Session, samples_by_series: SamplesBySeries) -> None:
+    series_ids_by_days = defaultdict(list)
+    for series, samples in samples_by_series.items():
+        time_zone = ZoneInfo(series.rollup_time_zone)
+        local_dates = frozenset(get_local_date(sample.period_start, time_zone) for sample in samples)
+        series_ids_by_days[time_zone, local_dates].append(series.id)
+    for (time_zone, local_dates), series_ids in series_ids_by_days.items():
+        recompute_days(session, series_ids, time_zone, local_dates)

@@ -1,6 +1,6 @@
 """Keeps the daily rollup equal to the samples. The row lock of a series serializes its writers."""
 
-from collections.abc import Sequence
+from collections.abc import Sequence, Set
 from dataclasses import asdict
 from datetime import date
 from zoneinfo import ZoneInfo
@@ -12,18 +12,17 @@ from sqlalchemy.orm import Session
 from tepore.installations.models import Installation
 from tepore.statistics.models import DailyEnergy, EnergySample, EnergySeries
 from tepore.statistics.periods import DAY, get_day_start, get_local_date, list_dates
-from tepore.statistics.totals import select_sample_rows, sum_by_bucket
+from tepore.statistics.totals import select_sample_rows, sum_by_series_bucket
 
 
-def recompute_days(session: Session, series: EnergySeries, local_dates: set[date]) -> None:
+def recompute_days(session: Session, series_ids: Sequence[int], time_zone: ZoneInfo, local_dates: Set[date]) -> None:
     """Overwrite the rollup of `local_dates` with the sums of their samples. Incrementing would count resent ones."""
-    time_zone = ZoneInfo(series.rollup_time_zone)
     boundary_dates = sorted(local_dates | {local_date + DAY for local_date in local_dates})
     boundaries = [get_day_start(local_date, time_zone) for local_date in boundary_dates]
-    totals = sum_by_bucket(session, select_sample_rows([series.id], boundaries))
+    totals = sum_by_series_bucket(session, select_sample_rows(series_ids, boundaries))
     rows = [
-        {"series_id": series.id, "local_date": boundary_dates[index], **asdict(total)}
-        for index, total in totals.items()
+        {"series_id": series_id, "local_date": boundary_dates[index], **asdict(total)}
+        for (series_id, index), total in totals.items()
         if boundary_dates[index] in local_dates
     ]
     if not rows:
@@ -59,4 +58,4 @@ def rebuild_rollup(session: Session, series: EnergySeries) -> None:
 
     local_dates = list_dates(get_local_date(first_start, time_zone), get_local_date(last_start, time_zone))
     session.execute(delete(DailyEnergy).filter_by(series_id=series.id))
-    recompute_days(session, series, set(local_dates))
+    recompute_days(session, [series.id], time_zone, set(local_dates))

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Literal
 
-from sqlalchemy import Select, Subquery, func, literal, select, union_all
+from sqlalchemy import ColumnElement, Select, Subquery, func, literal, select, union_all
 from sqlalchemy.orm import Session
 
 from tepore.statistics.models import (
@@ -99,14 +99,19 @@ def sum_by_bucket_and_series(session: Session, rows: Subquery) -> tuple[Totals, 
     return _index_totals(sums, "bucket_index"), _index_totals(sums, "series_id")
 
 
+def sum_by_series_bucket(session: Session, rows: Subquery) -> dict[tuple[int, int], Total]:
+    """Sum `rows` for each pair of series id and bucket index."""
+    key_columns = (rows.c.series_id, rows.c.bucket_index)
+    sums = session.execute(select(*key_columns, *_build_sum_columns(rows)).group_by(*key_columns))
+    return {(series_id, bucket_index): Total(*map(int, values)) for series_id, bucket_index, *values in sums}
+
+
 def _select_sums(rows: Subquery, group_by: GroupColumn) -> Select[*SumRow]:
-    return select(
-        literal(group_by),
-        rows.c[group_by],
-        func.sum(rows.c.milliwatt_hours),
-        func.sum(rows.c.centidegree_sum),
-        func.sum(rows.c.sample_count),
-    ).group_by(rows.c[group_by])
+    return select(literal(group_by), rows.c[group_by], *_build_sum_columns(rows)).group_by(rows.c[group_by])
+
+
+def _build_sum_columns(rows: Subquery) -> tuple[ColumnElement[int], ColumnElement[int], ColumnElement[int]]:
+    return func.sum(rows.c.milliwatt_hours), func.sum(rows.c.centidegree_sum), func.sum(rows.c.sample_count)
 
 
 def _index_totals(sums: Sequence[SumRow], group_by: GroupColumn) -> Totals:

@@ -1,3 +1,5 @@
+from uuid import UUID, uuid4
+
 import pytest
 
 from tests.support.samples import build_samples
@@ -76,3 +78,24 @@ def test_implausible_sample_is_dropped_and_logged(metered_device, report_samples
 
     assert get_statistics("device", metered_device, "week")["totalKWh"] == 0.375
     assert f"Dropped 1 energy samples of device {metered_device['id']}" in caplog.text
+
+
+def test_batch_keeps_the_totals_of_its_devices_apart(metered_device, register_device, report_batch, get_statistics):
+    other_device = register_device()
+
+    report_batch(
+        (metered_device, build_samples("2027-01-12T06:00Z", kwh=0.1)),
+        (other_device, build_samples("2027-01-12T06:00Z", kwh=0.2)),
+    )
+
+    assert get_statistics("device", metered_device, "week")["totalKWh"] == 0.1
+    assert get_statistics("device", other_device, "week")["totalKWh"] == 0.2
+
+
+def test_batch_skips_a_deleted_device(metered_device, report_batch, get_statistics):
+    samples = build_samples("2027-01-12T06:00Z")
+
+    existing_ids = report_batch(({"id": str(uuid4())}, samples), (metered_device, samples))
+
+    assert existing_ids == {UUID(metered_device["id"])}
+    assert get_statistics("device", metered_device, "week")["totalKWh"] == 0.25

@@ -28,3 +28,10 @@ def test_statement_count_of_a_report_is_independent_of_its_length(metered_device
     report_one_week = partial(report_samples, metered_device, build_samples("2027-01-04T06:00Z", sample_count=672))
 
     assert count_statements(report_one_week) == count_statements(report_one_sample)
+
+
+def test_statement_count_of_a_batch_is_independent_of_its_size(zone, register_device, report_batch, count_statements):
+    report_one_device = partial(report_batch, (register_device(zone), SAMPLES))
+    report_five_devices = partial(report_batch, *[(register_device(zone), SAMPLES) for _ in range(5)])
+
+    assert count_statements(report_five_devices) == count_statements(report_one_device)
