@@ -10,7 +10,6 @@ from uuid import UUID, uuid4
 from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
 from pydantic_core import from_json, to_json
-from pymysql.cursors import Cursor
 from sqlalchemy import Dialect, Double, Enum, MetaData, TypeDecorator, Uuid, create_engine
 from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
@@ -60,11 +59,6 @@ class Base(DeclarativeBase):
     )
 
 
-class BulkCursor(Cursor):
-    # PyMySQL splits a bulk insert at 1 MB by default, and the states of 5,000 devices take about 4 MB.
-    max_stmt_length = 8 * 1024 * 1024
-
-
 engine = create_engine(
     settings.database_url,
     # Under REPEATABLE READ, a transaction that waited for a row lock would still read its older snapshot.
@@ -73,7 +67,7 @@ engine = create_engine(
     pool_size=10,
     max_overflow=30,
     pool_timeout=10,
-    connect_args={"connect_timeout": 5, "cursorclass": BulkCursor},
+    connect_args={"connect_timeout": 5},
     json_serializer=lambda value: to_json(value).decode(),
     json_deserializer=from_json,
     hide_parameters=True,

@@ -1,7 +1,6 @@
 """The per-account write lock.
 
 Writers cannot deadlock, because they lock in one order: the account, device states by id, then devices and commands.
-Saving a state locks its device row through the foreign key, so write a device only after locking its state.
 """
 
 from typing import Annotated
