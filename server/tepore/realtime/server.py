@@ -18,6 +18,7 @@ from tepore.database import run_in_transaction, session_factory
 from tepore.devices.presence import expire_presence, mark_offline_unless_seen_since
 from tepore.errors import DATABASE_OUTAGE_ERRORS
 from tepore.realtime.app_namespace import AppNamespace
+from tepore.realtime.client_manager import SingleProcessManager
 from tepore.realtime.device_namespace import DeviceNamespace
 from tepore.realtime.heater_event_queue import HeaterEventQueue
 from tepore.realtime.publisher import Publisher
@@ -94,7 +95,7 @@ def _configure_garbage_collector() -> None:
 def _create_socket_server(*namespaces: socketio.AsyncNamespace) -> socketio.AsyncServer:
     server = socketio.AsyncServer(
         async_mode="asgi",
-        client_manager=socketio.AsyncRedisManager(settings.redis_url) if settings.redis_url else None,
+        client_manager=socketio.AsyncRedisManager(settings.redis_url) if settings.redis_url else SingleProcessManager(),
         transports=["websocket"],
         # Handle the events of one connection one at a time, in order.
         async_handlers=False,
