@@ -41,8 +41,19 @@ def process_heater_events(session: Session, events: Sequence[HeaterEvent], now: 
     Waiting for that lock would let one account's long transaction delay the heaters of every other account.
     """
     states, contended_ids = try_lock_device_states(session, {event.device_id for event in events})
-    _apply_events(session, [event for event in events if event.device_id not in contended_ids], states, now)
-    return [event for event in events if event.device_id in contended_ids]
+    contended_events, available_events = partition_events(events, contended_ids)
+    _apply_events(session, available_events, states, now)
+    return contended_events
+
+
+def partition_events(
+    events: Sequence[HeaterEvent], device_ids: set[UUID]
+) -> tuple[list[HeaterEvent], list[HeaterEvent]]:
+    """Return the events of `device_ids`, and the others."""
+    return (
+        [event for event in events if event.device_id in device_ids],
+        [event for event in events if event.device_id not in device_ids],
+    )
 
 
 def _apply_events(session: Session, events: list[HeaterEvent], states: dict[UUID, DeviceState], now: datetime) -> None:

@@ -6,7 +6,7 @@ from tenacity import before_sleep_log, retry, retry_if_exception_type, wait_expo
 
 from tepore.clock import get_utc_now
 from tepore.database import run_in_transaction
-from tepore.devices.heater_events import HeaterEvent, process_heater_events
+from tepore.devices.heater_events import HeaterEvent, partition_events, process_heater_events
 from tepore.devices.schemas import HeaterState
 from tepore.errors import DATABASE_OUTAGE_ERRORS
 
@@ -18,7 +18,7 @@ REPORT_BATCH_DELAY_SECONDS = 0.02
 
 
 class HeaterEventQueue:
-    """Commits the events of all heaters in arrival order. Those that arrive during a transaction form the next."""
+    """Commits the events of each heater in arrival order. Those that arrive during a transaction form the next."""
 
     def __init__(self) -> None:
         self._events: asyncio.Queue[HeaterEvent] = asyncio.Queue(MAX_QUEUE_SIZE)
@@ -26,7 +26,7 @@ class HeaterEventQueue:
 
     async def put(self, event: HeaterEvent) -> None:
         await self._events.put(event)
-        if not isinstance(event.message, HeaterState):
+        if _is_urgent(event):
             self._has_urgent_event.set()
 
     async def join(self) -> None:
@@ -36,7 +36,8 @@ class HeaterEventQueue:
         deferred_events: list[HeaterEvent] = []
         while True:
             new_events = await self._collect_batch(may_be_empty=bool(deferred_events))
-            deferred_events = await _process_batch(deferred_events + new_events)
+            due_events, early_reports = _split_early_reports(new_events)
+            deferred_events = await _process_batch(deferred_events + due_events) + early_reports
             for _ in new_events:
                 self._events.task_done()
 
@@ -53,6 +54,21 @@ class HeaterEventQueue:
         return batch
 
 
+def _is_urgent(event: HeaterEvent) -> bool:
+    return not isinstance(event.message, HeaterState)
+
+
+def _split_early_reports(events: list[HeaterEvent]) -> tuple[list[HeaterEvent], list[HeaterEvent]]:
+    """Return the events that are due, and the reports whose delay was ended by an urgent event of another heater.
+
+    The ack of such a report may be about to arrive. If both are in the next batch, their device is written once.
+    """
+    urgent_ids = {event.device_id for event in events if _is_urgent(event)}
+    if not urgent_ids:
+        return events, []
+    return partition_events(events, urgent_ids)
+
+
 async def _process_batch(batch: list[HeaterEvent]) -> list[HeaterEvent]:
     """Commit `batch` and return its deferred events. A batch that fails is bisected down to the failing device."""
     try:
@@ -63,9 +79,7 @@ async def _process_batch(batch: list[HeaterEvent]) -> list[HeaterEvent]:
             # The heater recovers by itself: it reports again, and unacknowledged commands are resent.
             logger.exception("Dropped %d events of device %s", len(batch), device_ids[0])
             return []
-    first_half_ids = set(device_ids[: len(device_ids) // 2])
-    first_half = [event for event in batch if event.device_id in first_half_ids]
-    second_half = [event for event in batch if event.device_id not in first_half_ids]
+    first_half, second_half = partition_events(batch, set(device_ids[: len(device_ids) // 2]))
     return await _process_batch(first_half) + await _process_batch(second_half)
 
 
