@@ -64,6 +64,8 @@ engine = create_engine(
     # Under REPEATABLE READ, a transaction that waited for a row lock would still read its older snapshot.
     isolation_level="READ COMMITTED",
     pool_pre_ping=True,
+    # A session ends its own transaction, so a second ROLLBACK on release would only add a round trip.
+    pool_reset_on_return=None,
     pool_size=10,
     max_overflow=30,
     pool_timeout=10,

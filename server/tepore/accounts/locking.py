@@ -7,7 +7,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from tepore.accounts.models import User
@@ -15,10 +15,13 @@ from tepore.auth.dependencies import CurrentUser
 from tepore.database import DatabaseSession
 from tepore.errors import UnauthorizedError
 
+_EXCLUSIVE_LOCK_QUERY = select(User.id).where(User.id == bindparam("owner_id")).with_for_update()
+_SHARED_LOCK_QUERY = _EXCLUSIVE_LOCK_QUERY.with_for_update(read=True)
+
 
 def lock_account(session: Session, owner_id: UUID, *, shared: bool = False) -> None:
     """Block other writers of the account's heating data until the transaction ends. Call it before reading."""
-    if session.scalar(select(User.id).where(User.id == owner_id).with_for_update(read=shared)) is None:
+    if session.scalar(_SHARED_LOCK_QUERY if shared else _EXCLUSIVE_LOCK_QUERY, {"owner_id": owner_id}) is None:
         raise UnauthorizedError
 
 

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import bindparam, select, tuple_
 from sqlalchemy.orm import Session
 
 from tepore.commands.errors import (
@@ -22,6 +22,13 @@ from tepore.realtime.events import publish_to_account
 
 # The primary key of a command: (owner_id, id).
 CommandKey = tuple[UUID, str]
+
+_LOCK_COMMANDS_QUERY = (
+    select(Command)
+    .where(tuple_(Command.owner_id, Command.id).in_(bindparam("keys")))
+    .order_by(Command.created_at)
+    .with_for_update()
+)
 
 
 def publish_ack(session: Session, command: Command) -> None:
@@ -61,12 +68,7 @@ def expire_commands(session: Session, now: datetime) -> None:
 def _lock_unsettled_commands(session: Session, keys: list[CommandKey]) -> list[Command]:
     if not keys:
         return []
-    commands = session.scalars(
-        select(Command)
-        .where(tuple_(Command.owner_id, Command.id).in_(keys))
-        .order_by(Command.created_at)
-        .with_for_update()
-    )
+    commands = session.scalars(_LOCK_COMMANDS_QUERY, {"keys": keys})
     return [command for command in commands if command.expires_at is not None]
 
 
