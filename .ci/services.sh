@@ -60,7 +60,6 @@ start_redis() {
 }
 
 stop_services() {
-  kill -KILL "${service_pids[@]}" 2>/dev/null || true
-  wait 2>/dev/null
+  { kill -KILL "${service_pids[@]}" && wait; } 2>/dev/null || true
   rm -rf "$runtime_directory"
 }
