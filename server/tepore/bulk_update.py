@@ -24,7 +24,7 @@ def save_in_bulk(session: Session, entities: Sequence[Base]) -> None:
     mapper = states[0].mapper
     unmodified_names = set.intersection(*(state.unmodified for state in states))
     if modified_columns := [column for column in mapper.columns if column.name not in unmodified_names]:
-        [key_column] = mapper.local_table.primary_key
+        [key_column] = [column for column in mapper.columns if column.primary_key]
         columns = [key_column, *modified_columns]
         rows = list(zip(*(_list_database_values(column, states) for column in columns), strict=True))
         session.connection().execute(_build_update(*columns), {"rows_json": to_json(rows)})

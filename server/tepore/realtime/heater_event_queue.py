@@ -1,6 +1,7 @@
 import asyncio
 import logging
 from contextlib import suppress
+from uuid import UUID
 
 from tenacity import before_sleep_log, retry, retry_if_exception_type, wait_exponential
 
@@ -21,16 +22,22 @@ class HeaterEventQueue:
     """Commits the events of each heater in arrival order. Those that arrive during a transaction form the next."""
 
     def __init__(self) -> None:
-        self._events: asyncio.Queue[HeaterEvent] = asyncio.Queue(MAX_QUEUE_SIZE)
+        # Grouping by device puts a report and its ack in one batch, however many other events arrive between them.
+        self._events_by_device_id: dict[UUID, list[HeaterEvent]] = {}
+        self._device_ids: asyncio.Queue[UUID] = asyncio.Queue()
+        self._capacity = asyncio.Semaphore(MAX_QUEUE_SIZE)
         self._has_urgent_event = asyncio.Event()
 
     async def put(self, event: HeaterEvent) -> None:
-        await self._events.put(event)
+        await self._capacity.acquire()
+        if event.device_id not in self._events_by_device_id:
+            self._device_ids.put_nowait(event.device_id)
+        self._events_by_device_id.setdefault(event.device_id, []).append(event)
         if _is_urgent(event):
             self._has_urgent_event.set()
 
     async def join(self) -> None:
-        await self._events.join()
+        await self._device_ids.join()
 
     async def process_forever(self) -> None:
         deferred_events: list[HeaterEvent] = []
@@ -38,20 +45,27 @@ class HeaterEventQueue:
             new_events = await self._collect_batch(may_be_empty=bool(deferred_events))
             due_events, early_reports = _split_early_reports(new_events)
             deferred_events = await _process_batch(deferred_events + due_events) + early_reports
-            for _ in new_events:
-                self._events.task_done()
+            for _ in {event.device_id for event in new_events}:
+                self._device_ids.task_done()
 
     async def _collect_batch(self, *, may_be_empty: bool) -> list[HeaterEvent]:
-        batch = [] if may_be_empty else [await self._events.get()]
+        first_id = None if may_be_empty else await self._device_ids.get()
         # Nobody waits for a routine report, so reports accumulate briefly; an ack ends the delay.
         with suppress(TimeoutError):
             async with asyncio.timeout(REPORT_BATCH_DELAY_SECONDS):
                 await self._has_urgent_event.wait()
-        while len(batch) < MAX_BATCH_SIZE and not self._events.empty():
-            batch.append(self._events.get_nowait())
-        if self._events.empty():
+        batch = self._pop_events(first_id) if first_id else []
+        while len(batch) < MAX_BATCH_SIZE and not self._device_ids.empty():
+            batch += self._pop_events(self._device_ids.get_nowait())
+        if self._device_ids.empty():
             self._has_urgent_event.clear()
         return batch
+
+    def _pop_events(self, device_id: UUID) -> list[HeaterEvent]:
+        events = self._events_by_device_id.pop(device_id)
+        for _ in events:
+            self._capacity.release()
+        return events
 
 
 def _is_urgent(event: HeaterEvent) -> bool:
