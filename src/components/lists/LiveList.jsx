@@ -8,6 +8,9 @@ import PullToRefresh from '../PullToRefresh.jsx';
 // Anchoring to the first visible row would scroll the list when a filter or a search changes.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+// FlashList mounts twice this height of off-screen rows in one task, right after the first frame.
+const DRAW_DISTANCE = 180;
+
 /** A virtualised list of server data with pull to refresh. Each item has a `key`, and can have a `type`. */
 export default function LiveList(listProps) {
   const refresh = useRefresh();
@@ -18,6 +21,7 @@ export default function LiveList(listProps) {
       getItemType={(item) => item.type}
       refreshControl={<PullToRefresh onRefresh={refresh} />}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
