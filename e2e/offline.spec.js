@@ -35,7 +35,9 @@ test('without the server the app starts in the last known state, marked "last up
   await addHeater({ installation, name: 'Bay window' });
   await openApp(`/installations/${installation.id}?view=products`);
   await page.waitForFunction(() =>
-    localStorage.getItem('tepore.queries.0')?.includes('Bay window'),
+    ['installations', 'zones', 'devices'].every((resource) =>
+      localStorage.getItem('tepore.queries.0')?.includes(`"queryKey":["${resource}"]`),
+    ),
   );
   await page.route(`${backend.url}/**`, (route) => route.abort());
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
