@@ -63,8 +63,18 @@ export const typography = {
   fieldLabel: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
 };
 
-/** Upper limits of the system's text scale. `display` applies from the heading size upwards. */
-export const maxFontScales = { text: 2, display: 1.35 };
+/** `compact` limits text inside a control of fixed size. Rows stack from `largeText` upwards. */
+export const fontScales = { compact: 1.2, largeText: 1.3 };
+
+const MAX_FONT_SIZE_INCREASE = 12;
+
+/**
+ * The `maxFontSizeMultiplier` of a `typography` variant. As in Android's 200 % setting, small text
+ * doubles and larger text gains the same 12 points, so a heading stays larger than its body.
+ */
+export function getMaxFontScale(variant) {
+  return 1 + MAX_FONT_SIZE_INCREASE / typography[variant].fontSize;
+}
 
 export const radii = { card: 24, option: 18, field: 16, tile: 13, round: 999 };
 

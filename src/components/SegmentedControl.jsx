@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, fonts, maxFontScales, radii, sizes, spacing } from '../theme.js';
+import { colors, fonts, fontScales, radii, sizes, spacing } from '../theme.js';
 import AppText from './AppText.jsx';
 import Touchable from './Touchable.jsx';
 
@@ -35,7 +35,7 @@ function Segment({ label, isSelected, onPress }) {
           variant="link"
           color={isSelected ? colors.textOnColor : colors.textSecondary}
           numberOfLines={1}
-          maxFontSizeMultiplier={maxFontScales.display}
+          maxFontSizeMultiplier={fontScales.compact}
           style={styles.label}
         >
           {label}

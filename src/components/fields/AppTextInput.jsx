@@ -1,13 +1,13 @@
 import { StyleSheet, TextInput } from 'react-native';
 
-import { colors, maxFontScales, typography } from '../../theme.js';
+import { colors, getMaxFontScale, typography } from '../../theme.js';
 
 /** A borderless input in the app's typeface. Its container draws the focus indicator. */
 export default function AppTextInput({ style, ...inputProps }) {
   return (
     <TextInput
       keyboardAppearance="dark"
-      maxFontSizeMultiplier={maxFontScales.text}
+      maxFontSizeMultiplier={getMaxFontScale('input')}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.selection}
       cursorColor={colors.accent}

@@ -9,7 +9,7 @@ import ScheduleBar from '../../components/schedule/ScheduleBar.jsx';
 import Touchable from '../../components/Touchable.jsx';
 import { getDaySlots, groupIntoBlocks } from '../../helpers/schedule.js';
 import { DAY_INDEXES, formatSlotRange } from '../../helpers/scheduleEditing.js';
-import { colors, fonts, maxFontScales, radii, sizes, spacing } from '../../theme.js';
+import { colors, fonts, getMaxFontScale, radii, sizes, spacing } from '../../theme.js';
 
 const DAY_LABEL_WIDTH = 40;
 
@@ -17,7 +17,7 @@ const DAY_LABEL_WIDTH = 40;
 export default function WeekCard({ slots, selectedDayIndex, onSelectDay, children }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const labelWidth = DAY_LABEL_WIDTH * Math.min(fontScale, maxFontScales.text);
+  const labelWidth = DAY_LABEL_WIDTH * Math.min(fontScale, getMaxFontScale('caption'));
 
   return (
     <Card style={styles.card}>
