@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import App from '../src/App.jsx';
 import { createPhoneServices } from '../src/services/phoneServices.js';
+import { emulateFontScale } from './fontScale.js';
 import { createPreviewServices, getPreviewAddresses } from './previewServices.js';
 
 const isPreview = Platform.OS === 'web';
@@ -18,5 +19,10 @@ const services = {
   ...createPhoneServices(isPreview ? getPreviewAddresses(addresses) : addresses),
   ...(isPreview && createPreviewServices()),
 };
+
+const fontScale = isPreview && Number(localStorage.getItem('tepore.dev.fontScale'));
+if (fontScale) {
+  emulateFontScale(fontScale);
+}
 
 registerRootComponent(() => <App services={services} />);

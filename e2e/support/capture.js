@@ -17,7 +17,7 @@ import { createTranslator } from './translate.js';
  * @property {SetUp} [setUp] Replaces `path`, for data that the demo lacks or that `prepare` changes.
  * @property {SetUp} [empty] Adds the empty state.
  * @property {(context: {page, t, demo, account, simulator}) => Promise} [prepare] Runs once loaded.
- * @property {(keyof typeof SIZES)[]} [sizes] By default all but `tablet-portrait`.
+ * @property {(keyof typeof SIZES)[]} [sizes] Replaces DEFAULT_SIZES. `large-text` is always added.
  * @property {('loading' | 'failed' | 'offline')[]} [states] By default all three, for a screen.
  * @property {RegExp} [requests] The API paths that stall or fail in those states; by default all.
  * @property {boolean} [signedIn]
@@ -30,6 +30,8 @@ const SIZES = {
   'small-de': { viewport: { width: 360, height: 640 }, locale: 'de' },
   tablet: { viewport: { width: 1024, height: 768 } },
   'tablet-portrait': { viewport: { width: 768, height: 1024 } },
+  // The largest setting of Android, and the app's own limit on iOS.
+  'large-text': { fontScale: 2, includesEnd: true },
 };
 const DEFAULT_SIZES = ['phone', 'small-de', 'tablet'];
 const FAILED_RESPONSE = {
@@ -76,13 +78,16 @@ function registerVariant(name, capture, variant) {
     unit = 'C',
     historyDayCount = 1,
   } = capture;
-  const { suffix, state = 'loaded', viewport, locale = 'en', includesEnd = false } = variant;
+  const { suffix, state = 'loaded', viewport, locale = 'en', fontScale, includesEnd } = variant;
   const getDemoPath = typeof path === 'function' ? path : () => path;
   const fileName = `${name}.${suffix}`;
 
   test(fileName, async ({ page, backend, loadDemo, account, addHeater, simulator, openApp }) => {
     if (viewport) {
       await page.setViewportSize(viewport);
+    }
+    if (fontScale) {
+      await page.addInitScript(`localStorage.setItem('tepore.dev.fontScale', ${fontScale})`);
     }
     const demo = signedIn && !setUp ? await loadDemo(historyDayCount) : null;
     const deepLink = setUp ? await setUp({ account, addHeater, simulator }) : getDemoPath(demo);
@@ -97,9 +102,7 @@ function registerVariant(name, capture, variant) {
     await reachState({ state, prepare, waitForNetworkIdle, ...context });
 
     await saveScreenshot(page, fileName);
-    if (!viewport) {
-      await expectNoSeriousAxeViolations(page);
-    }
+    await expectNoSeriousAxeViolations(page);
     if (includesEnd && (await scrollToEnd(page))) {
       await waitForNetworkIdle();
       await saveScreenshot(page, `${fileName}-end`);
@@ -108,8 +111,8 @@ function registerVariant(name, capture, variant) {
 }
 
 function registerSizes(name, { sizes = DEFAULT_SIZES, ...capture }, { includesEnd }) {
-  for (const suffix of sizes) {
-    registerVariant(name, capture, { ...SIZES[suffix], suffix, includesEnd });
+  for (const suffix of [...sizes, 'large-text']) {
+    registerVariant(name, capture, { suffix, includesEnd, ...SIZES[suffix] });
   }
 }
 
