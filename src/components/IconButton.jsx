@@ -16,6 +16,7 @@ export default function IconButton({
   icon,
   label,
   variant = 'surface',
+  size = sizes.touchTarget,
   disabled = false,
   style,
   ...touchableProps
@@ -26,7 +27,12 @@ export default function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
-      style={[styles.button, { backgroundColor }, disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        { width: size, height: size, backgroundColor },
+        disabled && styles.disabled,
+        style,
+      ]}
       {...touchableProps}
     >
       <Icon name={icon} size={24} color={color} />
@@ -36,8 +42,6 @@ export default function IconButton({
 
 const styles = StyleSheet.create({
   button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
