@@ -10,15 +10,18 @@ test('acceptance 7: hotel mode for all reaches three products and limits them to
   const zone = await account.createZone({ installation, name: 'Floor 1' });
   const subZone = await account.createZone({ installation, parent: zone, name: 'Room 101' });
   const heaters = [
-    await addHeater({ installation, zone, settings: { setpointC: 16 } }),
-    await addHeater({ installation, zone, settings: { setpointC: 21 } }),
-    await addHeater({ installation, zone: subZone, settings: { setpointC: 28 } }),
+    await addHeater({ installation, zone, name: 'Corridor', settings: { setpointC: 16 } }),
+    await addHeater({ installation, zone, name: 'Landing', settings: { setpointC: 21 } }),
+    await addHeater({ installation, zone: subZone, name: 'Bedside', settings: { setpointC: 28 } }),
   ];
   await openApp(`/zones/${zone.id}`);
 
   await page.getByRole('switch', { name: 'Hotel mode for all' }).click();
 
-  await expect(page.getByRole('img', { name: 'Hotel mode' })).toHaveCount(3);
+  for (const name of ['Room 101', 'Corridor', 'Landing', 'Bedside']) {
+    const row = page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
+    await expect(row.getByRole('img', { name: 'Hotel mode' })).toBeVisible();
+  }
   await expect
     .poll(() => heaters.map((heater) => heater.getState()))
     .toMatchObject([
