@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import pick from 'lodash/pick.js';
 
 import appConfig from '../app.json' with { type: 'json' };
@@ -14,8 +16,9 @@ const SHARED_SETTING_NAMES = [
   'experiments',
 ];
 
-export default {
+export default ({ projectRoot }) => ({
   ...pick(appConfig.expo, SHARED_SETTING_NAMES),
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/favicon.png' },
-};
+  // Expo resolves a relative `favicon` against the working directory.
+  web: { favicon: path.join(projectRoot, '../assets/favicon.png') },
+});
