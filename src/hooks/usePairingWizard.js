@@ -31,8 +31,8 @@ export function usePairingWizard({ installationId, deviceId, expectedSerial }) {
   const { claimRefusal, getClaim, replaceClaim } = usePairingClaim({ installationId, deviceId });
   const [state, setState] = useState({ step: 'prepare' });
   const [heater, setHeater] = useState(null);
-  const [sentPairingId, setSentPairingId] = useState(null);
-  const registration = useHeaterRegistration(sentPairingId, state.attempt?.deadline ?? null);
+  const [attempt, setAttempt] = useState(null);
+  const registration = useHeaterRegistration(attempt?.pairingId ?? null, state.deadline ?? null);
 
   function handleError(error) {
     if (!(error instanceof ApiError)) {
@@ -66,18 +66,18 @@ export function usePairingWizard({ installationId, deviceId, expectedSerial }) {
     mutationFn: async ({ ssid, password }) => {
       const { id: pairingId, claimToken } = await getClaim();
       // A heater that changes channel to join the network can lose its response and still register.
-      setSentPairingId(pairingId);
+      setAttempt({ pairingId, ssid });
       await provisioning.sendCredentials({ ssid, password, serverUrl: apiUrl, claimToken });
-      return { ssid, deadline: Date.now() + REGISTRATION_TIMEOUT_SECONDS * 1000 };
     },
     onMutate: () => setState({ step: 'send' }),
-    onSuccess: (attempt) => setState({ step: 'wait', attempt }),
+    onSuccess: () =>
+      setState({ step: 'wait', deadline: Date.now() + REGISTRATION_TIMEOUT_SECONDS * 1000 }),
     onError: handleError,
   });
 
   function restartWizard() {
     replaceClaim();
-    setSentPairingId(null);
+    setAttempt(null);
     setState({ step: 'prepare' });
   }
 
@@ -85,7 +85,7 @@ export function usePairingWizard({ installationId, deviceId, expectedSerial }) {
     step: registration.device ? 'finish' : state.step,
     failure: registration.device ? null : (state.failure ?? registration.failure),
     claimRefusal,
-    attempt: state.attempt,
+    attempt: attempt && { ssid: attempt.ssid, deadline: state.deadline },
     heater,
     registration,
     isScanning: scanMutation.isPending,

@@ -62,20 +62,30 @@ test('continues on retry once an unreachable heater answers', async () => {
   expect(await screen.findByText('Choose your Wi-Fi')).toBeOnTheScreen();
 });
 
-test('completes when the heater registers although its response to the credentials was lost', async () => {
-  const { accessPoint, registerHeater } = await openWizard();
-  accessPoint.sendCredentials = async (credentials) => {
-    accessPoint.receivedCredentials.push(credentials);
-    throw new Error('Access point request /credentials failed: Network Error');
-  };
-  await selectNetwork('Casa');
-  await submitPassword('correct horse');
-  await screen.findByText('We can’t reach your product');
+test.each([
+  { flow: 'pairing', device: undefined, expectedTitle: 'Connected' },
+  {
+    flow: 'Change Wi-Fi',
+    device: buildDevice({ serial: 'TP-R-4F7K2M9Q' }),
+    expectedTitle: 'Wi-Fi changed',
+  },
+])(
+  '$flow completes although the response to the credentials was lost',
+  async ({ device, expectedTitle }) => {
+    const { accessPoint, registerHeater } = await openWizard({ device });
+    accessPoint.sendCredentials = async (credentials) => {
+      accessPoint.receivedCredentials.push(credentials);
+      throw new Error('Access point request /credentials failed: Network Error');
+    };
+    await selectNetwork('Casa');
+    await submitPassword('correct horse');
+    await screen.findByText('We can’t reach your product');
 
-  registerHeater();
+    registerHeater();
 
-  expect(await screen.findByText('Connected')).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  },
+);
 
 test('waits for the local-network prompt instead of reporting an unreachable heater', async () => {
   const { accessPoint } = await openWizard({ isReachable: false });
