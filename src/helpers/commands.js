@@ -28,6 +28,11 @@ export function isSameTarget(firstTarget, secondTarget) {
   );
 }
 
+/** Whether `command` expired without an ack after it was emitted, so it may have been applied. */
+export function isUnconfirmed(command) {
+  return command.status === 'failed' && command.sentAt !== null;
+}
+
 /** @returns {PendingCommand[]} The queued and sent commands for `target`, oldest first. */
 export function getActiveCommands(commands, target) {
   return commands.filter(
