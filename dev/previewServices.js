@@ -1,4 +1,4 @@
-import { pickBrowserDocument } from './fakes/documentPicker.js';
+import { pickBrowserDocument, pickBrowserPhoto } from './fakes/documentPicker.js';
 import FakeBarcodeScanner from './fakes/FakeBarcodeScanner.jsx';
 import FakeDateTimePicker from './fakes/FakeDateTimePicker.jsx';
 import { downloadFile } from './fakes/fileSharing.js';
@@ -17,8 +17,10 @@ export function createPreviewServices() {
   return {
     tokenStorage: createFakeTokenStorage(),
     pickDocument: pickBrowserDocument,
+    pickPhoto: pickBrowserPhoto,
+    takePhoto: pickBrowserPhoto,
     shareFile: downloadFile,
-    // The two stand-ins above keep no files.
+    // The stand-ins above keep no files.
     clearFileCache() {},
     BarcodeScanner: FakeBarcodeScanner,
     DateTimePicker: FakeDateTimePicker,

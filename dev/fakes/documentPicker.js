@@ -9,3 +9,9 @@ export async function pickBrowserDocument(mimeTypes) {
   const [{ name, size, file }] = assets;
   return { name, sizeBytes: size, formDataValue: file };
 }
+
+/** Browser preview replacement for `pickPhoto` and `takePhoto`. */
+export async function pickBrowserPhoto() {
+  const file = await pickBrowserDocument(['image/*']);
+  return file && { ...file, name: null };
+}

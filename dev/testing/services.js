@@ -14,6 +14,8 @@ export function createTestServices(backend) {
     tokenStorage: createFakeTokenStorage(),
     push: createFakePushService({ userId: backend.account.id }),
     pickDocument: jest.fn(),
+    pickPhoto: jest.fn(),
+    takePhoto: jest.fn(),
     shareFile: jest.fn(),
     clearFileCache: jest.fn(),
     BarcodeScanner: FakeBarcodeScanner,

@@ -68,7 +68,7 @@ captureDialog('warranty-form-errors', {
   path: getFormPath,
   sizes: PHONE_SIZES,
   async prepare({ page, t }) {
-    await attachInvoice(page, PDF_INVOICE, t('warranties.invoice.attach'));
+    await attachInvoice(page, PDF_INVOICE, t);
     await clickByRole('button', 'warranties.register')({ page, t });
   },
 });
@@ -83,6 +83,12 @@ captureDialog('warranty-date', {
   path: '/warranty-form',
   sizes: PHONE_SIZES,
   prepare: clickByRole('button', 'warranties.purchaseDate'),
+});
+
+captureDialog('warranty-invoice', {
+  path: '/warranty-form',
+  sizes: PHONE_SIZES,
+  prepare: clickByRole('button', 'warranties.invoice.attach'),
 });
 
 captureDialog('warranty-scanner', {

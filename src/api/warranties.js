@@ -13,7 +13,7 @@ export async function fetchWarranties() {
  * @param {string} fields.serial
  * @param {string} fields.purchaseDate `YYYY-MM-DD`.
  * @param {string} fields.seller
- * @param {import('../services/documentPicker.js').PickedDocument | null} fields.invoice
+ * @param {import('../services/documentPicker.js').PickedFile | null} fields.invoice
  * @param {object} options
  * @param {(progress: number) => void} options.onProgress Receives the uploaded fraction, from 0 to 1.
  * @param {AbortSignal} options.signal

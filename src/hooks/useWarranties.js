@@ -47,12 +47,20 @@ export function useRegisterWarranty() {
   return { ...mutation, uploadProgress };
 }
 
-/** A mutation that opens the system's document picker. Its result is null if the user cancels. */
+/**
+ * A mutation that takes 'camera', 'photos' or 'files', and opens the system's picker for that
+ * source. Its result is null if the user cancels.
+ */
 export function usePickInvoice() {
-  const { pickDocument } = useServices();
+  const { pickDocument, pickPhoto, takePhoto } = useServices();
   const { showError } = useToast();
+  const pickersBySource = {
+    camera: takePhoto,
+    photos: pickPhoto,
+    files: () => pickDocument(Object.keys(INVOICE_EXTENSIONS)),
+  };
   return useMutation({
-    mutationFn: () => pickDocument(Object.keys(INVOICE_EXTENSIONS)),
+    mutationFn: (source) => pickersBySource[source](),
     onError: (error) => showError(error),
   });
 }

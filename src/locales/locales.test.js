@@ -9,7 +9,7 @@ import openApi from '../../server/openapi.json';
 import { SUPPORTED_LOCALES, translationsByLocale } from './index.js';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '..');
-const APP_ERROR_CODES = ['network_error', 'push_registration_failed', 'timeout'];
+const APP_ERROR_CODES = ['camera_denied', 'network_error', 'push_registration_failed', 'timeout'];
 const PLURAL_SUFFIX = /_(zero|one|many|other)$/;
 
 /** @returns {[string, string][]} Each text of `translations` with its dotted key. */
@@ -78,6 +78,7 @@ describe.each(SUPPORTED_LOCALES)('%s', (locale) => {
     expect(JSON.parse(readFileSync(filePath)).ios).toEqual({
       NSCameraUsageDescription: expect.stringContaining('Tepore'),
       NSLocalNetworkUsageDescription: expect.stringContaining('Tepore'),
+      NSPhotoLibraryUsageDescription: expect.stringContaining('Tepore'),
     });
   });
 });

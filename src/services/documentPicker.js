@@ -2,8 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 /**
- * @typedef {object} PickedDocument
- * @property {string} name
+ * @typedef {object} PickedFile
+ * @property {string | null} name Null for a photo, whose file name means nothing to the user.
  * @property {number} sizeBytes
  * @property {unknown} formDataValue The value to append to a `FormData` to upload the file.
  */
@@ -12,7 +12,7 @@ import { File } from 'expo-file-system';
  * Opens the system document picker.
  *
  * @param {string[]} mimeTypes
- * @returns {Promise<PickedDocument | null>} `null` when the user cancels.
+ * @returns {Promise<PickedFile | null>} `null` when the user cancels.
  */
 export async function pickDocument(mimeTypes) {
   const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });

@@ -2,12 +2,12 @@ import { Directory, Paths } from 'expo-file-system';
 
 export const SHARED_FILES_DIRECTORY = 'SharedFiles';
 
-/** Where expo-document-picker puts its copy of a picked file. */
-const PICKED_FILES_DIRECTORY = 'DocumentPicker';
+/** Where expo-document-picker and expo-image-picker put their copy of a picked file. */
+const PICKER_DIRECTORIES = ['DocumentPicker', 'ImagePicker'];
 
 /** Deletes the cached invoices and exports. */
 export function clearFileCache() {
-  for (const directoryName of [SHARED_FILES_DIRECTORY, PICKED_FILES_DIRECTORY]) {
+  for (const directoryName of [SHARED_FILES_DIRECTORY, ...PICKER_DIRECTORIES]) {
     const directory = new Directory(Paths.cache, directoryName);
     if (directory.exists) {
       directory.delete();

@@ -4,6 +4,7 @@ import { clearFileCache } from './fileCache.js';
 test.each([
   ['SharedFiles', false],
   ['DocumentPicker', false],
+  ['ImagePicker', false],
   ['Fonts', true],
 ])('after clearing, a file in %s exists: %s', (directoryName, expectedToExist) => {
   const file = new File(Paths.cache, directoryName, 'file.bin');

@@ -4,6 +4,7 @@ import DateTimePicker from './DateTimePicker.jsx';
 import { pickDocument } from './documentPicker.js';
 import { clearFileCache } from './fileCache.js';
 import { shareFile } from './fileSharing.js';
+import { pickPhoto, takePhoto } from './photoPicker.js';
 import { createProvisioningClient } from './provisioning.js';
 import { createPushService } from './push.js';
 import { createSocket } from './socket.js';
@@ -22,6 +23,8 @@ export function createPhoneServices({ apiUrl, accessPointUrl }) {
     tokenStorage: secureTokenStorage,
     provisioning: createProvisioningClient(accessPointUrl),
     pickDocument,
+    pickPhoto,
+    takePhoto,
     shareFile,
     clearFileCache,
     BarcodeScanner,

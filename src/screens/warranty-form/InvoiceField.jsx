@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Card from '../../components/Card.jsx';
+import MenuDialog from '../../components/dialogs/MenuDialog.jsx';
 import FormError from '../../components/fields/FormError.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import ListRow from '../../components/lists/ListRow.jsx';
@@ -14,11 +16,11 @@ import { usePickInvoice } from '../../hooks/useWarranties.js';
 import { spacing } from '../../theme.js';
 
 const SIZE_LIMIT = { maxMegabytes: MAX_INVOICE_MEGABYTES };
+const SOURCE_ICONS = { camera: 'camera-outline', photos: 'image-outline', files: 'folder-outline' };
 
 /** `uploadProgress` is from 0 to 1 during an upload, and null otherwise. */
 export default function InvoiceField({ control, uploadProgress }) {
   const { t } = useTranslation();
-  const { mutate: pickInvoice, isPending: isPicking } = usePickInvoice();
   const getSizeError = (file) =>
     isInvoiceTooLarge(file?.sizeBytes) ? t('warranties.invoice.tooLarge', SIZE_LIMIT) : undefined;
   const {
@@ -37,13 +39,7 @@ export default function InvoiceField({ control, uploadProgress }) {
             onRemove={() => onChange(null)}
           />
         ) : (
-          <ListRow
-            icon="paperclip"
-            title={t('warranties.invoice.attach')}
-            subtitle={t('warranties.invoice.formats', SIZE_LIMIT)}
-            disabled={isPicking}
-            onPress={() => pickInvoice(undefined, { onSuccess: (file) => onChange(file) })}
-          />
+          <InvoicePicker onPick={onChange} />
         )}
       </Card>
       <FormError message={getSizeError(invoice) ?? error?.message} />
@@ -51,9 +47,40 @@ export default function InvoiceField({ control, uploadProgress }) {
   );
 }
 
+function InvoicePicker({ onPick }) {
+  const { t } = useTranslation();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const { mutate: pickInvoice, isPending: isPicking } = usePickInvoice();
+
+  return (
+    <>
+      <ListRow
+        icon="paperclip"
+        title={t('warranties.invoice.attach')}
+        subtitle={t('warranties.invoice.formats', SIZE_LIMIT)}
+        disabled={isPicking}
+        onPress={() => setIsMenuVisible(true)}
+      />
+      <MenuDialog
+        visible={isMenuVisible}
+        title={t('warranties.invoice.attach')}
+        items={Object.entries(SOURCE_ICONS).map(([source, icon]) => ({
+          icon,
+          label: t(`warranties.invoice.sources.${source}`),
+          disabled: isPicking,
+          onPress: () => pickInvoice(source, { onSuccess: (file) => onPick(file) }),
+        }))}
+        onDismiss={() => setIsMenuVisible(false)}
+      />
+    </>
+  );
+}
+
 function AttachedInvoice({ invoice: { name, sizeBytes }, uploadProgress, onRemove }) {
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatters();
+  const icon = name ? 'file-document-outline' : SOURCE_ICONS.photos;
+  const title = name ?? t('warranties.invoice.photo');
 
   function formatSize() {
     const { amount, unit } = scaleFileSize(sizeBytes);
@@ -66,7 +93,7 @@ function AttachedInvoice({ invoice: { name, sizeBytes }, uploadProgress, onRemov
     });
     return (
       <>
-        <ListRow icon="file-document-outline" title={name} subtitle={progressText} />
+        <ListRow icon={icon} title={title} subtitle={progressText} />
         <ProgressBar label={progressText} progress={uploadProgress} style={styles.progress} />
       </>
     );
@@ -74,8 +101,8 @@ function AttachedInvoice({ invoice: { name, sizeBytes }, uploadProgress, onRemov
 
   return (
     <ListRow
-      icon="file-document-outline"
-      title={name}
+      icon={icon}
+      title={title}
       subtitle={formatSize()}
       trailing={
         <IconButton

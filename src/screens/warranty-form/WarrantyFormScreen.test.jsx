@@ -44,6 +44,7 @@ async function attachInvoice(services, sizeBytes) {
     formDataValue: '%PDF',
   });
   await pressByRole('button', /Attach the invoice/);
+  await pressByRole('button', 'Choose a file');
 }
 
 /** Submits the form with an invoice, and returns the axios config of the unanswered request. */
@@ -128,12 +129,38 @@ test('aborts the upload when the form is discarded', async () => {
 test('opens one document picker on a double tap', async () => {
   const { services } = await openForm();
   services.pickDocument.mockReturnValue(new Promise(() => {}));
+  await pressByRole('button', /Attach the invoice/);
+  const menuItem = await screen.findByRole('button', { name: 'Choose a file' });
 
-  await pressByRole('button', /Attach the invoice/);
+  fireEvent.press(menuItem);
   await advanceTime(50);
-  await pressByRole('button', /Attach the invoice/);
+  fireEvent.press(menuItem);
+  await advanceTime(50);
 
   expect(services.pickDocument).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['Take a photo', 'takePhoto'],
+  ['Choose a photo', 'pickPhoto'],
+])('"%s" attaches a photo', async (sourceLabel, serviceName) => {
+  const { services } = await openForm();
+  services[serviceName].mockResolvedValue({ name: null, sizeBytes: 2048, formDataValue: 'JFIF' });
+
+  await pressByRole('button', /Attach the invoice/);
+  await pressByRole('button', sourceLabel);
+
+  expect(await screen.findByText('Photo of the invoice')).toBeOnTheScreen();
+});
+
+test('a denied camera permission says where to grant it', async () => {
+  const { services } = await openForm();
+  services.takePhoto.mockRejectedValue({ code: 'camera_denied' });
+
+  await pressByRole('button', /Attach the invoice/);
+  await pressByRole('button', 'Take a photo');
+
+  expect(await screen.findByText(/Allow the camera in your phone’s settings/)).toBeOnTheScreen();
 });
 
 test('a resubmission shows the reason for the rejection and asks for the invoice again', async () => {
