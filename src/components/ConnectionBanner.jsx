@@ -44,7 +44,7 @@ function StaleDataBanner({ status, queuedCount, updatedAt, hint, onOpenQueue }) 
 export default function ConnectionBanner({ updatedAt, hint }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, isStale, queuedCount, failedCount } = useConnectionState();
+  const { status, isStale, queuedCount, failedCount, hasUnconfirmedCommand } = useConnectionState();
   const handleOpenQueue = () => navigation.navigate('PendingCommands');
 
   return (
@@ -62,7 +62,9 @@ export default function ConnectionBanner({ updatedAt, hint }) {
         <Banner
           tone="danger"
           icon="alert-circle-outline"
-          title={t('connection.failed', { count: failedCount })}
+          title={t(hasUnconfirmedCommand ? 'connection.unconfirmed' : 'connection.failed', {
+            count: failedCount,
+          })}
           message={t('connection.failedHint')}
           onPress={handleOpenQueue}
         />

@@ -6,6 +6,7 @@ import Button from '../../components/Button.jsx';
 import QueuedBadge from '../../components/controls/QueuedBadge.jsx';
 import ListRow from '../../components/lists/ListRow.jsx';
 import RowGroup from '../../components/lists/RowGroup.jsx';
+import { isUnconfirmed } from '../../helpers/commands.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { colors, spacing } from '../../theme.js';
@@ -21,6 +22,7 @@ export default function CommandCard({ command, onRetry, onDismiss }) {
   const targetName = record === null ? t('changes.removedTarget') : record?.name;
   const creationTime = formatters.formatDateTime(command.createdAt);
   const isFailed = command.status === 'failed';
+  const failureLabel = isUnconfirmed(command) ? t('changes.unconfirmed') : t('changes.failed');
 
   return (
     <RowGroup>
@@ -30,11 +32,7 @@ export default function CommandCard({ command, onRetry, onDismiss }) {
         subtitle={targetName ? `${targetName} · ${creationTime}` : creationTime}
         trailing={
           <View>
-            {isFailed ? (
-              <Badge label={t('changes.failed')} color={colors.danger} />
-            ) : (
-              <QueuedBadge />
-            )}
+            {isFailed ? <Badge label={failureLabel} color={colors.danger} /> : <QueuedBadge />}
           </View>
         }
       />

@@ -7,11 +7,11 @@ import { renderApp } from '../../../dev/testing/render.jsx';
 import { usePendingCommandsStore } from '../../stores/pendingCommands.js';
 
 /** Starts the app with a command that was queued 11 minutes before, while the app was last open. */
-async function openWithExpiredCommand(payload = { setpointC: 25 }) {
+async function openWithExpiredCommand({ payload = { setpointC: 25 }, sentAt = null } = {}) {
   const target = { targetType: 'device', targetId: 'device-1' };
   const createdAt = Date.now() - 11 * 60_000;
   usePendingCommandsStore.setState({
-    commands: [{ id: 'command-1', target, payload, status: 'queued', createdAt, sentAt: null }],
+    commands: [{ id: 'command-1', target, payload, status: 'queued', createdAt, sentAt }],
   });
   const backend = createFakeBackend({ devices: [buildDevice()] });
   await renderApp({ path: '/changes', backend });
@@ -27,13 +27,19 @@ test('a command that expired while the app was closed is failed and not sent', a
   expect(backend.commands).toEqual([]);
 });
 
+test('a command that expired after it was emitted reads "Not confirmed"', async () => {
+  await openWithExpiredCommand({ sentAt: Date.now() - 11 * 60_000 });
+
+  expect(await screen.findByText('Not confirmed')).toBeOnTheScreen();
+});
+
 test.each([
   [{ setpointC: 25 }, 'Temperature 25.0°'],
   [{ mode: 'antifrost' }, 'Mode: Anti-frost'],
   [{ hotelMode: true }, 'Hotel mode: on'],
   [{ boost: null }, 'Cancel boost'],
 ])('%j reads "%s"', async (payload, expectedText) => {
-  await openWithExpiredCommand(payload);
+  await openWithExpiredCommand({ payload });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
