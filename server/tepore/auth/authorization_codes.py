@@ -2,7 +2,6 @@
 
 import base64
 import hashlib
-import re
 from datetime import timedelta
 from typing import Literal
 from uuid import UUID
@@ -31,7 +30,7 @@ class AuthorizationRequest(BaseModel):
     @field_validator("redirect_uri")
     @classmethod
     def validate_redirect_uri(cls, redirect_uri: str) -> str:
-        if not re.fullmatch(settings.login_redirect_uri_regex, redirect_uri):
+        if not settings.login_redirect_uri_regex.fullmatch(redirect_uri):
             raise ValueError("redirect_uri does not match LOGIN_REDIRECT_URI_REGEX")
         return redirect_uri
 
