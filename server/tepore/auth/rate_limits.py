@@ -1,4 +1,4 @@
-"""Limits on the routes that take a password or send mail. With REDIS_URL, all processes share the counters."""
+"""Limits on the routes that take a password or send mail."""
 
 import logging
 import math
@@ -8,7 +8,7 @@ from contextlib import contextmanager
 
 from fastapi import Request
 from limits import RateLimitItem, parse
-from limits.storage import storage_from_string
+from limits.storage import MemoryStorage, storage_from_string
 from limits.strategies import FixedWindowRateLimiter
 from redis import RedisError
 
@@ -22,8 +22,17 @@ logger = logging.getLogger(__name__)
 PASSWORD_ATTEMPT_LIMIT = parse("20 per 10 minutes")
 RESET_MAIL_LIMIT = parse("5 per 15 minutes")
 
-storage = storage_from_string(settings.redis_url or "memory://", socket_connect_timeout=1, socket_timeout=1)
-limiter = FixedWindowRateLimiter(storage)
+
+def create_limiters(redis_url: str | None) -> list[FixedWindowRateLimiter]:
+    """All processes share the counters in Redis. Each also counts in memory, which outlasts a Redis outage."""
+    memory_limiter = FixedWindowRateLimiter(MemoryStorage())
+    if redis_url is None:
+        return [memory_limiter]
+    redis_storage = storage_from_string(redis_url, socket_connect_timeout=1, socket_timeout=1)
+    return [FixedWindowRateLimiter(redis_storage), memory_limiter]
+
+
+_limiters = create_limiters(settings.redis_url)
 
 
 def limit_client_requests(request: Request) -> None:
@@ -41,8 +50,9 @@ def limit_password_attempts(email: str, client_address: str) -> Iterator[None]:
     key = _build_key(email, client_address)
     _count_attempt(PASSWORD_ATTEMPT_LIMIT, key)
     yield
-    with _tolerate_storage_outage():
-        limiter.clear(PASSWORD_ATTEMPT_LIMIT, key)
+    for limiter in _limiters:
+        with _tolerate_redis_outage():
+            limiter.clear(PASSWORD_ATTEMPT_LIMIT, key)
 
 
 def _build_key(*identifiers: str) -> str:
@@ -51,15 +61,16 @@ def _build_key(*identifiers: str) -> str:
 
 
 def _count_attempt(limit: RateLimitItem, key: str) -> None:
-    with _tolerate_storage_outage():
-        if not limiter.hit(limit, key):
-            reset_time = limiter.get_window_stats(limit, key).reset_time
-            raise RateLimitedError(retry_after_seconds=math.ceil(reset_time - time.time()))
+    for limiter in _limiters:
+        with _tolerate_redis_outage():
+            if not limiter.hit(limit, key):
+                reset_time = limiter.get_window_stats(limit, key).reset_time
+                raise RateLimitedError(retry_after_seconds=math.ceil(reset_time - time.time()))
 
 
 @contextmanager
-def _tolerate_storage_outage() -> Iterator[None]:
+def _tolerate_redis_outage() -> Iterator[None]:
     try:
         yield
     except RedisError as error:
-        logger.warning("Rate limit not enforced, Redis is unavailable: %s", error)
+        logger.warning("Redis is unavailable, so rate limits apply to each process separately: %s", error)

@@ -2,9 +2,8 @@ import socket
 
 import pytest
 from fastapi.testclient import TestClient
-from limits.storage import storage_from_string
 
-from tepore.auth import rate_limits
+from tepore.auth.rate_limits import create_limiters
 from tepore.main import app
 from tepore.settings import settings
 
@@ -17,11 +16,13 @@ def blocked_account(account, log_in):
 
 
 @pytest.fixture
-def unreachable_redis_url():
-    """The URL of a port that this test holds without listening, so connections are refused."""
+def redis_outage(monkeypatch):
+    """Configure Redis on a port that this test holds without listening, so connections are refused."""
     with socket.socket() as bound_socket:
         bound_socket.bind(("127.0.0.1", 0))
-        yield f"redis://127.0.0.1:{bound_socket.getsockname()[1]}"
+        redis_url = f"redis://127.0.0.1:{bound_socket.getsockname()[1]}"
+        monkeypatch.setattr("tepore.auth.rate_limits._limiters", create_limiters(redis_url))
+        yield
 
 
 @pytest.mark.parametrize("path", ["/auth/signup", "/auth/login", "/auth/forgot-password", "/auth/recover"])
@@ -68,7 +69,9 @@ def test_reset_requests_are_limited_by_email(client, create_account, email):
     assert [response.status_code for response in responses] == [204, 204, 204, 204, 204, 429]
 
 
-def test_login_works_during_redis_outage(account, log_in, monkeypatch, unreachable_redis_url):
-    monkeypatch.setattr(rate_limits.limiter, "storage", storage_from_string(unreachable_redis_url))
-
+def test_login_works_during_redis_outage(redis_outage, account, log_in):
     assert log_in(account.email, account.password).status_code == 200
+
+
+def test_wrong_passwords_block_login_during_redis_outage(redis_outage, blocked_account, log_in):
+    assert log_in(blocked_account.email, blocked_account.password).json()["code"] == "rate_limited"
