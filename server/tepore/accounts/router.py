@@ -26,5 +26,5 @@ def delete_account(
     request: AccountDeletion, user: CurrentUser, client_address: ClientAddress, session: DatabaseSession
 ) -> None:
     """Delete every row and file of the account, and close its app and heater sockets."""
-    confirm_password(user, request.password, client_address)
+    confirm_password(session, user, request.password, client_address)
     service.delete_account(session, user)

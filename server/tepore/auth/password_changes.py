@@ -13,7 +13,7 @@ from tepore.auth.errors import IncorrectPasswordError
 from tepore.auth.models import AuthorizationCode, LoginSession, PasswordResetToken
 from tepore.auth.passwords import hash_password, verify_password
 from tepore.auth.rate_limits import limit_password_attempts, limit_reset_mails
-from tepore.auth.service import find_user_by_email
+from tepore.auth.service import find_user_by_email, lock_unchanged_password
 from tepore.auth.tokens import generate_secret, hash_secret
 from tepore.clock import get_utc_now
 from tepore.database import run_in_transaction
@@ -26,10 +26,10 @@ from tepore.settings import settings
 RESET_TOKEN_LIFETIME = timedelta(hours=1)
 
 
-def confirm_password(user: User, password: str, client_address: str) -> None:
+def confirm_password(session: Session, user: User, password: str, client_address: str) -> None:
     """Raise IncorrectPasswordError unless `password` is that of the signed-in `user`."""
     with limit_password_attempts(user.email, client_address):
-        if not verify_password(password, user.password_hash):
+        if not verify_password(password, user.password_hash) or not lock_unchanged_password(session, user):
             raise IncorrectPasswordError
 
 

@@ -66,5 +66,5 @@ def change_password(
     session: DatabaseSession,
 ) -> None:
     """Set a new password and end the account's other sign-ins."""
-    password_changes.confirm_password(authentication.user, request.current_password, client_address)
+    password_changes.confirm_password(session, authentication.user, request.current_password, client_address)
     password_changes.set_password(session, authentication.user, request.new_password, authentication.login_session_id)

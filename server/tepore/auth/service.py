@@ -51,7 +51,7 @@ def authenticate_credentials(session: Session, credentials: LoginRequest, client
     with limit_password_attempts(credentials.email, client_address):
         user = find_user_by_email(session, credentials.email)
         is_password_correct = verify_password(credentials.password, user.password_hash if user else None)
-        if user is None or not is_password_correct or not _lock_unchanged_password(session, user):
+        if user is None or not is_password_correct or not lock_unchanged_password(session, user):
             raise InvalidCredentialsError
     return user
 
@@ -96,12 +96,12 @@ def end_login_session(session: Session, refresh_token: str) -> None:
         close_revoked_app_sockets(session)
 
 
-def _lock_unchanged_password(session: Session, user: User) -> bool:
+def lock_unchanged_password(session: Session, user: User) -> bool:
     """Return whether `user.password_hash` is still current, and block a change until the transaction ends.
 
-    A login that overlaps a password change would otherwise create a login session that the change did not revoke.
+    A request that overlaps a password change would otherwise succeed with the revoked password.
     """
-    query = select(User.password_hash).filter_by(id=user.id).with_for_update(read=True)
+    query = select(User.password_hash).filter_by(id=user.id).with_for_update()
     return session.scalar(query) == user.password_hash
 
 

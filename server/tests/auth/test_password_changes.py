@@ -39,6 +39,17 @@ def test_login_that_overlaps_change_is_refused(account, log_in, monkeypatch):
     assert log_in(account.email, account.password).status_code == 401
 
 
+def test_change_that_overlaps_reset_is_refused(client, account, reset_url, log_in, monkeypatch):
+    def verify_during_reset(password, password_hash):
+        client.post(reset_url, data={"password": NEW_PASSWORD})
+        return verify_password(password, password_hash)
+
+    monkeypatch.setattr("tepore.auth.password_changes.verify_password", verify_during_reset)
+
+    assert account.change_password(newPassword="another password").status_code == 403
+    assert log_in(account.email, NEW_PASSWORD).status_code == 200
+
+
 def test_change_requires_current_password(account, log_in):
     response = account.change_password(currentPassword="wrong password")
 
