@@ -55,11 +55,14 @@ class SocketClient:
         outcome = asyncio.get_running_loop().create_future()
         self._client = socketio.AsyncClient(reconnection=False, handle_sigint=False, request_timeout=TIMEOUT_SECONDS)
         self._client.on("*", self._handle_event, self._namespace)
-        self._client.on("connect", partial(outcome.set_result, None), self._namespace)
+        self._client.on("connect", partial(self._handle_connect, outcome), self._namespace)
         self._client.on("connect_error", outcome.set_result, self._namespace)
         await self._client.connect(self.url, auth={"token": self.token}, transports=["websocket"], wait=False)
         if error := await asyncio.wait_for(outcome, TIMEOUT_SECONDS):
             raise SocketRefusedError(error["data"]["code"])
+
+    async def _handle_connect(self, outcome):
+        outcome.set_result(None)
 
     async def _handle_event(self, event, payload):
         self.events.append((event, payload))
@@ -98,11 +101,6 @@ class FakeHeater(SocketClient):
         self.refusal_code = None
         self._acks_by_command_id = {}
 
-    def connect(self):
-        super().connect()
-        self.report_state()
-        return self
-
     def report_state(self, **values):
         """Change `values` locally, as a key press or a sensor does, and report them."""
         self._portal.call(self._report_state, values)
@@ -110,6 +108,11 @@ class FakeHeater(SocketClient):
     async def _report_state(self, values):
         self.values |= values
         await self._client.emit("state", {**self.values, "ts": datetime.now(UTC).isoformat()}, self._namespace)
+
+    async def _handle_connect(self, outcome):
+        # The first report precedes every ack, so a confirmed heater has no event left in the server's queue.
+        await self._report_state({})
+        await super()._handle_connect(outcome)
 
     async def _handle_event(self, event, payload):
         if event == "command" and not self.ignores_commands:
