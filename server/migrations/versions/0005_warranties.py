@@ -24,6 +24,7 @@ def upgrade() -> None:
         sa.Column("rejection_reason", sa.String(500)),
         sa.Column("created_at", UtcDateTime, nullable=False),
         sa.Column("decided_at", UtcDateTime),
+        sa.Column("has_unpublished_decision", sa.Boolean, nullable=False, index=True),
         sa.UniqueConstraint("owner_id", "serial"),
         **TABLE_OPTIONS,
     )

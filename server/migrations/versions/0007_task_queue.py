@@ -7,8 +7,8 @@ from kombu import Connection
 
 from tepore.worker import MYSQL_BROKER_URL, celery_app
 
-revision = "0008"
-down_revision = "0007"
+revision = "0007"
+down_revision = "0006"
 
 
 def upgrade() -> None:
