@@ -15,7 +15,7 @@ def upgrade() -> None:
     op.create_table(
         "energy_series",
         sa.Column("id", sa.Integer, primary_key=True),
-        sa.Column("owner_id", UUID, sa.ForeignKey("users.id", ondelete="CASCADE"), nullable=False),
+        sa.Column("owner_id", UUID, sa.ForeignKey("users.id", ondelete="SET NULL")),
         sa.Column("device_id", UUID, sa.ForeignKey("devices.id", ondelete="SET NULL")),
         sa.Column("installation_id", UUID, sa.ForeignKey("installations.id", ondelete="SET NULL")),
         sa.Column("zone_id", UUID, sa.ForeignKey("zones.id", ondelete="SET NULL")),

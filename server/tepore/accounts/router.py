@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 
 from tepore.accounts import service
 from tepore.accounts.schemas import Account, AccountDeletion, AccountUpdate
@@ -23,8 +23,12 @@ def update_account(changes: AccountUpdate, user: CurrentUser, session: DatabaseS
 
 @router.delete("", status_code=204)
 def delete_account(
-    request: AccountDeletion, user: CurrentUser, client_address: ClientAddress, session: DatabaseSession
+    request: AccountDeletion,
+    user: CurrentUser,
+    client_address: ClientAddress,
+    background_tasks: BackgroundTasks,
+    session: DatabaseSession,
 ) -> None:
     """Delete every row and file of the account, and close its app and heater sockets."""
     confirm_password(session, user, request.password, client_address)
-    service.delete_account(session, user)
+    service.delete_account(session, user, background_tasks)

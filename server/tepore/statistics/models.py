@@ -4,7 +4,6 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ForeignKey, SmallInteger, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tepore.accounts.models import UserForeignKey
 from tepore.database import Base
 
 MILLIWATT_HOURS_PER_KWH = 1_000_000
@@ -21,7 +20,8 @@ class EnergySeries(Base):
     __tablename__ = "energy_series"
 
     id: Mapped[int] = mapped_column(primary_key=True)
-    owner_id: Mapped[UserForeignKey]
+    # No cascade: a hotel has millions of samples, so they are purged after the account's own transaction.
+    owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     device_id: Mapped[UUID | None] = mapped_column(ForeignKey("devices.id", ondelete="SET NULL"))
     installation_id: Mapped[UUID | None] = mapped_column(ForeignKey("installations.id", ondelete="SET NULL"))
     zone_id: Mapped[UUID | None] = mapped_column(ForeignKey("zones.id", ondelete="SET NULL"))

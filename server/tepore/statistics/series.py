@@ -1,10 +1,12 @@
-"""Finds, creates and locks the series that devices currently write to."""
+"""Creates, locks and deletes energy series."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable, Sequence
+from uuid import UUID
 
-from sqlalchemy import and_, insert, select
+from sqlalchemy import and_, delete, insert, select
 from sqlalchemy.orm import Session
 
+from tepore.database import begin_transaction
 from tepore.devices.models import Device
 from tepore.installations.models import Installation
 from tepore.statistics.models import EnergySeries
@@ -27,6 +29,17 @@ def lock_current_series(session: Session, devices: Collection[Device]) -> dict[D
     )
     series_by_id = {series.id: series for series in session.scalars(query)}
     return {device: series_by_id[series_id] for device, series_id in series_ids.items()}
+
+
+def list_owned_series_ids(session: Session, owner_id: UUID) -> Sequence[int]:
+    return session.scalars(select(EnergySeries.id).filter_by(owner_id=owner_id)).all()
+
+
+def purge_series(series_ids: Iterable[int]) -> None:
+    """Delete each series, with its samples and its rollup, in a transaction of its own."""
+    for series_id in series_ids:
+        with begin_transaction() as session:
+            session.execute(delete(EnergySeries).filter_by(id=series_id))
 
 
 def _find_current_series_ids(session: Session, devices: Collection[Device]) -> dict[Device, int]:

@@ -1,8 +1,9 @@
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from tepore.database import begin_transaction
 from tepore.statistics.models import EnergySeries
 from tepore.statistics.rollup import list_stale_series, rebuild_rollup
+from tepore.statistics.series import purge_series
 from tepore.worker import celery_app
 
 
@@ -25,6 +26,4 @@ def purge_orphaned_series() -> None:
     """Delete the series whose device and installation are both deleted, since no request can read them."""
     with begin_transaction() as session:
         series_ids = session.scalars(select(EnergySeries.id).filter_by(device_id=None, installation_id=None)).all()
-    for series_id in series_ids:
-        with begin_transaction() as session:
-            session.execute(delete(EnergySeries).filter_by(id=series_id))
+    purge_series(series_ids)

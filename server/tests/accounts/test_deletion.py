@@ -10,6 +10,7 @@ from tepore.clock import get_utc_now
 from tepore.database import begin_transaction
 from tepore.devices.models import DeviceState
 from tepore.models import metadata
+from tepore.statistics.tasks import purge_orphaned_series
 from tepore.worker import celery_app
 from tests.support.database_dump import dump_database
 
@@ -54,6 +55,17 @@ def test_deletion_leaves_only_rows_of_other_accounts(account, create_account, fi
     deliver_mails()
 
     assert dump_application_tables() == expected_tables
+
+
+def test_worker_purges_samples_that_an_interrupted_deletion_leaves(account, populate_account, monkeypatch):
+    populate_account(account)
+    monkeypatch.setattr("tepore.accounts.service.purge_series", lambda series_ids: None)
+    account.request_deletion().raise_for_status()
+    assert "energy_samples" in dump_application_tables()
+
+    purge_orphaned_series()
+
+    assert set(dump_application_tables()) == {"outgoing_mails"}
 
 
 def test_broker_holds_nothing_of_deleted_account(account, fill_every_table):
