@@ -2,6 +2,7 @@ from email.message import EmailMessage
 from email.utils import format_datetime, make_msgid
 from urllib.parse import urlsplit
 
+from email_validator import validate_email
 from jinja2 import Environment, PackageLoader, select_autoescape
 
 from tepore.mail.models import OutgoingMail
@@ -23,10 +24,15 @@ def build_message(mail: OutgoingMail) -> EmailMessage:
 
     message = EmailMessage()
     message["From"] = settings.mail_sender
-    message["To"] = mail.recipient
+    message["To"] = _encode_address(mail.recipient)
     message["Subject"] = context["subject"]
     message["Date"] = format_datetime(mail.created_at)
     message["Message-ID"] = make_msgid(domain=urlsplit(settings.public_url).hostname)
     message.set_content(_templates.get_template("message.txt.jinja").render(context))
     message.add_alternative(_templates.get_template("message.html.jinja").render(context, locale=mail.locale), "html")
     return message
+
+
+def _encode_address(address: str) -> str:
+    """Return the ASCII form of an address such as info@müller.de, because not every SMTP server accepts UTF-8."""
+    return validate_email(address, test_environment=True).ascii_email or address

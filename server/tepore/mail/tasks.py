@@ -1,4 +1,3 @@
-import asyncio
 import logging
 from datetime import timedelta
 from email.message import EmailMessage
@@ -46,7 +45,7 @@ def requeue_undelivered_mails() -> None:
 def _deliver_mail(mail: OutgoingMail) -> None:
     """Raise only for a failure that a retry can overcome."""
     try:
-        asyncio.run(_send_message(build_message(mail), mail.recipient))
+        _send_message(build_message(mail))
     except aiosmtplib.SMTPRecipientsRefused as error:
         [refusal] = error.recipients
         if refusal.code < MIN_PERMANENT_FAILURE_CODE:
@@ -54,17 +53,19 @@ def _deliver_mail(mail: OutgoingMail) -> None:
         logger.error("Dropping %s mail %s: recipient refused with SMTP code %d", mail.kind, mail.id, refusal.code)
 
 
-async def _send_message(message: EmailMessage, recipient: str) -> None:
+def _send_message(message: EmailMessage) -> None:
     uses_implicit_tls = settings.smtp_port == IMPLICIT_TLS_PORT
-    await aiosmtplib.send(
+    requires_start_tls = settings.smtp_password is not None and not uses_implicit_tls
+    aiosmtplib.send_sync(
         message,
-        recipients=[recipient],
         hostname=settings.smtp_host,
         port=settings.smtp_port,
         username=settings.smtp_username,
         password=settings.smtp_password,
         use_tls=uses_implicit_tls,
-        # None uses STARTTLS if the server offers it. A password is never sent without it.
-        start_tls=True if settings.smtp_password and not uses_implicit_tls else None,
+        # None uses STARTTLS if the server offers it.
+        start_tls=requires_start_tls or None,
+        # Where plain text is accepted, so is the self-signed certificate of a local mail server (RFC 7435).
+        validate_certs=uses_implicit_tls or requires_start_tls,
         timeout=SMTP_TIMEOUT_SECONDS,
     )

@@ -2,7 +2,6 @@ import pytest
 from kombu.exceptions import OperationalError
 
 from tepore.mail.tasks import requeue_undelivered_mails, send_mail
-from tepore.worker import celery_app
 
 
 @pytest.fixture
@@ -11,9 +10,9 @@ def request_reset(client):
 
 
 @pytest.fixture
-def run_requeue_task(monkeypatch):
+def run_requeue_task(enable_eager_tasks):
     def run_task_eagerly():
-        monkeypatch.setitem(celery_app.conf, "task_always_eager", True)
+        enable_eager_tasks()
         requeue_undelivered_mails()
 
     return run_task_eagerly
@@ -37,6 +36,12 @@ def test_mail_is_in_language_of_account(create_account, request_reset, deliver_m
     assert mail["Subject"] == "Setze dein Tepore-Passwort zurück"
     assert "locale=de" in mail.get_body("plain").get_content()
     assert ">Passwort wählen</a>" in mail.get_body("html").get_content()
+
+
+def test_accented_domain_is_sent_as_ascii(create_account, request_reset, deliver_mails):
+    request_reset(create_account(email="info@müller.test"))
+
+    assert [mail["To"] for mail in deliver_mails()] == ["info@xn--mller-kva.test"]
 
 
 def test_mail_is_sent_once(account, request_reset, deliver_mails, run_requeue_task, smtp_sink):
