@@ -15,6 +15,8 @@ from tepore.installations.time_zones import resolve_time_zone
 from tepore.realtime.events import Resource, publish_resource_changed
 from tepore.schedules.delivery import redeliver_schedules
 from tepore.schedules.service import create_default_schedule
+from tepore.statistics.tasks import rebuild_stale_rollups
+from tepore.worker import enqueue_after_commit
 from tepore.zones.models import Zone
 
 MAX_INSTALLATIONS_PER_ACCOUNT = 50
@@ -44,6 +46,7 @@ def update_installation(session: Session, installation: Installation, changes: I
     if "time_zone" in changes.model_fields_set:
         with redeliver_schedules(session, installation.owner_id, Device.installation_id == installation.id):
             installation.time_zone = resolve_time_zone(changes.time_zone)
+        enqueue_after_commit(session, rebuild_stale_rollups)
     publish_resource_changed(session, installation.owner_id, Resource.INSTALLATIONS, installation.id)
 
 

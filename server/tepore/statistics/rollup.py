@@ -37,12 +37,13 @@ def recompute_days(session: Session, series_ids: Sequence[int], time_zone: ZoneI
     session.execute(upsert, rows)
 
 
-def list_stale_series(session: Session) -> Sequence[tuple[int, str]]:
+def list_stale_series(session: Session, limit: int) -> Sequence[tuple[int, str]]:
     """List the series whose installation has changed time zone, as (series id, new time zone)."""
     statement = (
         select(EnergySeries.id, Installation.time_zone)
         .join(Installation)
         .where(EnergySeries.rollup_time_zone != Installation.time_zone)
+        .limit(limit)
     )
     return session.execute(statement).all()
 

@@ -50,7 +50,8 @@ def compute_statistics(session: Session, scope: Scope, period: CalendarPeriod, n
 
 def _validate_scan_size(session: Session, scope: Scope, period: CalendarPeriod) -> None:
     """Raise if a stale rollup would make the request read more than STATISTICS_SCAN_LIMIT samples."""
-    if scope.is_rollup_current:
+    # A device has few samples, and no rebuild is coming for those that it left in another installation's time zone.
+    if scope.is_rollup_current or scope.target_type is TargetType.DEVICE:
         return
     # The days of a stale rollup are shifted by hours, so its sample count is still a close estimate.
     stale_rows = select_daily_rows(scope.series_ids, [period.previous.start_date, period.end_date])

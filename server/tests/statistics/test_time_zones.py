@@ -95,13 +95,44 @@ def test_totals_follow_a_new_time_zone_before_the_rebuild(moved_installation, ge
     assert [bucket["kWh"] for bucket in buckets[:2]] == [0.25, None]
 
 
-def test_scan_beyond_the_limit_is_refused_until_the_rebuild(account, moved_installation, monkeypatch):
+@pytest.fixture
+def zero_scan_limit(monkeypatch):
     monkeypatch.setattr("tepore.settings.settings.statistics_scan_limit", 0)
+
+
+@pytest.mark.usefixtures("zero_scan_limit")
+def test_scan_beyond_the_limit_is_refused_until_the_rebuild(account, moved_installation):
     path = f"/stats?targetType=installation&targetId={moved_installation['id']}&period=year&date=2027-01-12"
 
     assert account.client.get(path).json()["code"] == "statistics_rebuilding"
     rebuild_stale_rollups()
     assert account.client.get(path).json()["totalKWh"] == 0.25
+
+
+@pytest.mark.usefixtures("zero_scan_limit")
+def test_time_zone_change_starts_a_rebuild_of_every_batch(
+    account, installation, register_device, report_samples, get_statistics, enable_eager_tasks, monkeypatch
+):
+    monkeypatch.setattr("tepore.statistics.tasks.REBUILD_BATCH_SIZE", 2)
+    enable_eager_tasks()
+    for _ in range(3):
+        report_samples(register_device(), build_samples("2027-01-12T12:00Z"))
+
+    set_time_zone(account, installation, "America/New_York")
+
+    assert get_statistics("installation", installation, "year")["totalKWh"] == 0.75
+
+
+@pytest.mark.usefixtures("zero_scan_limit")
+def test_device_from_another_time_zone_is_not_refused(
+    account, create_installation, metered_device, report_samples, get_statistics
+):
+    report_samples(metered_device, build_samples("2027-01-12T12:00Z"))
+    office = create_installation(timeZone="America/New_York")
+
+    account.client.patch(f"/devices/{metered_device['id']}", json={"installationId": office["id"]}).raise_for_status()
+
+    assert get_statistics("device", metered_device, "year")["totalKWh"] == 0.25
 
 
 def test_rebuilt_rollup_includes_samples_that_arrived_while_it_was_stale(
