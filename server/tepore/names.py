@@ -1,4 +1,4 @@
-"""The display name of an installation, zone, device or environment."""
+"""Names, and other single lines of text that users type or paste."""
 
 import re
 import unicodedata
@@ -8,16 +8,21 @@ from pydantic import BeforeValidator, StringConstraints
 
 MAX_NAME_LENGTH = 40
 
+# Control characters, soft hyphens, zero-width spaces and direction marks, which come along with pasted text.
+# The zero-width joiner and non-joiner stay, because emoji and some scripts need them.
+_INVISIBLE_CHARACTERS = re.compile(
+    r"[\x00-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]"
+)
 
-def _normalize_name(value: object) -> object:
-    return " ".join(unicodedata.normalize("NFC", value).split()) if isinstance(value, str) else value
+
+def normalize_text(text: str) -> str:
+    """Return `text` as one trimmed line, with composed accents, single spaces and no invisible characters."""
+    return " ".join(unicodedata.normalize("NFC", _INVISIBLE_CHARACTERS.sub("", text)).split())
 
 
-Name = Annotated[
-    str,
-    StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH, pattern=r"^[^\x00-\x1f\x7f]+$"),
-    BeforeValidator(_normalize_name),
-]
+NormalizeText = BeforeValidator(lambda value: normalize_text(value) if isinstance(value, str) else value)
+
+Name = Annotated[str, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH), NormalizeText]
 
 
 def fold_name(name: str) -> str:

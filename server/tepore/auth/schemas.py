@@ -4,6 +4,7 @@ from email_validator import validate_email
 from pydantic import AfterValidator, Field
 
 from tepore.accounts.models import Locale, TemperatureUnit
+from tepore.names import normalize_text
 from tepore.schemas import ApiModel
 
 MIN_PASSWORD_LENGTH = 8
@@ -13,7 +14,7 @@ MAX_PASSWORD_LENGTH = 128
 def _normalize_email(email: str) -> str:
     """Return the canonical, lower-case form of `email`; raise ValueError if it is not an address."""
     # test_environment skips the DNS lookup and admits the reserved .test domain.
-    return validate_email(email.strip().lower(), test_environment=True).normalized
+    return validate_email(normalize_text(email).lower(), test_environment=True).normalized
 
 
 Email = Annotated[str, Field(json_schema_extra={"format": "email"}), AfterValidator(_normalize_email)]

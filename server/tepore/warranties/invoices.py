@@ -22,8 +22,7 @@ def validate_invoice(content: bytes) -> str:
     """Return the content type, detected from `content` because a client can declare any name and type."""
     if len(content) > MAX_INVOICE_BYTES:
         raise PayloadTooLargeError(max_megabytes=MAX_INVOICE_MEGABYTES)
-    # filetype does not know "heix", the brand of 10-bit HEIC.
-    content_type: str | None = "image/heic" if content[4:12] == b"ftypheix" else filetype.guess_mime(content)
+    content_type = _detect_content_type(content)
     if content_type not in EXTENSIONS_BY_CONTENT_TYPE:
         raise InvoiceTypeUnsupportedError
     return content_type
@@ -51,6 +50,16 @@ def delete_owner_invoices(owner_id: UUID) -> None:
     directory = _get_owner_directory(owner_id)
     if directory.exists():
         shutil.rmtree(directory)
+
+
+def _detect_content_type(content: bytes) -> str | None:
+    # filetype knows neither 10-bit HEIC nor a PDF after blank lines, which PDF readers accept.
+    if content[4:12] == b"ftypheix":
+        return "image/heic"
+    if content.lstrip().startswith(b"%PDF-"):
+        return "application/pdf"
+    content_type: str | None = filetype.guess_mime(content)
+    return content_type
 
 
 def _get_owner_directory(owner_id: UUID) -> Path:

@@ -5,6 +5,7 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import Field, StringConstraints
 
+from tepore.names import NormalizeText
 from tepore.schemas import ApiModel
 from tepore.warranties.models import MAX_SELLER_LENGTH, WarrantyStatus
 
@@ -28,6 +29,6 @@ class Warranty(ApiModel):
 class WarrantyCreate(ApiModel):
     serial: str
     purchase_date: date = Field(ge=EARLIEST_PURCHASE_DATE)
-    seller: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_SELLER_LENGTH)]
+    seller: Annotated[str, StringConstraints(min_length=1, max_length=MAX_SELLER_LENGTH), NormalizeText]
     invoice: UploadFile | None = None
     utc_offset_minutes: int = Field(0, ge=-12 * 60, le=14 * 60, description="Decides which date is today for the user.")

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from tepore.clock import get_utc_now
 from tepore.database import run_after_commit
 from tepore.devices.models import SERIAL_PATTERN
+from tepore.names import normalize_text
 from tepore.realtime.events import Resource, publish_resource_changed
 from tepore.warranties.errors import (
     PurchaseDateInFutureError,
@@ -20,6 +21,7 @@ from tepore.warranties.models import Warranty, WarrantyStatus
 from tepore.warranties.schemas import WarrantyCreate
 
 MAX_WARRANTIES_PER_ACCOUNT = 5000
+TYPOGRAPHIC_DASHES = re.compile(r"[\u2010-\u2015]")
 
 
 def create_warranty(session: Session, owner_id: UUID, request: WarrantyCreate) -> Warranty:
@@ -47,7 +49,7 @@ def create_warranty(session: Session, owner_id: UUID, request: WarrantyCreate) -
 
 
 def _normalize_serial(typed_serial: str) -> str:
-    serial = "".join(typed_serial.split()).upper()
+    serial = TYPOGRAPHIC_DASHES.sub("-", normalize_text(typed_serial)).replace(" ", "").upper()
     if not re.fullmatch(SERIAL_PATTERN, serial):
         raise SerialInvalidError
     return serial

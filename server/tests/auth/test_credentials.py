@@ -34,10 +34,11 @@ def test_sign_up_refuses_invalid_field(client, field, value):
     assert (response.status_code, response.json()["params"]["field"]) == (422, field)
 
 
-def test_login_ignores_case_and_spaces_in_email(create_account, log_in):
+@pytest.mark.parametrize("typed_email", [" Name@Example.com ", "\u202aname@example.com\u202c"])
+def test_login_normalizes_email(create_account, log_in, typed_email):
     account = create_account(email="name@example.com")
 
-    assert log_in(" Name@Example.com ", account.password).status_code == 200
+    assert log_in(typed_email, account.password).status_code == 200
 
 
 def test_login_accepts_either_encoding_of_accented_password(create_account, log_in):

@@ -26,6 +26,10 @@ def test_ten_bit_heic_is_accepted(submit_warranty):
     assert warranty["invoiceContentType"] == "image/heic"
 
 
+def test_pdf_after_blank_lines_is_accepted(submit_warranty):
+    assert submit_warranty(b"\r\n" + PDF).json()["invoiceContentType"] == "application/pdf"
+
+
 def test_invoice_is_stored_under_generated_name(account, submit_warranty, invoice_directory):
     warranty = submit_warranty(PDF, filename="../fattura.html").json()
 

@@ -7,7 +7,7 @@ from tepore.warranties import service
 
 
 def test_new_warranty_is_pending(submit_warranty):
-    response = submit_warranty(seller="  Ferramenta Caffè ")
+    response = submit_warranty()
 
     assert response.status_code == 201
     assert response.json() == {
@@ -33,8 +33,13 @@ def test_list_has_own_warranties_newest_first(account, other_account, submit_war
     assert [warranty["serial"] for warranty in account.client.get("/warranties").json()] == ["TP-0002", "TP-0001"]
 
 
-def test_serial_ignores_case_and_spaces(submit_warranty):
-    assert submit_warranty(serial=" tp-12 34\u00a0").json()["serial"] == "TP-1234"
+@pytest.mark.parametrize("serial", [" tp-12 34\u00a0", "TP\u20131234", "TP-1234\u200b\r\n"])
+def test_serial_is_normalized(submit_warranty, serial):
+    assert submit_warranty(serial=serial).json()["serial"] == "TP-1234"
+
+
+def test_seller_is_normalized(submit_warranty):
+    assert submit_warranty(seller=" Ferramenta\nCaffe\u0300 ").json()["seller"] == "Ferramenta Caffè"
 
 
 @pytest.mark.parametrize("serial", ["  ", "X" * 41, "https://example.com/a?b"])

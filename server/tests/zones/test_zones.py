@@ -64,11 +64,19 @@ def test_sub_zone_takes_parent_settings(app_socket, zone, create_zone):
     assert [sub_zone[field] for field in ("mode", "setpointC", "lockAll", "hotelAll")] == ["eco", 22, True, True]
 
 
-@pytest.mark.parametrize("duplicate_name", [" SALA  PAPÀ ", "Sala Papa\u0300"])
-def test_name_is_unique_ignoring_case_spaces_and_composition(post_zones, duplicate_name):
+@pytest.mark.parametrize("duplicate_name", [" SALA  PAPÀ ", "Sala Papa\u0300", "\u202aSala Pa\u00adpà\u200b"])
+def test_name_is_unique_ignoring_case_and_invisible_differences(post_zones, duplicate_name):
     post_zones(["Sala Papà"])
 
     assert post_zones([duplicate_name]).json()["code"] == "zone_name_taken"
+
+
+def test_invisible_name_is_refused(post_zones):
+    assert post_zones(["\u200b"]).json()["code"] == "validation_failed"
+
+
+def test_name_keeps_joined_emoji(create_zone):
+    assert create_zone("Kitchen 🧑\u200d🍳")["name"] == "Kitchen 🧑\u200d🍳"
 
 
 def test_accent_distinguishes_names(post_zones):
