@@ -5,6 +5,10 @@ import { getSupportedTimeZone } from './timeZones.js';
 const MISSING_VALUE = '–';
 const TIME_OPTIONS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
 const LONG_DATE_OPTIONS = { day: 'numeric', month: 'long', year: 'numeric' };
+export const SHORT_DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' };
+
+// Energy and cost from this amount upwards are shown without decimals, so a hotel's totals fit.
+const MIN_ROUNDED_AMOUNT = 10_000;
 
 // Constructing an Intl formatter is slow on Hermes, so each one is built once.
 const serializeArguments = (...values) => JSON.stringify(values);
@@ -52,7 +56,16 @@ export function createFormatters({ locale, unit }) {
 
   function formatKilowattHours(energyKWh) {
     const decimalCount = energyKWh > 0 && energyKWh < 1 ? 2 : 1;
-    return `${formatNumber(energyKWh, fixDecimals(decimalCount))} kWh`;
+    const options = fixDecimals(energyKWh < MIN_ROUNDED_AMOUNT ? decimalCount : 0);
+    return `${formatNumber(energyKWh, options)} kWh`;
+  }
+
+  /** `currency` is an ISO 4217 code, or null: an installation can have a price without one. */
+  function formatCost(cost, currency) {
+    return formatNumber(cost, {
+      ...(currency ? { style: 'currency', currency } : fixDecimals(2)),
+      ...(cost >= MIN_ROUNDED_AMOUNT && fixDecimals(0)),
+    });
   }
 
   /** Formats the time, preceded by the day unless `date` is on the day of `now` in `timeZone`. */
@@ -68,6 +81,7 @@ export function createFormatters({ locale, unit }) {
     unit,
     unitSymbol: `°${unit}`,
     formatNumber,
+    formatCost,
     formatDate,
     formatTime,
     formatDateTime,

@@ -34,3 +34,19 @@ test.each([
 
   expect(celsius.formatDateTime(instant, 'Europe/Rome')).toBe(expectedText);
 });
+
+test.each([
+  [0.25, '0.25 kWh'],
+  [6155.54, '6,155.5 kWh'],
+  [184523.4, '184,523 kWh'],
+])('an energy of %d kWh reads %s', (energyKWh, expectedText) => {
+  expect(celsius.formatKilowattHours(energyKWh)).toBe(expectedText);
+});
+
+test.each([
+  [61.375, 'EUR', '€61.38'],
+  [51706.2, 'EUR', '€51,706'],
+  [61.4, null, '61.40'],
+])('a cost of %d in currency %s reads %s', (cost, currency, expectedText) => {
+  expect(celsius.formatCost(cost, currency)).toBe(expectedText);
+});

@@ -12,13 +12,3 @@ export function parsePrice(text) {
   }
   return /^(\d+\.?\d*|\.\d+)$/.test(numeral) ? Number(numeral) : NaN;
 }
-
-/**
- * @param {string | null} currency An ISO 4217 code. An installation can have a price without one.
- * @returns {Intl.NumberFormatOptions}
- */
-export function getCostFormat(currency) {
-  return currency
-    ? { style: 'currency', currency }
-    : { minimumFractionDigits: 2, maximumFractionDigits: 2 };
-}

@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import StatRow from '../../components/StatRow.jsx';
-import { getCostFormat } from '../../helpers/price.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { colors } from '../../theme.js';
 
 /** `onEditPrice` is absent for a device that has no installation, and therefore no price. */
 export default function PeriodTotals({ statistics, onEditPrice }) {
   const { t } = useTranslation();
-  const { formatDegrees, formatNumber, formatPercent } = useFormatters();
+  const { formatCost, formatDegrees, formatPercent } = useFormatters();
   const { period, avgTempC, cost, currency, changePct } = statistics;
 
   function describeCost() {
     if (cost === null) {
       return { value: t('statistics.setPrice'), color: colors.accent };
     }
-    return { value: formatNumber(cost, getCostFormat(currency)) };
+    return { value: formatCost(cost, currency) };
   }
 
   function describeChange() {

@@ -5,7 +5,7 @@ import AppText from '../../components/AppText.jsx';
 import Icon from '../../components/Icon.jsx';
 import ProgressBar from '../../components/ProgressBar.jsx';
 import Touchable from '../../components/Touchable.jsx';
-import { getCostFormat } from '../../helpers/price.js';
+import { useIsLargeText } from '../../components/useIsLargeText.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { colors, fonts, sizes, spacing } from '../../theme.js';
 
@@ -14,10 +14,11 @@ const CHEVRON_SIZE = 20;
 /** The entry of unassigned and removed devices has no name and no `onPress`. */
 export default function RankingRow({ entry, fullBarKWh, currency, onPress }) {
   const { t } = useTranslation();
-  const { formatKilowattHours, formatNumber } = useFormatters();
+  const { formatCost, formatKilowattHours } = useFormatters();
+  const isLargeText = useIsLargeText();
   const name = entry.name ?? t('statistics.ranking.remainder');
   const energy = formatKilowattHours(entry.kWh);
-  const cost = entry.cost !== null && formatNumber(entry.cost, getCostFormat(currency));
+  const cost = entry.cost !== null && formatCost(entry.cost, currency);
   const Container = onPress ? Touchable : View;
   const containerProps = onPress ? { onPress } : { accessible: true, role: 'group' };
 
@@ -29,7 +30,10 @@ export default function RankingRow({ entry, fullBarKWh, currency, onPress }) {
     >
       <View aria-hidden style={styles.content}>
         <View style={styles.figures}>
-          <AppText color={onPress ? colors.text : colors.textSecondary} style={styles.name}>
+          <AppText
+            color={onPress ? colors.text : colors.textSecondary}
+            style={isLargeText ? styles.fullWidthName : styles.name}
+          >
             {name}
           </AppText>
           {cost && (
@@ -67,7 +71,8 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.small,
   },
-  name: { flexGrow: 1, flexBasis: '40%' },
-  energy: { fontFamily: fonts.bold },
+  name: { flex: 1 },
+  fullWidthName: { width: '100%' },
+  energy: { marginLeft: 'auto', fontFamily: fonts.bold },
   chevron: { width: CHEVRON_SIZE, marginRight: -6 },
 });

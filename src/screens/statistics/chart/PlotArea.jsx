@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText.jsx';
 import { colors, typography } from '../../../theme.js';
 
-export const VALUE_AXIS_WIDTH = 36;
+export const VALUE_AXIS_WIDTH = 40;
 
 const TICK_HEIGHT = typography.fieldLabel.lineHeight;
 
