@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import IconButton from '../../components/IconButton.jsx';
+import LiveList from '../../components/lists/LiveList.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
 import { useWarranties } from '../../hooks/useWarranties.js';
-import WarrantyList from './WarrantyList.jsx';
+import WarrantyCard from './WarrantyCard.jsx';
 
 export default function WarrantiesScreen({ navigation }) {
   const { t } = useTranslation();
@@ -35,10 +36,15 @@ export default function WarrantiesScreen({ navigation }) {
       <QueryBoundary query={warrantiesQuery} placeholder={<WarrantiesSkeleton />}>
         {(warranties) =>
           hasWarranties ? (
-            <WarrantyList
-              warranties={warranties}
-              onRefresh={warrantiesQuery.refetch}
-              onSelect={(warrantyId) => navigation.navigate('WarrantyDetail', { warrantyId })}
+            <LiveList
+              data={warranties}
+              keyExtractor={(warranty) => warranty.id}
+              renderItem={({ item }) => (
+                <WarrantyCard
+                  warranty={item}
+                  onPress={() => navigation.navigate('WarrantyDetail', { warrantyId: item.id })}
+                />
+              )}
             />
           ) : (
             <EmptyState

@@ -4,18 +4,22 @@ import AppText from '../../components/AppText.jsx';
 import Card from '../../components/Card.jsx';
 import Icon from '../../components/Icon.jsx';
 import ProductIllustration from '../../components/illustrations/ProductIllustration.jsx';
+import { useIsLargeText } from '../../components/useIsLargeText.js';
 import WarrantyStatusBadge from '../../components/WarrantyStatusBadge.jsx';
+import { SHORT_DATE_OPTIONS } from '../../helpers/formatters.js';
 import { parsePickerValue } from '../../helpers/pickerValue.js';
 import { useDevice } from '../../hooks/useDevices.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { colors, radii, spacing } from '../../theme.js';
 
-const DATE_FORMAT = { day: 'numeric', month: 'short', year: 'numeric' };
-
 export default function WarrantyCard({ warranty, onPress }) {
   const { formatDate } = useFormatters();
   const device = useDevice(warranty.deviceId).data;
-  const purchaseDate = formatDate(parsePickerValue(warranty.purchaseDate, 'date'), DATE_FORMAT);
+  const purchaseDate = formatDate(
+    parsePickerValue(warranty.purchaseDate, 'date'),
+    SHORT_DATE_OPTIONS,
+  );
+  const separator = useIsLargeText() ? '\n' : ' · ';
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -32,11 +36,9 @@ export default function WarrantyCard({ warranty, onPress }) {
         )}
       </View>
       <View style={styles.texts}>
-        <AppText variant="row" numberOfLines={2}>
-          {device?.name ?? warranty.serial}
-        </AppText>
-        <AppText variant="caption" color={colors.textSecondary} numberOfLines={2}>
-          {`${device ? warranty.serial : warranty.seller} · ${purchaseDate}`}
+        <AppText variant="row">{device?.name ?? warranty.serial}</AppText>
+        <AppText variant="caption" color={colors.textSecondary}>
+          {[device ? warranty.serial : warranty.seller, purchaseDate].join(separator)}
         </AppText>
         <WarrantyStatusBadge status={warranty.status} style={styles.badge} />
       </View>
@@ -59,6 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.option,
     backgroundColor: colors.raised,
   },
-  texts: { flex: 1, alignItems: 'flex-start' },
+  texts: { flex: 1 },
   badge: { marginTop: spacing.small },
 });
