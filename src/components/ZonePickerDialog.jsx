@@ -2,8 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { flattenZoneTree } from '../helpers/zoneTree.js';
 import OptionDialog from './dialogs/OptionDialog.jsx';
 
-const MIN_SEARCHABLE_ZONE_COUNT = 9;
-
 /**
  * Lists `zones` as a tree. The `noneLabel` option, if given, selects null. The optional
  * `describeZone(zone)` returns a second line for each zone.
@@ -28,7 +26,7 @@ export default function ZonePickerDialog({
       {...dialogProps}
       options={noneLabel ? [{ value: null, label: noneLabel }, ...zoneOptions] : zoneOptions}
       value={selectedZoneId}
-      searchLabel={zones.length >= MIN_SEARCHABLE_ZONE_COUNT ? t('zones.search') : undefined}
+      searchLabel={t('zones.search')}
     />
   );
 }

@@ -7,13 +7,19 @@ import { foldText } from '../../helpers/text.js';
 import { colors, radii, sizes, spacing } from '../../theme.js';
 import AppText from '../AppText.jsx';
 import Button from '../Button.jsx';
-import SearchField from '../fields/SearchField.jsx';
+import SearchField, { MIN_SEARCHABLE_COUNT } from '../fields/SearchField.jsx';
 import Icon from '../Icon.jsx';
 import ListRow from '../lists/ListRow.jsx';
 import RowDivider from '../lists/RowDivider.jsx';
 import AppDialog from './AppDialog.jsx';
 
-/** Selecting an option calls `onDismiss`, then `onSelect` with the option's value. */
+// The half row shows that the list scrolls.
+const MAX_LIST_HEIGHT = 6.5 * sizes.row;
+
+/**
+ * Selecting an option calls `onDismiss`, then `onSelect` with the option's value. With a
+ * `searchLabel`, a long list has a search field.
+ */
 export default function OptionDialog({ visible, title, onSelect, onDismiss, ...listProps }) {
   const { t } = useTranslation();
 
@@ -40,7 +46,7 @@ export default function OptionDialog({ visible, title, onSelect, onDismiss, ...l
 function OptionList({ options, value, searchLabel, onSelect }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const isSearchable = Boolean(searchLabel);
+  const isSearchable = Boolean(searchLabel) && options.length >= MIN_SEARCHABLE_COUNT;
 
   return (
     <>
@@ -101,8 +107,13 @@ function filterOptions(options, searchText) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, borderRadius: radii.option, backgroundColor: colors.surface },
+  list: {
+    flexGrow: 0,
+    maxHeight: MAX_LIST_HEIGHT,
+    borderRadius: radii.option,
+    backgroundColor: colors.surface,
+  },
   // A fixed height keeps the search field in position while the results change.
-  searchableList: { height: 6.5 * sizes.row },
+  searchableList: { height: MAX_LIST_HEIGHT },
   noResults: { padding: spacing.large, textAlign: 'center' },
 });

@@ -7,16 +7,17 @@ const OPTIONS = [
   { value: null, label: 'No zone' },
   { value: 'cafe', label: 'Sala Caffè' },
   { value: 'kitchen', label: 'Kitchen', description: 'Ground floor' },
+  ...[1, 2, 3, 4, 5, 6].map((number) => ({ value: number, label: `Room ${number}` })),
 ];
 
-async function renderDialog() {
+async function renderDialog(options = OPTIONS) {
   const handlers = { onSelect: jest.fn(), onDismiss: jest.fn() };
   renderWithServices(
     <OptionDialog
       visible
       title="Zone"
       searchLabel="Search"
-      options={OPTIONS}
+      options={options}
       value="cafe"
       {...handlers}
     />,
@@ -52,6 +53,12 @@ test.each([
   expect(screen.getByRole('radio')).toHaveTextContent(expectedLabel);
 });
 
+test('a list of 8 options has no search field', async () => {
+  await renderDialog(OPTIONS.slice(0, 8));
+
+  expect(screen.queryByRole('searchbox')).not.toBeOnTheScreen();
+});
+
 test('explains a search without results', async () => {
   await renderDialog();
 
@@ -66,5 +73,5 @@ test('clearing the search lists every option again', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Clear search' }));
 
-  expect(screen.getAllByRole('radio')).toHaveLength(3);
+  expect(screen.getAllByRole('radio')).toHaveLength(9);
 });

@@ -6,6 +6,9 @@ import Icon from '../Icon.jsx';
 import IconButton from '../IconButton.jsx';
 import AppTextInput from './AppTextInput.jsx';
 
+/** A shorter list is quicker to scan than to search. */
+export const MIN_SEARCHABLE_COUNT = 9;
+
 export default function SearchField({ label, value, onChangeText, ...inputProps }) {
   const { t } = useTranslation();
 

@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import AppText from '../../components/AppText.jsx';
-import SearchField from '../../components/fields/SearchField.jsx';
+import SearchField, { MIN_SEARCHABLE_COUNT } from '../../components/fields/SearchField.jsx';
 import LiveList from '../../components/lists/LiveList.jsx';
 import SectionLabel from '../../components/lists/SectionLabel.jsx';
 import { buildSearchRows, buildTreeRows } from '../../helpers/zoneRows.js';
 import { colors, spacing } from '../../theme.js';
 import EntryRow from './EntryRow.jsx';
 
-const MIN_SEARCHABLE_ZONE_COUNT = 9;
 const SEARCH_DEBOUNCE_MS = 150;
 const ALL_ZONES_ROW = { key: 'all', zone: null, depth: 0, isFirst: true, isLast: true };
 
@@ -60,7 +59,7 @@ export default function EntryList({ zones, entries, onChange, children }) {
             {children}
           </View>
           <SectionLabel>{t('environments.editor.zones')}</SectionLabel>
-          {zones.length >= MIN_SEARCHABLE_ZONE_COUNT && (
+          {zones.length >= MIN_SEARCHABLE_COUNT && (
             <SearchField
               label={t('zones.search')}
               value={searchText}

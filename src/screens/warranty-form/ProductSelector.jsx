@@ -12,7 +12,6 @@ import { useWarranties } from '../../hooks/useWarranties.js';
 import { useZones } from '../../hooks/useZones.js';
 import { colors } from '../../theme.js';
 
-const MIN_SEARCHABLE_DEVICE_COUNT = 9;
 const GENERIC_DEVICE = { model: 'radiator', screenColor: colors.accent };
 
 /** Shows the paired product that has the form's serial, and lets the user choose another. */
@@ -64,11 +63,7 @@ export default function ProductSelector({ serialText, onSelect }) {
             description: describeDevice(device),
           }))}
           value={selectedDevice?.serial}
-          searchLabel={
-            registrableDevices.length >= MIN_SEARCHABLE_DEVICE_COUNT
-              ? t('warranties.form.searchProducts')
-              : undefined
-          }
+          searchLabel={t('warranties.form.searchProducts')}
           onSelect={onSelect}
           onDismiss={() => setIsOpen(false)}
         />
