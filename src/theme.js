@@ -64,7 +64,7 @@ export const typography = {
 };
 
 /** `compact` limits text inside a control of fixed size. Rows stack from `largeText` upwards. */
-export const fontScales = { compact: 1.2, largeText: 1.3 };
+export const fontScales = { compact: 1.2, largeText: 1.25 };
 
 const MAX_FONT_SIZE_INCREASE = 12;
 
@@ -91,6 +91,7 @@ export const sizes = {
   contentWidth: 560,
   wideContentWidth: 1040,
   wideBreakpoint: 768,
+  tallBreakpoint: 740,
 };
 
 export const opacities = { tint: 0.14, glow: 0.22, disabled: 0.4, pressed: 0.7 };

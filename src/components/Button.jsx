@@ -4,6 +4,7 @@ import { colors, radii, sizes, spacing } from '../theme.js';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import Touchable from './Touchable.jsx';
+import { useIsLargeText } from './useIsLargeText.js';
 
 const VARIANT_COLORS = {
   primary: { backgroundColor: colors.accent, color: colors.textOnColor },
@@ -25,6 +26,7 @@ export default function Button({
 }) {
   const { backgroundColor, color } = disabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   const isText = variant === 'text';
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
@@ -34,7 +36,9 @@ export default function Button({
       style={[styles.button, isText ? styles.textButton : { backgroundColor }, style]}
       {...touchableProps}
     >
-      {icon && <Icon name={icon} size={20} color={color} style={loading && styles.hidden} />}
+      {icon && !isLargeText && (
+        <Icon name={icon} size={20} color={color} style={loading && styles.hidden} />
+      )}
       <AppText
         variant={isText ? 'link' : 'button'}
         color={color}

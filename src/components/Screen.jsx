@@ -5,6 +5,7 @@ import { colors, sizes, spacing } from '../theme.js';
 import KeyboardSafeView from './KeyboardSafeView.jsx';
 import PullToRefresh from './PullToRefresh.jsx';
 import ScreenHeader from './ScreenHeader.jsx';
+import ScrollFade from './ScrollFade.jsx';
 
 /**
  * The frame of a screen. `backdrop` is drawn from the top of the window, behind the header.
@@ -35,6 +36,7 @@ export default function Screen({
             styles.content,
             { paddingBottom: bottomInset + spacing.gutter },
           ]}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           indicatorStyle="white"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
@@ -47,7 +49,10 @@ export default function Screen({
         </View>
       )}
       {footer && (
-        <View style={[columnStyle, styles.footer, { marginBottom: insets.bottom }]}>{footer}</View>
+        <View style={[columnStyle, styles.footer, { marginBottom: insets.bottom }]}>
+          <ScrollFade />
+          {footer}
+        </View>
       )}
     </KeyboardSafeView>
   );

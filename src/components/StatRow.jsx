@@ -4,27 +4,31 @@ import { colors, fonts, sizes, spacing } from '../theme.js';
 import AppText from './AppText.jsx';
 import Card from './Card.jsx';
 import Touchable from './Touchable.jsx';
+import { useIsLargeText } from './useIsLargeText.js';
 
+/** Figures side by side or, with large text, one on each line. */
 export default function StatRow({ items }) {
+  const layoutStyles = useIsLargeText() ? verticalStyles : horizontalStyles;
+
   return (
-    <Card style={styles.row}>
+    <Card style={layoutStyles.card}>
       {items.map((item, index) => (
-        <StatCell key={item.label} hasDivider={index > 0} {...item} />
+        <StatCell
+          key={item.label}
+          style={[layoutStyles.cell, index > 0 && layoutStyles.divider]}
+          {...item}
+        />
       ))}
     </Card>
   );
 }
 
-function StatCell({ label, value, color, onPress, hasDivider }) {
+function StatCell({ label, value, color, onPress, style }) {
   const Container = onPress ? Touchable : View;
   const containerProps = onPress ? { onPress } : { accessible: true, role: 'group' };
 
   return (
-    <Container
-      aria-label={`${label}, ${value}`}
-      style={[styles.cell, hasDivider && styles.divider]}
-      {...containerProps}
-    >
+    <Container aria-label={`${label}, ${value}`} style={style} {...containerProps}>
       <AppText
         variant="heading"
         color={color}
@@ -42,9 +46,25 @@ function StatCell({ label, value, color, onPress, hasDivider }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: spacing.gap },
-  cell: { flex: 1, minHeight: sizes.touchTarget, paddingHorizontal: spacing.tiny },
-  divider: { borderLeftWidth: 1, borderLeftColor: colors.divider },
   value: { fontFamily: fonts.semiBold, letterSpacing: -0.3, textAlign: 'center' },
   label: { textAlign: 'center' },
+});
+
+const horizontalStyles = StyleSheet.create({
+  card: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: spacing.gap },
+  cell: { flex: 1, minHeight: sizes.touchTarget, paddingHorizontal: spacing.tiny },
+  divider: { borderLeftWidth: 1, borderLeftColor: colors.divider },
+});
+
+const verticalStyles = StyleSheet.create({
+  card: { paddingVertical: 0 },
+  cell: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+    paddingVertical: spacing.small,
+  },
+  divider: { borderTopWidth: 1, borderTopColor: colors.divider },
 });

@@ -10,7 +10,8 @@ import IconButton from './IconButton.jsx';
 import DuskScene from './illustrations/DuskScene.jsx';
 import KeyboardSafeView from './KeyboardSafeView.jsx';
 
-const FORM_HEIGHT = 500;
+// The sign-in form's height. Shorter forms reserve it too, so the scene is the same on each screen.
+const MIN_FORM_HEIGHT = 500;
 const MIN_SCENE_HEIGHT = 120;
 const MAX_SCENE_HEIGHT = 380;
 
@@ -27,8 +28,9 @@ export default function WelcomeLayout({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const [visibleHeight, setVisibleHeight] = useState(windowHeight);
+  const [formHeight, setFormHeight] = useState(0);
   const sceneHeight = clamp(
-    visibleHeight - FORM_HEIGHT - insets.bottom,
+    visibleHeight - Math.max(formHeight, MIN_FORM_HEIGHT) - insets.bottom,
     MIN_SCENE_HEIGHT + insets.top,
     MAX_SCENE_HEIGHT,
   );
@@ -41,7 +43,10 @@ export default function WelcomeLayout({
         onLayout={(event) => setVisibleHeight(event.nativeEvent.layout.height)}
       >
         <DuskScene litFraction={litFraction} height={sceneHeight} />
-        <View style={[styles.content, { marginBottom: insets.bottom }]}>
+        <View
+          style={[styles.content, { marginBottom: insets.bottom }]}
+          onLayout={(event) => setFormHeight(event.nativeEvent.layout.height)}
+        >
           <View style={styles.titles}>
             <AppText role="heading" variant={titleVariant}>
               {title}

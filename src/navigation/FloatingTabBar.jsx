@@ -1,12 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText.jsx';
 import Icon from '../components/Icon.jsx';
+import ScrollFade from '../components/ScrollFade.jsx';
 import Touchable from '../components/Touchable.jsx';
-import { applyOpacity, colors, radii, sizes, spacing } from '../theme.js';
-
-const FADE_COLORS = [applyOpacity(colors.background, 0), colors.background];
+import { colors, fontScales, radii, sizes, spacing } from '../theme.js';
 
 const TAB_ICONS = {
   Home: 'home-variant',
@@ -28,7 +26,7 @@ export default function FloatingTabBar({ state, navigation, insets }) {
 
   return (
     <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.gap) }]}>
-      <LinearGradient colors={FADE_COLORS} style={styles.fade} />
+      <ScrollFade />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
@@ -42,7 +40,12 @@ export default function FloatingTabBar({ state, navigation, insets }) {
               style={styles.tab}
             >
               <Icon name={TAB_ICONS[route.name]} size={24} color={color} />
-              <AppText variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <AppText
+                variant="label"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={fontScales.compact}
+              >
                 {t(`tabs.${route.name}`)}
               </AppText>
             </Touchable>
@@ -55,18 +58,10 @@ export default function FloatingTabBar({ state, navigation, insets }) {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', paddingHorizontal: spacing.gutter },
-  fade: {
-    position: 'absolute',
-    top: -spacing.gutter,
-    left: 0,
-    right: 0,
-    height: spacing.gutter,
-    pointerEvents: 'none',
-  },
   bar: {
     flexDirection: 'row',
     width: '100%',
-    maxWidth: sizes.contentWidth,
+    maxWidth: sizes.contentWidth - 2 * spacing.gutter,
     paddingHorizontal: spacing.tiny,
     borderRadius: radii.card,
     backgroundColor: colors.tabBar,

@@ -24,6 +24,7 @@ export default function AppDialog({ visible, title, onDismiss, actions, scroll =
         {scroll ? (
           <ScrollView
             alwaysBounceVertical={false}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             style={styles.shrinkable}

@@ -4,6 +4,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { registerDialog } from '../../stores/dialogs.js';
 import { colors, durations, spacing } from '../../theme.js';
@@ -15,6 +16,8 @@ export default function DialogOverlay({ label, onDismiss, children }) {
   const dialogId = useId();
   const insets = useSafeAreaInsets();
   useHardwareBack(onDismiss);
+  // Unlike a native modal, a view in a portal is not announced when it appears.
+  useAnnouncement(label);
   useEffect(() => registerDialog(dialogId), [dialogId]);
 
   // Runs before the portal mounts the children, so a field with autoFocus keeps its keyboard.

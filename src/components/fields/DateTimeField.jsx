@@ -29,6 +29,7 @@ export default function DateTimeField({
   minimum,
   maximum,
   minuteInterval,
+  dateFormat,
   error,
   onChange,
 }) {
@@ -49,7 +50,7 @@ export default function DateTimeField({
 
   function formatValue() {
     const date = parsePickerValue(value, mode);
-    return mode === 'time' ? formatTime(date) : formatDate(date);
+    return mode === 'time' ? formatTime(date) : formatDate(date, dateFormat);
   }
 
   function handleOpen() {

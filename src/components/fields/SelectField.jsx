@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'stretch',
-    gap: spacing.small,
+    gap: 2,
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.small,
   },

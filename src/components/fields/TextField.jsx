@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../theme.js';
 import AppText from '../AppText.jsx';
+import { useIsLargeText } from '../useIsLargeText.js';
 import AppTextInput from './AppTextInput.jsx';
 import FieldFrame from './FieldFrame.jsx';
 
@@ -21,7 +22,9 @@ export default function TextField({
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => inputRef.current, []);
-  const isLabelCentered = !value && !isFocused;
+  // With large text a centred label would be truncated, and the field would grow on focus.
+  const isLargeText = useIsLargeText();
+  const isLabelCentered = !value && !isFocused && !isLargeText;
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -40,7 +43,7 @@ export default function TextField({
           aria-hidden
           variant={isLabelCentered ? 'input' : 'fieldLabel'}
           color={colors.textSecondary}
-          numberOfLines={1}
+          numberOfLines={isLabelCentered ? 1 : undefined}
           style={isLabelCentered && styles.centeredLabel}
         >
           {label}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../theme.js';
+import { colors, fontScales } from '../../theme.js';
 import AppText from '../AppText.jsx';
 
 const HOUR_LABELS = ['00', '06', '12', '18', '24'];
@@ -10,7 +10,12 @@ export default function HourAxis({ style }) {
   return (
     <View aria-hidden style={[styles.axis, style]}>
       {HOUR_LABELS.map((label) => (
-        <AppText key={label} variant="label" color={colors.textSecondary}>
+        <AppText
+          key={label}
+          variant="label"
+          color={colors.textSecondary}
+          maxFontSizeMultiplier={fontScales.compact}
+        >
           {label}
         </AppText>
       ))}

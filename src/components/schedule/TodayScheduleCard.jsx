@@ -8,6 +8,7 @@ import { colors, radii, spacing } from '../../theme.js';
 import AppText from '../AppText.jsx';
 import Card from '../Card.jsx';
 import Icon from '../Icon.jsx';
+import { useIsLargeText } from '../useIsLargeText.js';
 import HourAxis from './HourAxis.jsx';
 import ScheduleBar from './ScheduleBar.jsx';
 
@@ -33,15 +34,22 @@ function describeNextChange(t, { slotMode, nextChange, timeZone }, now) {
 export default function TodayScheduleCard({ status, mode, onPress }) {
   const { t } = useTranslation();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const change = status && describeNextChange(t, status, now);
 
   return (
     <Card style={styles.card} onPress={onPress}>
       <View style={styles.header}>
-        <AppText variant="row">{t('schedule.title')}</AppText>
-        <AppText variant="caption" color={colors.textSecondary} style={styles.nextChange}>
-          {change && mode !== 'auto' ? t('schedule.inAuto', { change }) : change}
-        </AppText>
+        <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
+          <AppText variant="row">{t('schedule.title')}</AppText>
+          <AppText
+            variant="caption"
+            color={colors.textSecondary}
+            style={!isLargeText && styles.inlineChange}
+          >
+            {change && mode !== 'auto' ? t('schedule.inAuto', { change }) : change}
+          </AppText>
+        </View>
         <Icon name="chevron-right" color={colors.textSecondary} style={styles.chevron} />
       </View>
       {status ? (
@@ -68,7 +76,9 @@ function TodayBar({ slots, slotIndex }) {
 const styles = StyleSheet.create({
   card: { gap: 6, paddingTop: spacing.gap, paddingBottom: 10 },
   header: { flexDirection: 'row', alignItems: 'center', marginBottom: 2 },
-  nextChange: { flex: 1, marginLeft: spacing.small, textAlign: 'right' },
+  texts: { flex: 1 },
+  inlineTexts: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  inlineChange: { flex: 1, textAlign: 'right' },
   chevron: { marginRight: -spacing.tiny },
   emptyBar: { backgroundColor: colors.raised },
   nowMarker: {

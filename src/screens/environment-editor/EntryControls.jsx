@@ -5,6 +5,7 @@ import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
 import ModeSelector from '../../components/controls/ModeSelector.jsx';
 import SetpointStepper from '../../components/controls/SetpointStepper.jsx';
+import { useIsLargeText } from '../../components/useIsLargeText.js';
 import { isSetpointEditable } from '../../helpers/setpointEditing.js';
 import { getSetpointRange } from '../../helpers/temperature.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
@@ -17,12 +18,13 @@ import { colors, sizes, spacing } from '../../theme.js';
 export default function EntryControls({ entry, isHotelMode, onChange, onExclude }) {
   const { t } = useTranslation();
   const { formatSetpoint } = useFormatters();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.controls}>
       <ModeSelector inset value={entry?.mode} onChange={(mode) => onChange({ mode })} />
       {entry && isSetpointEditable(entry.mode) && (
-        <View style={styles.setpointRow}>
+        <View style={isLargeText ? styles.setpointColumn : styles.setpointRow}>
           <AppText variant="caption" color={colors.textSecondary} style={styles.setpointLabel}>
             {t('environments.editor.temperature')}
           </AppText>
@@ -52,7 +54,8 @@ export default function EntryControls({ entry, isHotelMode, onChange, onExclude 
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.small, paddingHorizontal: spacing.card, paddingBottom: spacing.small },
-  setpointRow: { flexDirection: 'row', alignItems: 'center' },
-  setpointLabel: { flex: 1 },
+  setpointRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  setpointColumn: { alignItems: 'center', gap: spacing.tiny },
+  setpointLabel: { flexShrink: 1 },
   setpoint: { minWidth: 56, textAlign: 'center' },
 });

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import AppText from '../../components/AppText.jsx';
 import Card from '../../components/Card.jsx';
-import IconTile from '../../components/IconTile.jsx';
 import DuskScene from '../../components/illustrations/DuskScene.jsx';
+import ListRow from '../../components/lists/ListRow.jsx';
 import { ANTIFROST_TARGET_C } from '../../helpers/temperature.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { colors, modeColors, modeIcons, spacing } from '../../theme.js';
@@ -23,23 +22,18 @@ export default function HolidayIntroduction({ installationType }) {
         height={SCENE_HEIGHT}
         groundColor={colors.surface}
       />
-      <View style={styles.summary}>
-        <IconTile icon={modeIcons.antifrost} color={modeColors.antifrost} />
-        <View style={styles.texts}>
-          <AppText variant="row">
-            {t('holiday.heading', { temperature: formatSetpoint(ANTIFROST_TARGET_C) })}
-          </AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {t('holiday.explanation')}
-          </AppText>
-        </View>
-      </View>
+      <ListRow
+        icon={modeIcons.antifrost}
+        iconColor={modeColors.antifrost}
+        title={t('holiday.heading', { temperature: formatSetpoint(ANTIFROST_TARGET_C) })}
+        subtitle={t('holiday.explanation')}
+        style={styles.summary}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  summary: { flexDirection: 'row', gap: spacing.gap, padding: spacing.card },
-  texts: { flex: 1, gap: 2 },
+  summary: { alignItems: 'flex-start', paddingVertical: spacing.card },
 });

@@ -52,5 +52,5 @@ test('a preset duration counts from the start', async () => {
 
   fireEvent.press(screen.getByText('14 days'));
 
-  expect(screen.getByLabelText('End date, 15 February 2027')).toBeOnTheScreen();
+  expect(screen.getByLabelText('End date, 15 Feb 2027')).toBeOnTheScreen();
 });

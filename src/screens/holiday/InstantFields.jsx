@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import DateTimeField from '../../components/fields/DateTimeField.jsx';
+import FieldRow from '../../components/fields/FieldRow.jsx';
+import { SHORT_DATE_OPTIONS } from '../../helpers/formatters.js';
 import { convertToInstant, convertToLocalTime } from '../../helpers/holiday.js';
-import { spacing } from '../../theme.js';
 
 /** Edits an instant as a date and a time in `timeZone`. `value` and `minimum` are ISO 8601. */
 export default function InstantFields({
@@ -19,31 +18,22 @@ export default function InstantFields({
     onChange(convertToInstant({ ...localTime, ...changes }, timeZone));
 
   return (
-    <View style={styles.row}>
-      <View style={styles.date}>
-        <DateTimeField
-          mode="date"
-          label={dateLabel}
-          value={localTime.date}
-          minimum={convertToLocalTime(minimum, timeZone).date}
-          error={error}
-          onChange={(date) => handleChange({ date })}
-        />
-      </View>
-      <View style={styles.time}>
-        <DateTimeField
-          mode="time"
-          label={timeLabel}
-          value={localTime.time}
-          onChange={(time) => handleChange({ time })}
-        />
-      </View>
-    </View>
+    <FieldRow weights={[8, 7]}>
+      <DateTimeField
+        mode="date"
+        label={dateLabel}
+        value={localTime.date}
+        minimum={convertToLocalTime(minimum, timeZone).date}
+        dateFormat={SHORT_DATE_OPTIONS}
+        error={error}
+        onChange={(date) => handleChange({ date })}
+      />
+      <DateTimeField
+        mode="time"
+        label={timeLabel}
+        value={localTime.time}
+        onChange={(time) => handleChange({ time })}
+      />
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.small },
-  date: { flex: 3 },
-  time: { flex: 2 },
-});

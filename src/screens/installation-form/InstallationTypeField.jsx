@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   caption: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.tiny,
     padding: spacing.gap,
     paddingTop: spacing.small,
   },

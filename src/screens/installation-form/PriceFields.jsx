@@ -2,10 +2,11 @@ import upperFirst from 'lodash/upperFirst.js';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
 import OptionDialog from '../../components/dialogs/OptionDialog.jsx';
+import FieldRow from '../../components/fields/FieldRow.jsx';
 import FormTextField from '../../components/fields/FormTextField.jsx';
 import SelectField from '../../components/fields/SelectField.jsx';
 import SectionLabel from '../../components/lists/SectionLabel.jsx';
@@ -34,7 +35,7 @@ export default function PriceFields({ control, autoFocus }) {
   return (
     <>
       <SectionLabel>{t('installationForm.priceSection')}</SectionLabel>
-      <View style={styles.fields}>
+      <FieldRow weights={[3, 2]}>
         <FormTextField
           control={control}
           name="price"
@@ -43,10 +44,9 @@ export default function PriceFields({ control, autoFocus }) {
           autoFocus={autoFocus}
           inputMode="decimal"
           returnKeyType="done"
-          style={styles.price}
         />
         <CurrencyField control={control} />
-      </View>
+      </FieldRow>
       <AppText variant="caption" color={colors.textSecondary} style={styles.hint}>
         {t('installationForm.priceHint')}
       </AppText>
@@ -77,7 +77,7 @@ function CurrencyField({ control }) {
   }
 
   return (
-    <View style={styles.currency}>
+    <>
       <SelectField
         label={t('installationForm.currency')}
         value={field.value}
@@ -91,13 +91,10 @@ function CurrencyField({ control }) {
         onSelect={field.onChange}
         onDismiss={() => setIsOpen(false)}
       />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: spacing.gap },
-  price: { flex: 3 },
-  currency: { flex: 2 },
   hint: { paddingHorizontal: spacing.small },
 });

@@ -6,6 +6,7 @@ import Badge from '../../components/Badge.jsx';
 import Card from '../../components/Card.jsx';
 import DuskScene from '../../components/illustrations/DuskScene.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
+import { useIsLargeText } from '../../components/useIsLargeText.js';
 import { summarizeDevices } from '../../helpers/deviceSummary.js';
 import { getHolidayStatus } from '../../helpers/target.js';
 import { useDevices } from '../../hooks/useDevices.js';
@@ -18,7 +19,9 @@ const SCENE_HEIGHT = 144;
 export default function InstallationCard({ installation, onPress }) {
   const { t } = useTranslation();
   const { formatDegrees } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { data: summary } = useDevices(installation.id, summarizeDevices);
+  const averageTempC = summary?.averageTempC ?? null;
   const litFraction = summary?.deviceCount ? summary.heatingCount / summary.deviceCount : 0;
 
   return (
@@ -29,15 +32,17 @@ export default function InstallationCard({ installation, onPress }) {
         height={SCENE_HEIGHT}
         groundColor={colors.surface}
       />
-      <View style={styles.summary}>
-        <View style={styles.titles}>
+      <View style={[styles.summary, !isLargeText && styles.inlineSummary]}>
+        <View style={!isLargeText && styles.inlineTitles}>
           <AppText variant="heading">{installation.name}</AppText>
           <AppText variant="caption" color={colors.textSecondary}>
             {t(`installations.types.${installation.type}`)}
             {summary && ` · ${t('common.productCount', { count: summary.deviceCount })}`}
           </AppText>
         </View>
-        <AppText variant="figure">{formatDegrees(summary?.averageTempC)}</AppText>
+        <AppText variant="figure" color={averageTempC === null ? colors.textDisabled : colors.text}>
+          {formatDegrees(averageTempC)}
+        </AppText>
       </View>
       <StatusBadges
         installation={installation}
@@ -100,13 +105,9 @@ function StatusBadges({ installation: { globalMode, holiday }, heatingCount, off
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  summary: {
-    flexDirection: 'row',
-    gap: spacing.gap,
-    padding: spacing.card,
-    paddingBottom: spacing.small,
-  },
-  titles: { flex: 1 },
+  summary: { padding: spacing.card, paddingBottom: spacing.small },
+  inlineSummary: { flexDirection: 'row', gap: spacing.gap },
+  inlineTitles: { flex: 1 },
   skeleton: { backgroundColor: colors.raised },
   sceneSkeleton: { borderRadius: 0 },
   skeletonLines: { gap: spacing.small, padding: spacing.card },

@@ -8,6 +8,7 @@ import IconButton from '../../components/IconButton.jsx';
 import DuskScene from '../../components/illustrations/DuskScene.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
+import { useIsLargeText } from '../../components/useIsLargeText.js';
 import { useInstallations } from '../../hooks/useInstallations.js';
 import { useRefresh } from '../../hooks/useRecords.js';
 import { spacing } from '../../theme.js';
@@ -16,11 +17,14 @@ import UnassignedDevicesRow from './UnassignedDevicesRow.jsx';
 
 const HEADER_HEIGHT = 68;
 const SCENE_HEIGHT_RATIO = 0.38;
+const LARGE_TEXT_SCENE_HEIGHT = 220;
 
 export default function InstallationsScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const sceneHeight = useWindowDimensions().height * SCENE_HEIGHT_RATIO;
+  const { height: windowHeight } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const sceneHeight = isLargeText ? LARGE_TEXT_SCENE_HEIGHT : windowHeight * SCENE_HEIGHT_RATIO;
   const installationsQuery = useInstallations();
   const refresh = useRefresh();
   const isEmpty = installationsQuery.data?.length === 0;

@@ -1,6 +1,6 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -31,6 +31,8 @@ export default function CaptionedVideo({ video }) {
   const player = useVideoPlayer(VIDEO_SOURCES[video], configurePlayer);
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: false });
   const { currentTime } = useEvent(player, 'timeUpdate', { currentTime: 0 });
+  // The area never shrinks, so the layout does not jump with each caption's line count.
+  const [captionHeight, setCaptionHeight] = useState(2 * typography.caption.lineHeight);
   const timeline = VIDEO_TIMELINES[video];
 
   useEffect(() => {
@@ -53,7 +55,10 @@ export default function CaptionedVideo({ video }) {
           style={styles.video}
         />
       </View>
-      <View style={styles.captionArea}>
+      <View
+        style={[styles.captionArea, { minHeight: captionHeight }]}
+        onLayout={(event) => setCaptionHeight(Math.round(event.nativeEvent.layout.height))}
+      >
         <AppText variant="caption" style={styles.caption}>
           {t(`pairing.video.captions.${findChapter(timeline, currentTime)}`)}
         </AppText>
@@ -82,9 +87,7 @@ const styles = StyleSheet.create({
   card: { padding: 0 },
   frame: { aspectRatio: 9 / 5 },
   video: { width: '100%', height: '100%' },
-  // Two lines are reserved so that the layout stays still when the caption changes.
   captionArea: {
-    minHeight: 2 * typography.caption.lineHeight,
     justifyContent: 'center',
     marginTop: spacing.tiny,
     marginBottom: -spacing.small,

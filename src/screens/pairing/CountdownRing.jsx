@@ -4,7 +4,7 @@ import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 
 import AppText from '../../components/AppText.jsx';
 import { useResumeTime } from '../../hooks/useResumeTime.js';
-import { colors, spacing } from '../../theme.js';
+import { colors, fontScales, spacing } from '../../theme.js';
 import { formatTimer } from './formatTimer.js';
 
 /** Counts down to `deadline`, in epoch milliseconds. */
@@ -31,12 +31,16 @@ export default function CountdownRing({ deadline, durationSeconds, size }) {
           <View accessible role="timer" style={styles.reading}>
             <AppText
               variant="dial"
-              maxFontSizeMultiplier={1}
+              allowFontScaling={false}
               style={[styles.digits, { fontSize: size / 4, lineHeight: size / 3.5 }]}
             >
               {formatTimer(remainingTime)}
             </AppText>
-            <AppText variant="caption" color={colors.textSecondary}>
+            <AppText
+              variant="caption"
+              color={colors.textSecondary}
+              maxFontSizeMultiplier={fontScales.compact}
+            >
               {t('pairing.wait.remaining')}
             </AppText>
           </View>

@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button.jsx';
 import IconIllustration from '../../components/illustrations/IconIllustration.jsx';
 import ListRow from '../../components/lists/ListRow.jsx';
 import RowGroup from '../../components/lists/RowGroup.jsx';
+import { useIsShortWindow } from '../../components/useIsShortWindow.js';
 import { colors, spacing } from '../../theme.js';
 import HelpVideoButton from './HelpVideoButton.jsx';
 import { openWifiSettings } from './systemSettings.js';
 import WizardPage from './WizardPage.jsx';
-
-// In a shorter window the illustration would push a tip out of view.
-const MIN_ILLUSTRATED_HEIGHT = 740;
 
 const TIP_ROWS = {
   pairingMode: { icon: 'gesture-tap-hold' },
@@ -74,7 +72,8 @@ const FAILURES = {
 
 export default function FailurePage({ wizard, deviceName }) {
   const { t } = useTranslation();
-  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+  // In a short window the illustration would push a tip out of view.
+  const hasIllustration = !useIsShortWindow();
   const { failure, step, attempt, isScanning } = wizard;
   const { icon, tips, video, retryAction } = FAILURES[failure];
 
@@ -98,7 +97,12 @@ export default function FailurePage({ wizard, deviceName }) {
       )}
       <RowGroup>
         {tips.map((tip) => (
-          <ListRow key={tip} {...TIP_ROWS[tip]} title={t(`pairing.tips.${tip}`)} />
+          <ListRow
+            key={tip}
+            {...TIP_ROWS[tip]}
+            title={t(`pairing.tips.${tip}`)}
+            style={styles.tip}
+          />
         ))}
       </RowGroup>
     </WizardPage>
@@ -107,4 +111,5 @@ export default function FailurePage({ wizard, deviceName }) {
 
 const styles = StyleSheet.create({
   illustration: { alignItems: 'center', marginTop: -spacing.gap },
+  tip: { paddingVertical: spacing.gap },
 });

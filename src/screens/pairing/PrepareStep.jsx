@@ -1,24 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import Banner from '../../components/Banner.jsx';
 import Button from '../../components/Button.jsx';
 import FormError from '../../components/fields/FormError.jsx';
 import ListRow from '../../components/lists/ListRow.jsx';
 import RowGroup from '../../components/lists/RowGroup.jsx';
+import { useIsShortWindow } from '../../components/useIsShortWindow.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import CaptionedVideo from './CaptionedVideo.jsx';
 import { openWifiSettings } from './systemSettings.js';
 import WizardPage from './WizardPage.jsx';
-
-// In a shorter window the video would push the last instruction, joining the Wi-Fi, out of view.
-const MIN_VIDEO_FIRST_HEIGHT = 800;
 
 /** `device` is the paired heater whose Wi-Fi is being changed, if any. */
 export default function PrepareStep({ device, claimRefusal, isScanning, onContinue }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const isVideoFirst = useWindowDimensions().height >= MIN_VIDEO_FIRST_HEIGHT;
+  const isShortWindow = useIsShortWindow();
+  const isWideLayout = useIsWideLayout();
+  // Otherwise the video would push the last instruction, joining the Wi-Fi, out of view.
+  const isVideoFirst = !isShortWindow && !isWideLayout;
 
   return (
     <WizardPage

@@ -1,23 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import Button from '../../components/Button.jsx';
+import IconTile from '../../components/IconTile.jsx';
 import ListRow from '../../components/lists/ListRow.jsx';
 import RowGroup from '../../components/lists/RowGroup.jsx';
+import { useIsShortWindow } from '../../components/useIsShortWindow.js';
 import { REGISTRATION_TIMEOUT_SECONDS } from '../../hooks/usePairingWizard.js';
 import { colors } from '../../theme.js';
 import CountdownRing from './CountdownRing.jsx';
 import { openWifiSettings } from './systemSettings.js';
 import WizardPage from './WizardPage.jsx';
 
-const MAX_RING_SIZE = 224;
-const DONE_ROW = { icon: 'check', iconColor: colors.success };
-const ACTIVE_ROW = { icon: 'dots-horizontal', iconColor: colors.accent };
-const PENDING_ROW = { icon: 'dots-horizontal', iconColor: colors.textSecondary };
+const RING_SIZE = 216;
+const SMALL_RING_SIZE = 160;
+
+// These icons carry the status, so they are `leading`, which ListRow keeps with large text.
+const DONE_ROW = { leading: <IconTile icon="check" color={colors.success} /> };
+const ACTIVE_ROW = { leading: <IconTile icon="dots-horizontal" /> };
+const PENDING_ROW = { leading: <IconTile icon="dots-horizontal" color={colors.textSecondary} /> };
 
 export default function WaitStep({ attempt: { ssid, deadline }, registration, onCancel }) {
   const { t } = useTranslation();
-  const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const { hasJoinedNetwork, isAccessPointDown } = registration;
 
   return (
@@ -30,7 +34,7 @@ export default function WaitStep({ attempt: { ssid, deadline }, registration, on
       <CountdownRing
         deadline={deadline}
         durationSeconds={REGISTRATION_TIMEOUT_SECONDS}
-        size={Math.min(MAX_RING_SIZE, windowHeight / 4)}
+        size={isShortWindow ? SMALL_RING_SIZE : RING_SIZE}
       />
       <RowGroup aria-live="polite">
         <ListRow {...DONE_ROW} title={t('pairing.wait.sent')} />

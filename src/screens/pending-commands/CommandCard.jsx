@@ -30,7 +30,7 @@ export default function CommandCard({ command, onRetry, onDismiss }) {
         icon={TARGET_ICONS[targetType]}
         title={describeCommand(command.payload, t, formatters)}
         subtitle={targetName ? `${targetName} · ${creationTime}` : creationTime}
-        trailing={
+        value={
           <View>
             {isFailed ? <Badge label={failureLabel} color={colors.danger} /> : <QueuedBadge />}
           </View>

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import Banner from '../../components/Banner.jsx';
 import ModeSelector from '../../components/controls/ModeSelector.jsx';
 import ConfirmDialog from '../../components/dialogs/ConfirmDialog.jsx';
 import DateTimeField from '../../components/fields/DateTimeField.jsx';
+import FieldRow from '../../components/fields/FieldRow.jsx';
 import { SLOT_MINUTES, SLOT_MODES } from '../../helpers/schedule.js';
 import {
   crossesMidnight,
@@ -13,7 +13,6 @@ import {
   paintBlock,
   parseSlotTime,
 } from '../../helpers/scheduleEditing.js';
-import { spacing } from '../../theme.js';
 import DayPicker from './DayPicker.jsx';
 
 const INITIAL_RANGE = { startIndex: parseSlotTime('07:00'), endIndex: parseSlotTime('09:00') };
@@ -38,7 +37,7 @@ export default function BlockDialog({ slots, dayIndex, initialMode, onConfirm, o
         value={block.mode}
         onChange={(mode) => setBlock({ ...block, mode })}
       />
-      <View style={styles.times}>
+      <FieldRow>
         <SlotTimeField
           label={t('schedule.block.start')}
           slotIndex={block.startIndex}
@@ -49,7 +48,7 @@ export default function BlockDialog({ slots, dayIndex, initialMode, onConfirm, o
           slotIndex={block.endIndex}
           onChange={(endIndex) => setBlock({ ...block, endIndex })}
         />
-      </View>
+      </FieldRow>
       {crossesMidnight(block) && (
         <Banner
           icon="weather-night"
@@ -63,19 +62,12 @@ export default function BlockDialog({ slots, dayIndex, initialMode, onConfirm, o
 
 function SlotTimeField({ label, slotIndex, onChange }) {
   return (
-    <View style={styles.time}>
-      <DateTimeField
-        mode="time"
-        label={label}
-        minuteInterval={SLOT_MINUTES}
-        value={formatSlotTime(slotIndex)}
-        onChange={(time) => onChange(parseSlotTime(time))}
-      />
-    </View>
+    <DateTimeField
+      mode="time"
+      label={label}
+      minuteInterval={SLOT_MINUTES}
+      value={formatSlotTime(slotIndex)}
+      onChange={(time) => onChange(parseSlotTime(time))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  times: { flexDirection: 'row', gap: spacing.small },
-  time: { flex: 1 },
-});

@@ -6,6 +6,7 @@ import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
 import IconButton from '../../components/IconButton.jsx';
+import { useIsLargeText } from '../../components/useIsLargeText.js';
 import { getDaySlots } from '../../helpers/schedule.js';
 import { paintBlock } from '../../helpers/scheduleEditing.js';
 import { colors, spacing } from '../../theme.js';
@@ -17,6 +18,7 @@ import DayStepper from './DayStepper.jsx';
 /** The selected day of `draft`, enlarged. */
 export default function DayCard({ draft, dayIndex, paintMode, onSelectDay }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const day = t(`schedule.days.${dayIndex}`);
   const [openDialog, setOpenDialog] = useState(null);
 
@@ -29,6 +31,10 @@ export default function DayCard({ draft, dayIndex, paintMode, onSelectDay }) {
     setOpenDialog(null);
   }
 
+  const copyButtonProps = {
+    label: t('schedule.copy.action'),
+    onPress: () => setOpenDialog('copy'),
+  };
   const dialogProps = {
     slots: draft.slots,
     dayIndex,
@@ -40,11 +46,11 @@ export default function DayCard({ draft, dayIndex, paintMode, onSelectDay }) {
     <Card style={styles.card}>
       <View style={styles.header}>
         <DayStepper dayIndex={dayIndex} onChange={onSelectDay} />
-        <Button
-          variant="text"
-          label={t('schedule.copy.action')}
-          onPress={() => setOpenDialog('copy')}
-        />
+        {isLargeText ? (
+          <IconButton variant="plain" icon="content-copy" {...copyButtonProps} />
+        ) : (
+          <Button variant="text" {...copyButtonProps} />
+        )}
         <IconButton
           variant="plain"
           icon="clock-plus-outline"
@@ -71,7 +77,6 @@ const styles = StyleSheet.create({
   card: { paddingTop: 2, paddingBottom: spacing.small },
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     marginHorizontal: -spacing.gap,
     marginBottom: -spacing.tiny,

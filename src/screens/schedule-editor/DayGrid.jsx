@@ -7,7 +7,7 @@ import AppText from '../../components/AppText.jsx';
 import Icon from '../../components/Icon.jsx';
 import { SLOTS_PER_HOUR } from '../../helpers/schedule.js';
 import { formatTwoDigits } from '../../helpers/scheduleEditing.js';
-import { colors, modeColors, modeIcons, slotColors } from '../../theme.js';
+import { colors, fontScales, modeColors, modeIcons, slotColors } from '../../theme.js';
 import {
   CELL_HEIGHT,
   CELL_RADIUS,
@@ -51,7 +51,11 @@ function HourCell({ hour, daySlots }) {
   return (
     <View style={styles.hour}>
       <View style={styles.hourLabel}>
-        <AppText variant="label" color={colors.textSecondary} maxFontSizeMultiplier={1.2}>
+        <AppText
+          variant="label"
+          color={colors.textSecondary}
+          maxFontSizeMultiplier={fontScales.compact}
+        >
           {formatTwoDigits(hour)}
         </AppText>
         {startingMode && (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
 import Touchable from '../../components/Touchable.jsx';
-import { colors, opacities, radii, sizes } from '../../theme.js';
+import { colors, fontScales, opacities, radii, sizes } from '../../theme.js';
 
 export default function DayOption({ dayIndex, selected, disabled, onPress }) {
   const { t } = useTranslation();
@@ -21,8 +21,7 @@ export default function DayOption({ dayIndex, selected, disabled, onPress }) {
       <AppText
         variant="link"
         color={selected ? colors.background : colors.text}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={fontScales.compact}
       >
         {upperFirst(t(`schedule.shortDays.${dayIndex}`))}
       </AppText>

@@ -42,11 +42,10 @@ export default function DayStepper({ dayIndex, onChange }) {
 const styles = StyleSheet.create({
   // The width does not depend on the day's name, so the arrows stay under the finger.
   stepper: {
-    flexGrow: 1,
-    flexBasis: 180,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    maxWidth: 220,
+    maxWidth: 260,
     marginRight: 'auto',
   },
   day: { flex: 1, textAlign: 'center' },

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import AppText from '../../components/AppText.jsx';
 import { formatSlotRange } from '../../helpers/scheduleEditing.js';
-import { colors, radii } from '../../theme.js';
+import { colors, fontScales, radii } from '../../theme.js';
 import { getSelectedRange, ROW_HEIGHT, SLOTS_PER_ROW } from './gridGeometry.js';
 
 const TOOLTIP_WIDTH = 128;
@@ -27,10 +27,9 @@ export default function RangeTooltip({ selection }) {
   useAnimatedReaction(
     () => (opacity.get() > 0 ? getSelectedRange(anchorIndex.get(), cursorIndex.get()) : null),
     (current, previous) => {
-      if (
-        current?.startIndex !== previous?.startIndex ||
-        current?.endIndex !== previous?.endIndex
-      ) {
+      const hasStartChanged = current?.startIndex !== previous?.startIndex;
+      const hasEndChanged = current?.endIndex !== previous?.endIndex;
+      if (hasStartChanged || hasEndChanged) {
         scheduleOnRN(handleRangeChange, current);
       }
     },
@@ -48,7 +47,7 @@ export default function RangeTooltip({ selection }) {
 
   return (
     <Animated.View style={[styles.tooltip, animatedStyle]}>
-      <AppText variant="link" color={colors.background} maxFontSizeMultiplier={1.2}>
+      <AppText variant="link" color={colors.background} maxFontSizeMultiplier={fontScales.compact}>
         {range && formatSlotRange(range)}
       </AppText>
     </Animated.View>

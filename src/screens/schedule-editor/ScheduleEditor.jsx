@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
 import ModeSelector from '../../components/controls/ModeSelector.jsx';
 import UnsavedChangesGuard from '../../components/dialogs/UnsavedChangesGuard.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import Screen from '../../components/Screen.jsx';
+import { useIsShortWindow } from '../../components/useIsShortWindow.js';
 import { getDayIndex, getSlotIndex, SLOT_MODES } from '../../helpers/schedule.js';
 import DayCard from './DayCard.jsx';
 import RemoveScheduleButton from './RemoveScheduleButton.jsx';
@@ -16,16 +15,6 @@ import ScheduleSource from './ScheduleSource.jsx';
 import TemplatesButton from './TemplatesButton.jsx';
 import { useScheduleDraft } from './useScheduleDraft.js';
 import WeekCard from './WeekCard.jsx';
-
-// Below this height the day precedes the week: a swipe that is meant to scroll a half-hidden grid
-// into view would paint it.
-const MIN_FULL_LAYOUT_HEIGHT = 740;
-
-function useIsShortWindow() {
-  const { height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  return height - insets.top - insets.bottom < MIN_FULL_LAYOUT_HEIGHT;
-}
 
 /** Differs from most of `slots`, so that the first drag changes something. */
 function getInitialPaintMode(slots) {
@@ -43,7 +32,8 @@ export default function ScheduleEditor({ target, record, schedule, onBack }) {
   );
   const isInherited = schedule.targetId !== target.targetId;
   const canInherit = Boolean(record.installationId);
-  const isShort = useIsShortWindow();
+  // A swipe that is meant to scroll a half-hidden day grid into view would paint it.
+  const isDayFirst = useIsShortWindow();
   const dayCard = (
     <DayCard draft={draft} dayIndex={dayIndex} paintMode={paintMode} onSelectDay={setDayIndex} />
   );
@@ -82,7 +72,7 @@ export default function ScheduleEditor({ target, record, schedule, onBack }) {
       }
     >
       <ConnectionBanner hint={t('connection.saveHint')} />
-      {isShort && dayCard}
+      {isDayFirst && dayCard}
       <WeekCard slots={draft.slots} selectedDayIndex={dayIndex} onSelectDay={setDayIndex}>
         <ScheduleSource
           schedule={schedule}
@@ -91,7 +81,7 @@ export default function ScheduleEditor({ target, record, schedule, onBack }) {
         />
         <TemplatesButton onSelect={(slots) => draft.editSlots(() => slots)} />
       </WeekCard>
-      {!isShort && dayCard}
+      {!isDayFirst && dayCard}
       <UnsavedChangesGuard hasChanges={draft.hasChanges} />
     </Screen>
   );

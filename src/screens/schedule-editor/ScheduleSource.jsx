@@ -38,12 +38,13 @@ export default function ScheduleSource({ schedule, isInherited, hasChanges }) {
 
 const styles = StyleSheet.create({
   row: {
-    flex: 1,
+    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingLeft: spacing.small,
     paddingVertical: spacing.tiny,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

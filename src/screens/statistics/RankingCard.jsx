@@ -69,9 +69,11 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.tiny, paddingBottom: spacing.small },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.gutter,
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: sizes.touchTarget,
   },
-  levelButton: { flexShrink: 1, marginRight: -spacing.small },
+  levelButton: { marginHorizontal: -spacing.small },
 });

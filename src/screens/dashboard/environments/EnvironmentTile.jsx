@@ -55,9 +55,7 @@ export default function EnvironmentTile({ environment, zones, onEdit }) {
             isActive && <Badge icon="check" label={t('environments.active')} color={icon.color} />
           )}
         </View>
-        <AppText variant="heading" numberOfLines={3}>
-          {name}
-        </AppText>
+        <AppText variant="heading">{name}</AppText>
         <AppText variant="caption" color={colors.textSecondary}>
           {summarizeEntries(entries, t) || t('environments.noEntries')}
         </AppText>

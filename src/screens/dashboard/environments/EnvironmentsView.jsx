@@ -9,14 +9,13 @@ import EmptyState from '../../../components/EmptyState.jsx';
 import PullToRefresh from '../../../components/PullToRefresh.jsx';
 import QueryBoundary from '../../../components/QueryBoundary.jsx';
 import Skeleton from '../../../components/Skeleton.jsx';
+import { useIsLargeText } from '../../../components/useIsLargeText.js';
 import { useEnvironments } from '../../../hooks/useEnvironments.js';
 import { useRefresh } from '../../../hooks/useRecords.js';
 import { useZones } from '../../../hooks/useZones.js';
 import { spacing } from '../../../theme.js';
 import EnvironmentTile, { TILE_HEIGHT } from './EnvironmentTile.jsx';
 import NewEnvironmentDialog from './NewEnvironmentDialog.jsx';
-
-const COLUMN_COUNT = 2;
 
 /** `header` scrolls with the view. */
 export default function EnvironmentsView({ installationId, header }) {
@@ -67,10 +66,11 @@ export default function EnvironmentsView({ installationId, header }) {
 
 function EnvironmentGrid({ environments, zones, onCreate, onEdit }) {
   const { t } = useTranslation();
+  const columnCount = useIsLargeText() ? 1 : 2;
 
   return (
     <>
-      {chunk(environments, COLUMN_COUNT).map((rowEnvironments, rowIndex) => (
+      {chunk(environments, columnCount).map((rowEnvironments, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {rowEnvironments.map((environment) => (
             <EnvironmentTile
@@ -80,7 +80,7 @@ function EnvironmentGrid({ environments, zones, onCreate, onEdit }) {
               onEdit={() => onEdit(environment.id)}
             />
           ))}
-          {rowEnvironments.length < COLUMN_COUNT && <View style={styles.cell} />}
+          {rowEnvironments.length < columnCount && <View style={styles.cell} />}
         </View>
       ))}
       <Button variant="secondary" icon="plus" label={t('environments.new')} onPress={onCreate} />
@@ -113,7 +113,7 @@ function GridSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.gap, paddingBottom: spacing.gap },
+  content: { flexGrow: 1, gap: spacing.gap, paddingBottom: spacing.gutter },
   row: { flexDirection: 'row', gap: spacing.gap },
   cell: { flex: 1 },
 });

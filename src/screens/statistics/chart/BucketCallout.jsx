@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText.jsx';
+import { useIsLargeText } from '../../../components/useIsLargeText.js';
 import { colors, fonts, spacing } from '../../../theme.js';
 
 /** The selected bucket's figures, centred on `centerX` as far as `width` allows. */
 export default function BucketCallout({ date, energy, temperature, centerX, width }) {
+  const isLargeText = useIsLargeText();
   const [calloutWidth, setCalloutWidth] = useState(0);
   const translateX = clamp(centerX - calloutWidth / 2, 0, width - calloutWidth);
 
@@ -14,9 +16,13 @@ export default function BucketCallout({ date, energy, temperature, centerX, widt
     <View
       aria-hidden
       onLayout={(event) => setCalloutWidth(event.nativeEvent.layout.width)}
-      style={[styles.callout, { transform: [{ translateX }] }]}
+      style={[styles.callout, isLargeText && styles.fullWidth, { transform: [{ translateX }] }]}
     >
-      <AppText variant="caption" color={colors.textSecondary}>
+      <AppText
+        variant="caption"
+        color={colors.textSecondary}
+        style={isLargeText && styles.fullWidth}
+      >
         {date}
       </AppText>
       <AppText variant="caption" style={styles.figure}>
@@ -40,5 +46,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.gutter,
     paddingBottom: spacing.small,
   },
+  fullWidth: { width: '100%' },
   figure: { fontFamily: fonts.bold },
 });
