@@ -3,7 +3,7 @@ import { deviceFilters, getListedDevices } from '../helpers/deviceSummary.js';
 import { getSubtreeZoneIds } from '../helpers/zoneTree.js';
 import { mergeLiveState } from '../services/liveUpdates.js';
 import { useDeleteMutation, useSaveMutation } from './useRecordMutations.js';
-import { useRecord, useRecords } from './useRecords.js';
+import { buildInstallationFilter, useRecord, useRecords } from './useRecords.js';
 
 /**
  * Queries the devices of `installationId`, or of the account when it is undefined.
@@ -11,11 +11,17 @@ import { useRecord, useRecords } from './useRecords.js';
  * @param {(devices: import('../api/schema').Device[]) => unknown} [select] Derives `data`.
  */
 export function useDevices(installationId, select) {
-  return useRecords('device', installationId, select);
+  return useRecords('device', buildInstallationFilter(installationId), select);
 }
 
 export function useDeviceCount(installationId) {
   return useDevices(installationId, (devices) => devices.length);
+}
+
+/** Returns a filter for the devices of `zoneId` and of its descendants. */
+export function buildSubtreeFilter(zones, zoneId) {
+  const zoneIds = getSubtreeZoneIds(zones, zoneId);
+  return (device) => zoneIds.has(device.zoneId);
 }
 
 /**
@@ -24,11 +30,11 @@ export function useDeviceCount(installationId) {
  * @param {(devices: import('../api/schema').Device[]) => unknown} select
  */
 export function useScopedDevices({ installationId, zoneId }, select) {
-  const { data: zones = [] } = useRecords('zone', installationId);
-  const zoneIds = zoneId && getSubtreeZoneIds(zones, zoneId);
-  return useDevices(installationId, (devices) =>
-    select(zoneIds ? devices.filter((device) => zoneIds.has(device.zoneId)) : devices),
-  );
+  const { data: zones = [] } = useRecords('zone');
+  const filter = zoneId
+    ? buildSubtreeFilter(zones, zoneId)
+    : buildInstallationFilter(installationId);
+  return useRecords('device', filter, select);
 }
 
 /**

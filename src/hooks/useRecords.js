@@ -10,41 +10,45 @@ import { sortByName } from '../helpers/text.js';
 import { mergeLiveState } from '../services/liveUpdates.js';
 import { usePendingCommandsStore } from '../stores/pendingCommands.js';
 
+/** The socket keeps the list current, so a row that mounts never refetches it. */
+function buildListQuery(resource, fetchRecords) {
+  return {
+    queryKey: [resource],
+    queryFn: async () => sortByName(await fetchRecords()),
+    staleTime: Infinity,
+  };
+}
+
 /** One account-wide list for each target type, in natural name order. */
 export const recordQueries = {
-  installation: {
-    queryKey: ['installations'],
-    queryFn: async () => sortByName(await fetchInstallations()),
-  },
-  zone: {
-    queryKey: ['zones'],
-    queryFn: async () => sortByName(await fetchZones()),
-  },
-  device: {
-    queryKey: ['devices'],
-    queryFn: async () => sortByName(await fetchDevices()).map(mergeLiveState),
-  },
+  installation: buildListQuery('installations', fetchInstallations),
+  zone: buildListQuery('zones', fetchZones),
+  device: buildListQuery('devices', async () => (await fetchDevices()).map(mergeLiveState)),
 };
+
+/** Returns a filter for the zones or devices of `installationId`, or for all if it is undefined. */
+export function buildInstallationFilter(installationId) {
+  return (record) => installationId === undefined || record.installationId === installationId;
+}
 
 /**
  * Queries the installations, zones or devices, each overlaid with its pending commands.
  * @param {'device' | 'zone' | 'installation'} targetType
- * @param {string | null} [installationId] Undefined for the whole account.
+ * @param {(record: object) => boolean} [filter] Receives each record without its pending commands.
  * @param {(records: object[]) => unknown} [select] Derives `data`; the caller re-renders only
  *   when the result changes.
  */
-export function useRecords(targetType, installationId, select) {
+export function useRecords(targetType, filter, select) {
   const commands = usePendingCommandsStore(
     useShallow((state) => state.commands.filter(({ target }) => target.targetType === targetType)),
   );
   return useQuery({
     ...recordQueries[targetType],
     select: (accountRecords) => {
-      const records = accountRecords
-        .filter(
-          (record) => installationId === undefined || record.installationId === installationId,
-        )
-        .map((record) => overlayCommands(record, targetType, commands));
+      let records = filter ? accountRecords.filter(filter) : accountRecords;
+      if (commands.length > 0) {
+        records = records.map((record) => overlayCommands(record, targetType, commands));
+      }
       return select ? select(records) : records;
     },
   });

@@ -19,7 +19,11 @@ import { useZones } from './useZones.js';
  */
 
 /** One account-wide list, so that every target's schedule is available offline. */
-export const schedulesQuery = { queryKey: ['schedules'], queryFn: fetchSchedules };
+export const schedulesQuery = {
+  queryKey: ['schedules'],
+  queryFn: fetchSchedules,
+  staleTime: Infinity,
+};
 
 function buildStatus(schedule, now) {
   return {
@@ -58,10 +62,8 @@ export function useScheduleStatus(target) {
 }
 
 /** @returns {Map<string, ScheduleStatus>} By zone id; empty until the schedules have loaded. */
-export function useZoneScheduleStatuses(installationId) {
-  const { data: zones = [] } = useZones(installationId);
+export function useZoneScheduleStatuses(installationId, zones, now) {
   const { data: schedules = [] } = useQuery(schedulesQuery);
-  const now = useNow();
 
   const ownStatuses = new Map(
     schedules.map((schedule) => [schedule.targetId, buildStatus(schedule, now)]),

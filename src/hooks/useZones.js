@@ -1,15 +1,14 @@
 import { createZone, createZones, deleteZone, updateZone } from '../api/zones.js';
 import { summarizeDevices } from '../helpers/deviceSummary.js';
 import { buildZoneNames } from '../helpers/zoneNames.js';
-import { useScopedDevices } from './useDevices.js';
-import { useInstallation } from './useInstallations.js';
+import { buildSubtreeFilter } from './useDevices.js';
 import { usePendingSettings } from './usePendingSettings.js';
 import { useDeleteMutation, useSaveMutation } from './useRecordMutations.js';
-import { useRecord, useRecords } from './useRecords.js';
+import { buildInstallationFilter, useRecord, useRecords } from './useRecords.js';
 
 /** Queries the zones of `installationId`, or of the account when it is undefined. */
 export function useZones(installationId) {
-  return useRecords('zone', installationId);
+  return useRecords('zone', buildInstallationFilter(installationId));
 }
 
 export function useZone(zoneId) {
@@ -42,10 +41,9 @@ export function useDeleteZone(zoneId) {
 
 /**
  * Returns the settings that determine the target of `zone`, under the field names of a device.
- * `summary` is the result of `useZoneSummary`.
+ * `summary` is the result of `useZoneSummary`, and `holiday` that of the zone's installation.
  */
-export function useZoneSettings(zone, summary) {
-  const { data: installation } = useInstallation(zone.installationId);
+export function useZoneSettings(zone, summary, holiday) {
   const pendingSettings = usePendingSettings([{ targetType: 'zone', targetId: zone.id }]);
   // `zone.boost` outlasts its effect when each device has had its own boost cancelled.
   const isBoostInEffect = summary.boostCount > 0 || 'boost' in pendingSettings;
@@ -55,12 +53,18 @@ export function useZoneSettings(zone, summary) {
     setpointC: zone.setpointC,
     hotelMode: zone.hotelAll,
     boost: isBoostInEffect ? zone.boost : null,
-    holiday: installation?.holiday,
+    holiday,
   };
 }
 
 /** Summarises the devices of `zone` and of its descendants. */
 export function useZoneSummary(zone) {
-  const scope = { installationId: zone.installationId, zoneId: zone.id };
-  return useScopedDevices(scope, summarizeDevices).data ?? summarizeDevices([]);
+  const { data: zones = [] } = useZones(zone.installationId);
+  return useSubtreeSummary(zones, zone.id);
+}
+
+/** Like `useZoneSummary`, for a caller that already has the installation's `zones`. */
+export function useSubtreeSummary(zones, zoneId) {
+  const filter = buildSubtreeFilter(zones, zoneId);
+  return useRecords('device', filter, summarizeDevices).data ?? summarizeDevices([]);
 }

@@ -17,6 +17,7 @@ import AppText from '../AppText.jsx';
 import Button from '../Button.jsx';
 import Card from '../Card.jsx';
 import AppDialog from '../dialogs/AppDialog.jsx';
+import Icon from '../Icon.jsx';
 import ListRow from '../lists/ListRow.jsx';
 import RowGroup from '../lists/RowGroup.jsx';
 import SetpointStepper from './SetpointStepper.jsx';
@@ -63,6 +64,7 @@ function BoostOptions({ settings, scheduleStatus, roomTempC, onStart }) {
   const formatEnd = (endsAt) => t('boost.until', { time: formatTime(endsAt, timeZone) });
   const startBoost = (endsAt) =>
     onStart({ setpointC: boostSetpointC, endsAt: endsAt.toISOString() });
+  const startIcon = <Icon name="play" size={20} color={colors.accent} />;
 
   return (
     <>
@@ -86,6 +88,7 @@ function BoostOptions({ settings, scheduleStatus, roomTempC, onStart }) {
             icon={DURATION_ICONS[durationMinutes]}
             title={formatDuration(durationMinutes)}
             value={formatEnd(getBoostEnd(durationMinutes, now))}
+            trailing={startIcon}
             onPress={() => startBoost(getBoostEnd(durationMinutes, now))}
           />
         ))}
@@ -98,6 +101,7 @@ function BoostOptions({ settings, scheduleStatus, roomTempC, onStart }) {
               mode: t(`modes.${nextChange.mode}`),
               time: formatTime(nextChange.startsAt, timeZone),
             })}
+            trailing={startIcon}
             onPress={() => startBoost(nextChange.startsAt)}
           />
         )}

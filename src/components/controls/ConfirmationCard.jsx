@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { summarizeConfirmations } from '../../helpers/deviceSummary.js';
+import { useControl } from '../../hooks/useControl.js';
 import { useScopedDevices } from '../../hooks/useDevices.js';
 import { colors } from '../../theme.js';
 import ListRow from '../lists/ListRow.jsx';
@@ -41,13 +42,18 @@ function describeProgress(t, { deviceCount, confirmedCount, waitingCount, offlin
 }
 
 /**
- * Shows how many devices of `scope` (`{installationId, zoneId?}`) have confirmed their changes,
- * and opens those that have not. `control` is the result of `useControl` for the same scope.
+ * Shows how many devices of an installation, or of its zone `zoneId`, have confirmed their
+ * changes, and opens those that have not.
  */
-export default function ConfirmationCard({ scope, control }) {
+export default function ConfirmationCard({ installationId, zoneId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const scope = { installationId, zoneId };
   const { data: progress } = useScopedDevices(scope, summarizeConfirmations);
+  const control = useControl({
+    targetType: zoneId ? 'zone' : 'installation',
+    targetId: zoneId ?? installationId,
+  });
 
   if (!progress || progress.deviceCount === 0) {
     return null;

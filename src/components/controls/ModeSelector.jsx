@@ -2,7 +2,16 @@ import { selectionAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, fonts, modeColors, modeIcons, opacities, radii, spacing } from '../../theme.js';
+import {
+  colors,
+  fonts,
+  fontScales,
+  modeColors,
+  modeIcons,
+  opacities,
+  radii,
+  spacing,
+} from '../../theme.js';
 import AppText from '../AppText.jsx';
 import Icon from '../Icon.jsx';
 import Touchable from '../Touchable.jsx';
@@ -37,6 +46,7 @@ export default function ModeSelector({
         <ModeOption
           key={mode}
           mode={mode}
+          label={t(`modes.${mode}`)}
           isSelected={mode === value}
           disabled={disabled}
           inset={inset}
@@ -47,15 +57,14 @@ export default function ModeSelector({
   );
 }
 
-function ModeOption({ mode, isSelected, disabled, inset, onPress }) {
-  const { t } = useTranslation();
+function ModeOption({ mode, label, isSelected, disabled, inset, onPress }) {
   const color = disabled ? colors.textSecondary : modeColors[mode];
 
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={t(`modes.${mode}`)}
+      aria-label={label}
       disabled={disabled}
       onPress={onPress}
       style={[styles.option, inset && styles.insetOption, isSelected && { backgroundColor: color }]}
@@ -66,9 +75,10 @@ function ModeOption({ mode, isSelected, disabled, inset, onPress }) {
         color={isSelected ? colors.textOnColor : colors.textSecondary}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={fontScales.compact}
         style={[styles.label, isSelected && styles.selectedLabel]}
       >
-        {t(`modes.${mode}`)}
+        {label}
       </AppText>
     </Touchable>
   );

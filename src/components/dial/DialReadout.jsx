@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, typography } from '../../theme.js';
+import { colors, fontScales, typography } from '../../theme.js';
 import AppText from '../AppText.jsx';
 import QueuedBadge from '../controls/QueuedBadge.jsx';
 import TemperatureFigure from '../controls/TemperatureFigure.jsx';
 
 // The ring has a fixed size, which limits how far the text inside it can grow.
-const LINE_PROPS = { maxFontSizeMultiplier: 1.2, numberOfLines: 1, adjustsFontSizeToFit: true };
+const LINE_PROPS = {
+  maxFontSizeMultiplier: fontScales.compact,
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+};
 
 /** The text inside the ring. The Queued badge replaces `detail`. */
 export default function DialReadout({ heading, targetC, detail, color, isQueued, disabled }) {

@@ -45,8 +45,8 @@ export default function HotelRangeMark() {
 const styles = StyleSheet.create({
   label: {
     position: 'absolute',
-    top: 10,
-    left: 234,
+    top: 6,
+    left: 238,
     width: 72,
     flexDirection: 'row',
     alignItems: 'center',

@@ -129,7 +129,7 @@ export default function Thermostat({
           </Dial>
         </View>
         <SetpointStepper
-          setpointC={setpointC}
+          setpointC={settings.setpointC}
           range={range}
           size={STEP_BUTTON_SIZE}
           disabled={!isEditable}

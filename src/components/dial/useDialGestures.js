@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -40,6 +41,20 @@ export function useDialGestures({ thumbAngle, range, isEnabled, onDrag, onSelect
   const minAngle = getAngle(range.minC);
   const maxAngle = getAngle(range.maxC);
 
+  return useMemo(
+    () =>
+      createGestures(
+        { thumbAngle, pointerAngle, dialOrigin },
+        { minAngle, maxAngle, isEnabled, onDrag, onSelect },
+      ),
+    [thumbAngle, pointerAngle, dialOrigin, minAngle, maxAngle, isEnabled, onDrag, onSelect],
+  );
+}
+
+function createGestures(
+  { thumbAngle, pointerAngle, dialOrigin },
+  { minAngle, maxAngle, isEnabled, onDrag, onSelect },
+) {
   const moveThumb = (point) => {
     'worklet';
     pointerAngle.set(getPointerAngle(point, pointerAngle.get()));

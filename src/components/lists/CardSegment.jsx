@@ -7,11 +7,7 @@ import RowDivider from './RowDivider.jsx';
 export default function CardSegment({ isFirst, isLast, children }) {
   return (
     <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && (
-        <View style={styles.divider}>
-          <RowDivider />
-        </View>
-      )}
+      {!isFirst && <RowDivider style={styles.divider} />}
       {children}
     </View>
   );

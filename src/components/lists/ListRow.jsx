@@ -5,8 +5,12 @@ import AppText from '../AppText.jsx';
 import Icon from '../Icon.jsx';
 import IconTile from '../IconTile.jsx';
 import Touchable from '../Touchable.jsx';
+import { useIsLargeText } from '../useIsLargeText.js';
 
-/** A pressable row ends in a chevron unless `trailing` is given; `null` shows nothing. */
+/**
+ * A pressable row ends in a chevron unless `trailing` is given; `null` shows nothing. `value` is a
+ * string or an element. With large text it is below the title, and `icon` is omitted.
+ */
 export default function ListRow({
   icon,
   iconColor,
@@ -21,9 +25,18 @@ export default function ListRow({
   style,
   ...accessibilityProps
 }) {
+  const isLargeText = useIsLargeText();
   const Container = onPress ? Touchable : View;
   const containerProps = onPress ? { onPress, disabled } : { 'aria-disabled': disabled };
   const hasChevron = Boolean(onPress) && trailing === undefined;
+  const valueElement =
+    typeof value === 'string' ? (
+      <AppText color={colors.textSecondary} style={!isLargeText && styles.inlineValue}>
+        {value}
+      </AppText>
+    ) : (
+      value
+    );
 
   return (
     <Container
@@ -32,7 +45,7 @@ export default function ListRow({
       {...accessibilityProps}
     >
       {leading}
-      {icon && <IconTile icon={icon} color={danger ? colors.danger : iconColor} />}
+      {icon && !isLargeText && <IconTile icon={icon} color={danger ? colors.danger : iconColor} />}
       <View style={styles.texts}>
         <AppText variant="row" color={danger ? colors.danger : colors.text}>
           {title}
@@ -42,12 +55,9 @@ export default function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isLargeText && valueElement}
       </View>
-      {value !== undefined && (
-        <AppText color={colors.textSecondary} numberOfLines={2} style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && valueElement}
       {trailing}
       {hasChevron && (
         <Icon name="chevron-right" color={colors.textSecondary} style={styles.chevron} />
@@ -66,7 +76,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
   },
   disabled: { opacity: opacities.disabled },
-  texts: { flex: 1 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  texts: { flex: 1, alignItems: 'flex-start' },
+  inlineValue: { maxWidth: '50%', textAlign: 'right' },
   chevron: { marginLeft: -spacing.small },
 });

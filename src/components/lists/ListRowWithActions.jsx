@@ -7,7 +7,7 @@ import ListRow from './ListRow.jsx';
 export default function ListRowWithActions({ style, actionsStyle, children, ...rowProps }) {
   return (
     <View style={styles.container}>
-      <ListRow style={[styles.row, style]} {...rowProps} />
+      <ListRow trailing={null} style={[styles.row, style]} {...rowProps} />
       <View style={[styles.actions, actionsStyle]}>{children}</View>
     </View>
   );

@@ -1,5 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { useRefresh } from '../../hooks/useRecords.js';
 import { spacing } from '../../theme.js';
@@ -8,12 +10,18 @@ import PullToRefresh from '../PullToRefresh.jsx';
 // Anchoring to the first visible row would scroll the list when a filter or a search changes.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-// FlashList mounts twice this height of off-screen rows in one task, right after the first frame.
 const DRAW_DISTANCE = 180;
+const SCREEN_TRANSITION_MS = 400;
 
 /** A virtualised list of server data with pull to refresh. Each item has a `key`, and can have a `type`. */
 export default function LiveList(listProps) {
   const refresh = useRefresh();
+  // FlashList mounts all of its off-screen rows in one task, which would stall a screen transition.
+  const [drawDistance, setDrawDistance] = useState(0);
+  const handleLoad = useDebouncedCallback(
+    () => setDrawDistance(DRAW_DISTANCE),
+    SCREEN_TRANSITION_MS,
+  );
 
   return (
     <FlashList
@@ -21,9 +29,11 @@ export default function LiveList(listProps) {
       getItemType={(item) => item.type}
       refreshControl={<PullToRefresh onRefresh={refresh} />}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
+      onLoad={handleLoad}
+      style={styles.list}
       contentContainerStyle={styles.content}
       {...listProps}
     />
@@ -31,5 +41,7 @@ export default function LiveList(listProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: spacing.gutter },
+  // The list covers the screen's gutters, so a horizontal scroll view in it can reach the edges.
+  list: { marginHorizontal: -spacing.gutter },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
 });

@@ -3,8 +3,8 @@ import { Divider } from 'react-native-paper';
 
 import { colors, spacing } from '../../theme.js';
 
-export default function RowDivider() {
-  return <Divider bold style={styles.divider} />;
+export default function RowDivider({ style }) {
+  return <Divider bold style={[styles.divider, style]} />;
 }
 
 const styles = StyleSheet.create({

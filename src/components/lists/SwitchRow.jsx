@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { colors, durations, radii } from '../../theme.js';
+import { applyOpacity, colors, durations, opacities, radii } from '../../theme.js';
 import ListRow from './ListRow.jsx';
 
 const TRACK_WIDTH = 48;
@@ -9,7 +9,7 @@ const TRACK_PADDING = 3;
 const THUMB_SIZE = 22;
 const MAX_THUMB_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
-/** The whole row is the switch. `mixed` centres the thumb of a switch that is off. */
+/** The whole row is the switch. `mixed` shows a switch that is off as partly on. */
 export default function SwitchRow({ value, mixed = false, onValueChange, ...rowProps }) {
   const isOn = Boolean(value);
 
@@ -32,8 +32,10 @@ function SwitchIndicator({ isOn, isMixed }) {
   }));
 
   return (
-    <View style={[styles.track, isOn && styles.activeTrack]}>
-      <Animated.View style={[styles.thumb, thumbStyle]} />
+    <View style={[styles.track, isMixed && styles.mixedTrack, isOn && styles.activeTrack]}>
+      <Animated.View style={[styles.thumb, thumbStyle]}>
+        {isMixed && <View style={styles.mixedMark} />}
+      </Animated.View>
     </View>
   );
 }
@@ -45,11 +47,15 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.track,
   },
+  mixedTrack: { backgroundColor: applyOpacity(colors.accent, opacities.disabled) },
   activeTrack: { backgroundColor: colors.accent },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radii.round,
     backgroundColor: colors.thumb,
   },
+  mixedMark: { width: 10, height: 2, borderRadius: radii.round, backgroundColor: colors.track },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
 import QueuedBadge from '../../components/controls/QueuedBadge.jsx';
 import DeviceOfflineBanner from '../../components/devices/DeviceOfflineBanner.jsx';
+import RowsSkeleton from '../../components/lists/RowsSkeleton.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
@@ -48,7 +49,7 @@ function AdvancedSkeleton() {
   return (
     <>
       <Skeleton height={282} />
-      <Skeleton height={304} />
+      <RowsSkeleton rowCount={5} />
     </>
   );
 }

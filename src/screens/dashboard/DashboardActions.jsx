@@ -13,14 +13,13 @@ import { useToast } from '../../hooks/useToast.js';
 import InstallationSwitches from './InstallationSwitches.jsx';
 
 /** The header's two buttons, with their menus and dialogs. */
-export default function DashboardActions({ installation }) {
+export default function DashboardActions({ installationId, name }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { showSuccess } = useToast();
-  const { data: deviceCount } = useDeviceCount(installation.id);
+  const { data: deviceCount } = useDeviceCount(installationId);
   const [openDialog, setOpenDialog] = useState(null);
   const handleDismiss = () => setOpenDialog(null);
-  const installationId = installation.id;
   const target = { targetType: 'installation', targetId: installationId };
 
   const addItems = [
@@ -88,7 +87,7 @@ export default function DashboardActions({ installation }) {
       />
       <MenuDialog
         visible={openDialog === 'more'}
-        title={installation.name}
+        title={name}
         items={moreItems}
         onDismiss={handleDismiss}
       />

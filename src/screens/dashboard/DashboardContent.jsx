@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,49 +9,48 @@ import EnvironmentsView from './environments/EnvironmentsView.jsx';
 import HolidayBanner from './HolidayBanner.jsx';
 import ProductsView from './products/ProductsView.jsx';
 import RetainedView from './RetainedView.jsx';
-import SwitchOffDialog from './SwitchOffDialog.jsx';
 import ThermostatView from './ThermostatView.jsx';
 import TopBar from './TopBar.jsx';
-import { useInstallationControl } from './useInstallationControl.js';
 import ZonesView from './zones/ZonesView.jsx';
 
 const LIST_VIEWS = ['zones', 'products', 'environments'];
+const ALL_VIEWS = [...LIST_VIEWS, 'thermostat'];
 
 /** In the wide layout the general thermostat has its own column, and leaves the top bar. */
-export default function DashboardContent({ installation, requestedView, onViewChange }) {
+export default function DashboardContent({ installationId, requestedView }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isWide = useIsWideLayout();
-  const { control, switchOffDialogProps } = useInstallationControl(installation);
-  const views = isWide ? LIST_VIEWS : [...LIST_VIEWS, 'thermostat'];
+  const views = isWide ? LIST_VIEWS : ALL_VIEWS;
   const activeView = views.includes(requestedView) ? requestedView : views[0];
-  const banners = <DashboardBanners installation={installation} />;
+  const banners = <DashboardBanners installationId={installationId} />;
 
   return (
     <View style={styles.columns}>
       {isWide && (
         <View style={styles.column}>
-          <ThermostatView installation={installation} control={control} />
+          <ThermostatView installationId={installationId} />
         </View>
       )}
       <View style={styles.column}>
-        <TopBar views={views} activeView={activeView} onChange={onViewChange} />
+        <TopBar
+          views={views}
+          activeView={activeView}
+          onChange={(view) => navigation.setParams({ view })}
+        />
         <View style={styles.views}>
           <RetainedView isActive={activeView === 'zones'}>
-            <ZonesView
-              installation={installation}
-              control={isWide ? null : control}
-              header={banners}
-            />
+            <ZonesView installationId={installationId} hasControls={!isWide} header={banners} />
           </RetainedView>
           <RetainedView isActive={activeView === 'products'}>
-            <ProductsView installationId={installation.id} header={banners} />
+            <ProductsView installationId={installationId} header={banners} />
           </RetainedView>
           <RetainedView isActive={activeView === 'environments'}>
             <EnvironmentsView
-              installationId={installation.id}
+              installationId={installationId}
               header={
                 <DashboardBanners
-                  installation={installation}
+                  installationId={installationId}
                   offlineHint={t('environments.offlineHint')}
                 />
               }
@@ -58,22 +58,21 @@ export default function DashboardContent({ installation, requestedView, onViewCh
           </RetainedView>
           {!isWide && (
             <RetainedView isActive={activeView === 'thermostat'}>
-              <ThermostatView installation={installation} control={control} header={banners} />
+              <ThermostatView installationId={installationId} header={banners} />
             </RetainedView>
           )}
         </View>
       </View>
-      <SwitchOffDialog {...switchOffDialogProps} />
     </View>
   );
 }
 
 /** Each view scrolls these with its content: pinned, they would fill half of a small phone. */
-function DashboardBanners({ installation, offlineHint }) {
+function DashboardBanners({ installationId, offlineHint }) {
   return (
     <>
       <ConnectionBanner hint={offlineHint} />
-      <HolidayBanner installation={installation} />
+      <HolidayBanner installationId={installationId} />
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
@@ -7,16 +9,18 @@ import DashboardContent from './DashboardContent.jsx';
 import InstallationSummary from './InstallationSummary.jsx';
 import ZonesSkeleton from './zones/ZonesSkeleton.jsx';
 
+/** Its parts take `installationId`, so a new setpoint re-renders only those that show it. */
 export default function DashboardScreen({ navigation, route }) {
   const { installationId, view } = route.params;
+  const { t } = useTranslation();
   const installationQuery = useInstallation(installationId);
-  const installation = installationQuery.data;
+  const name = installationQuery.data?.name;
 
   return (
     <Screen
-      title={installation?.name}
-      subtitle={installation && <InstallationSummary installationId={installationId} />}
-      actions={installation && <DashboardActions installation={installation} />}
+      title={name ?? t('dashboard.title')}
+      subtitle={name && <InstallationSummary installationId={installationId} />}
+      actions={name && <DashboardActions installationId={installationId} name={name} />}
       onBack={navigation.goBack}
       scroll={false}
       wide
@@ -25,9 +29,8 @@ export default function DashboardScreen({ navigation, route }) {
         {() => (
           <DashboardContent
             key={installationId}
-            installation={installation}
+            installationId={installationId}
             requestedView={view}
-            onViewChange={(nextView) => navigation.setParams({ view: nextView })}
           />
         )}
       </QueryBoundary>

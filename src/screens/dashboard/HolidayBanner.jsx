@@ -5,14 +5,15 @@ import Banner from '../../components/Banner.jsx';
 import { getHolidayStatus } from '../../helpers/target.js';
 import { useControl } from '../../hooks/useControl.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useInstallation } from '../../hooks/useInstallations.js';
 import { useNow } from '../../hooks/useNow.js';
 
 /** Shows the installation's planned or running holiday, and nothing without one. */
-export default function HolidayBanner({ installation }) {
-  const { id: installationId, holiday, timeZone } = installation;
+export default function HolidayBanner({ installationId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
+  const { holiday, timeZone } = useInstallation(installationId).data ?? {};
   const { sendCommand } = useControl({ targetType: 'installation', targetId: installationId });
   const status = getHolidayStatus(holiday, useNow());
   if (!status) {

@@ -14,6 +14,7 @@ export default function RetainedView({ isActive, children }) {
   return (
     <View
       role="tabpanel"
+      collapsable={false}
       aria-hidden={!isActive}
       style={[StyleSheet.absoluteFill, !isActive && styles.hidden]}
     >

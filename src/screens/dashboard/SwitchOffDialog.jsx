@@ -5,12 +5,14 @@ import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
 import AppDialog from '../../components/dialogs/AppDialog.jsx';
 import { ANTIFROST_TARGET_C } from '../../helpers/temperature.js';
+import { useDeviceCount } from '../../hooks/useDevices.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { colors, modeIcons, spacing } from '../../theme.js';
 
-export default function SwitchOffDialog({ visible, deviceCount, onSelectMode, onDismiss }) {
+export default function SwitchOffDialog({ installationId, visible, onSelectMode, onDismiss }) {
   const { t } = useTranslation();
   const { formatSetpoint } = useFormatters();
+  const { data: deviceCount = 0 } = useDeviceCount(installationId);
 
   return (
     <AppDialog

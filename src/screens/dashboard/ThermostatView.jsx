@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import round from 'lodash/round.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -9,18 +10,14 @@ import TodayScheduleCard from '../../components/schedule/TodayScheduleCard.jsx';
 import { summarizeDevices } from '../../helpers/deviceSummary.js';
 import { useDevices } from '../../hooks/useDevices.js';
 import { useRefresh } from '../../hooks/useRecords.js';
-import { useScheduleStatus } from '../../hooks/useSchedule.js';
 import { spacing } from '../../theme.js';
 import InstallationSwitches from './InstallationSwitches.jsx';
+import SwitchOffDialog from './SwitchOffDialog.jsx';
+import { useInstallationControl } from './useInstallationControl.js';
 
 /** The general thermostat: the dial and modes for every product of the installation. */
-export default function ThermostatView({ installation, control, header }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+export default function ThermostatView({ installationId, header }) {
   const refresh = useRefresh();
-  const { target, settings } = control;
-  const scheduleStatus = useScheduleStatus(target);
-  const { data: summary } = useDevices(installation.id, summarizeDevices);
 
   return (
     <ScrollView
@@ -29,23 +26,43 @@ export default function ThermostatView({ installation, control, header }) {
       refreshControl={<PullToRefresh onRefresh={refresh} />}
     >
       {header}
+      <ThermostatControls installationId={installationId} />
+      <InstallationSwitches installationId={installationId} />
+    </ScrollView>
+  );
+}
+
+/** Rounds the average, which would otherwise change, and re-render the dial, with every report. */
+function selectDialReadings(devices) {
+  const { deviceCount, averageTempC } = summarizeDevices(devices);
+  return { deviceCount, roomTempC: averageTempC === null ? null : round(averageTempC, 1) };
+}
+
+function ThermostatControls({ installationId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { target, scheduleStatus, controlProps, switchOffDialogProps } =
+    useInstallationControl(installationId);
+  const { data: readings } = useDevices(installationId, selectDialReadings);
+  if (!controlProps) {
+    return null;
+  }
+
+  return (
+    <>
       <Thermostat
-        settings={settings}
-        slotMode={scheduleStatus?.slotMode}
-        roomTempC={summary?.averageTempC ?? null}
-        detail={summary && t('dashboard.allProducts', { count: summary.deviceCount })}
-        isQueued={control.isQueued}
-        onSetpointChange={control.changeSetpoint}
-        onModeChange={control.changeMode}
+        {...controlProps}
+        roomTempC={readings?.roomTempC}
+        detail={readings && t('dashboard.allProducts', { count: readings.deviceCount })}
       />
-      <ConfirmationCard scope={{ installationId: installation.id }} control={control} />
+      <ConfirmationCard installationId={installationId} />
       <TodayScheduleCard
         status={scheduleStatus}
-        mode={settings.mode}
+        mode={controlProps.settings.mode}
         onPress={() => navigation.navigate('ScheduleEditor', target)}
       />
-      <InstallationSwitches installationId={installation.id} />
-    </ScrollView>
+      <SwitchOffDialog {...switchOffDialogProps} />
+    </>
   );
 }
 

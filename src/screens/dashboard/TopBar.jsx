@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import Icon from '../../components/Icon.jsx';
 import Touchable from '../../components/Touchable.jsx';
-import { colors, fonts, radii, spacing } from '../../theme.js';
+import { colors, fonts, fontScales, radii, spacing } from '../../theme.js';
 
 const VIEW_ICONS = {
   zones: 'floor-plan',
@@ -40,6 +40,7 @@ export default function TopBar({ views, activeView, onChange }) {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={fontScales.compact}
               style={styles.label}
             >
               {t(`dashboard.views.${view}`)}

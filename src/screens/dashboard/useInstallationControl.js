@@ -1,35 +1,46 @@
 import { useState } from 'react';
 
 import { useControl } from '../../hooks/useControl.js';
-import { useDeviceCount } from '../../hooks/useDevices.js';
+import { useInstallation } from '../../hooks/useInstallations.js';
+import { useScheduleStatus } from '../../hooks/useSchedule.js';
 
 /**
- * Extends `useControl` for a whole installation, where the mode Off needs a confirmation.
- * `control.settings` has the form that Thermostat and SetpointCard take.
+ * Controls a whole installation, where the mode Off needs a confirmation. `controlProps` are for a
+ * Thermostat or a SetpointCard, and are null once the installation has been deleted.
  */
-export function useInstallationControl(installation) {
-  const { globalMode, setpointC, holiday } = installation;
-  const target = { targetType: 'installation', targetId: installation.id };
-  const control = useControl(target);
-  const { data: deviceCount = 0 } = useDeviceCount(installation.id);
+export function useInstallationControl(installationId) {
+  const target = { targetType: 'installation', targetId: installationId };
+  const { data: installation } = useInstallation(installationId);
+  const { isQueued, hasSentCommand, sendCommand, sendDebouncedCommand } = useControl(target);
+  const scheduleStatus = useScheduleStatus(target);
   const [isConfirmingOff, setIsConfirmingOff] = useState(false);
 
   function sendMode(mode) {
     setIsConfirmingOff(false);
-    control.sendCommand({ mode });
+    sendCommand({ mode });
   }
 
+  const handleSetpointChange = (setpointC) => sendDebouncedCommand({ setpointC });
+  const handleModeChange = (mode) => (mode === 'off' ? setIsConfirmingOff(true) : sendMode(mode));
+
   return {
-    control: {
-      ...control,
-      target,
-      settings: { mode: globalMode, setpointC, holiday },
-      changeSetpoint: (newSetpointC) => control.sendDebouncedCommand({ setpointC: newSetpointC }),
-      changeMode: (mode) => (mode === 'off' ? setIsConfirmingOff(true) : sendMode(mode)),
+    target,
+    scheduleStatus,
+    hasSentCommand,
+    controlProps: installation && {
+      settings: {
+        mode: installation.globalMode,
+        setpointC: installation.setpointC,
+        holiday: installation.holiday,
+      },
+      slotMode: scheduleStatus?.slotMode,
+      isQueued,
+      onSetpointChange: handleSetpointChange,
+      onModeChange: handleModeChange,
     },
     switchOffDialogProps: {
+      installationId,
       visible: isConfirmingOff,
-      deviceCount,
       onSelectMode: sendMode,
       onDismiss: () => setIsConfirmingOff(false),
     },

@@ -54,9 +54,15 @@ function DeviceControls({ device }) {
   return (
     <>
       <DeviceOfflineBanner device={device} />
-      <DeviceColumns dial={<DeviceThermostat device={device} />}>
-        <TargetBanners device={device} />
-        <DeviceReadings device={device} />
+      <DeviceColumns
+        primary={
+          <>
+            <DeviceThermostat device={device} />
+            <TargetBanners device={device} />
+            <DeviceReadings device={device} />
+          </>
+        }
+      >
         {device.individual && <IndividualBanner device={device} />}
         {!device.zoneId && <UnassignedBanner device={device} />}
         {device.online && device.installationId && (

@@ -2,12 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
-import RestrictionIcons from '../../components/devices/RestrictionIcons.jsx';
+import StateIcon from '../../components/devices/StateIcon.jsx';
 import { useConnectionState } from '../../hooks/useConnectionState.js';
 import { useZone } from '../../hooks/useZones.js';
-import { colors, spacing } from '../../theme.js';
+import { colors, fontScales, spacing } from '../../theme.js';
 
 const SEPARATOR = '\u00A0· ';
+const TEXT_PROPS = {
+  variant: 'caption',
+  color: colors.textSecondary,
+  maxFontSizeMultiplier: fontScales.compact,
+};
 
 /** Always one line: a tap on + can add "Individual", and a second line would move that button. */
 export default function DeviceSubtitle({ device }) {
@@ -18,29 +23,17 @@ export default function DeviceSubtitle({ device }) {
 
   return (
     <View style={styles.row}>
-      <AppText
-        variant="caption"
-        color={colors.textSecondary}
-        numberOfLines={1}
-        style={styles.zoneName}
-      >
+      <AppText {...TEXT_PROPS} numberOfLines={1} style={styles.zoneName}>
         {device.zoneId ? zone?.name : t('common.unassigned')}
       </AppText>
-      <AppText
-        variant="caption"
-        color={colors.textSecondary}
-        numberOfLines={1}
-        style={styles.states}
-      >
+      <AppText {...TEXT_PROPS} numberOfLines={1} style={styles.states}>
         {device.online && !isStale && (
           <StateLabel label={t('common.online')} color={colors.success} />
         )}
         {!device.online && <StateLabel label={t('common.offline')} color={colors.danger} />}
         {device.individual && <StateLabel label={t('common.individual')} color={colors.info} />}
       </AppText>
-      <View style={styles.lock}>
-        <RestrictionIcons isLocked={device.lock} size={13} />
-      </View>
+      {device.lock && <StateIcon state="locked" size={13} />}
     </View>
   );
 }
@@ -49,7 +42,7 @@ function StateLabel({ label, color }) {
   return (
     <>
       {SEPARATOR}
-      <AppText variant="caption" color={color}>
+      <AppText {...TEXT_PROPS} color={color}>
         {label}
       </AppText>
     </>
@@ -59,6 +52,5 @@ function StateLabel({ label, color }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   zoneName: { flexShrink: 1 },
-  states: { flexShrink: 0, maxWidth: '75%' },
-  lock: { marginLeft: spacing.tiny },
+  states: { flexShrink: 0, maxWidth: '75%', marginRight: spacing.tiny },
 });

@@ -2,21 +2,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.jsx';
+import Card from '../../components/Card.jsx';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
 import DeviceRow from '../../components/devices/DeviceRow.jsx';
 import LiveDevice from '../../components/devices/LiveDevice.jsx';
 import NoProducts from '../../components/devices/NoProducts.jsx';
+import IconTile from '../../components/IconTile.jsx';
 import CardSegment from '../../components/lists/CardSegment.jsx';
 import LiveList from '../../components/lists/LiveList.jsx';
+import RowsSkeleton from '../../components/lists/RowsSkeleton.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
-import Skeleton from '../../components/Skeleton.jsx';
 import { compareNames } from '../../helpers/text.js';
 import { useFilteredDevices } from '../../hooks/useDevices.js';
 import { useZones } from '../../hooks/useZones.js';
 import { colors, spacing } from '../../theme.js';
 
-const FILTERS = ['unassigned', 'unconfirmed', 'offline', 'cold'];
+const FILTER_ICONS = {
+  unassigned: { icon: 'help-box-outline', color: colors.warning },
+  unconfirmed: { icon: 'clock-outline', color: colors.warning },
+  offline: { icon: 'wifi-off', color: colors.danger },
+  cold: { icon: 'snowflake-alert', color: colors.info },
+};
+const FILTERS = Object.keys(FILTER_ICONS);
 
 function buildRows(devices, zones) {
   const zoneNamesById = new Map(zones.map((zone) => [zone.id, zone.name]));
@@ -33,18 +41,19 @@ export default function DeviceListScreen({ navigation, route }) {
   const rowsQuery = useFilteredDevices({ ...route.params, filter }, (devices) =>
     buildRows(devices, zones),
   );
+  const deviceCount = rowsQuery.data?.length;
 
   return (
     <Screen
       title={t(`deviceList.titles.${filter}`)}
-      subtitle={rowsQuery.data && t('common.productCount', { count: rowsQuery.data.length })}
+      subtitle={deviceCount > 0 && t('common.productCount', { count: deviceCount })}
       onBack={navigation.goBack}
       scroll={false}
     >
-      <QueryBoundary query={rowsQuery} placeholder={<Skeleton height={180} />}>
+      <QueryBoundary query={rowsQuery} placeholder={<RowsSkeleton rowCount={3} />}>
         {(rows) =>
           rows.length > 0 ? (
-            <DeviceRows rows={rows} hint={t(`deviceList.hints.${filter}`)} />
+            <DeviceRows rows={rows} filter={filter} />
           ) : (
             <>
               <ConnectionBanner />
@@ -57,7 +66,7 @@ export default function DeviceListScreen({ navigation, route }) {
   );
 }
 
-function DeviceRows({ rows, hint }) {
+function DeviceRows({ rows, filter }) {
   return (
     <LiveList
       data={rows}
@@ -71,16 +80,27 @@ function DeviceRows({ rows, hint }) {
       ListHeaderComponent={
         <View style={styles.header}>
           <ConnectionBanner />
-          <AppText color={colors.textSecondary} style={styles.hint}>
-            {hint}
-          </AppText>
+          <FilterHint filter={filter} />
         </View>
       }
     />
   );
 }
 
+function FilterHint({ filter }) {
+  const { t } = useTranslation();
+  const { icon, color } = FILTER_ICONS[filter];
+
+  return (
+    <Card glowTint={color} style={styles.hint}>
+      <IconTile icon={icon} color={color} />
+      <AppText style={styles.hintText}>{t(`deviceList.hints.${filter}`)}</AppText>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
-  header: { gap: spacing.gap, paddingBottom: spacing.gutter },
-  hint: { paddingHorizontal: spacing.small },
+  header: { gap: spacing.gap, paddingBottom: spacing.gap },
+  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  hintText: { flex: 1 },
 });

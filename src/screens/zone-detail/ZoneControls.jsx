@@ -9,6 +9,7 @@ import RunningHolidayBanner from '../../components/controls/RunningHolidayBanner
 import SetpointCard from '../../components/controls/SetpointCard.jsx';
 import TodayScheduleCard from '../../components/schedule/TodayScheduleCard.jsx';
 import { useControl } from '../../hooks/useControl.js';
+import { useInstallation } from '../../hooks/useInstallations.js';
 import { useScheduleStatus } from '../../hooks/useSchedule.js';
 import { useZoneSettings, useZoneSummary } from '../../hooks/useZones.js';
 import { spacing } from '../../theme.js';
@@ -19,10 +20,11 @@ export default function ZoneControls({ zone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const target = { targetType: 'zone', targetId: zone.id };
-  const control = useControl(target);
+  const { isQueued, hasSentCommand, sendCommand, sendDebouncedCommand } = useControl(target);
   const scheduleStatus = useScheduleStatus(target);
   const summary = useZoneSummary(zone);
-  const settings = useZoneSettings(zone, summary);
+  const { data: installation } = useInstallation(zone.installationId);
+  const settings = useZoneSettings(zone, summary, installation?.holiday);
 
   return (
     <View style={styles.controls}>
@@ -31,22 +33,22 @@ export default function ZoneControls({ zone }) {
         label={t('zoneDetail.temperature')}
         settings={settings}
         slotMode={scheduleStatus?.slotMode}
-        isQueued={control.isQueued}
-        onSetpointChange={(setpointC) => control.sendDebouncedCommand({ setpointC })}
-        onModeChange={(mode) => control.sendCommand({ mode })}
+        isQueued={isQueued}
+        onSetpointChange={(setpointC) => sendDebouncedCommand({ setpointC })}
+        onModeChange={(mode) => sendCommand({ mode })}
       />
       <RunningHolidayBanner
         holiday={settings.holiday}
         installationId={zone.installationId}
         timeZone={scheduleStatus?.timeZone}
       />
-      <ZoneExceptionBanners zone={zone} summary={summary} onChange={control.sendCommand} />
+      <ZoneExceptionBanners zone={zone} summary={summary} onChange={sendCommand} />
       {summary.deviceCount > 0 && (
         <ZoneBoostControl
           settings={settings}
           scheduleStatus={scheduleStatus}
           roomTempC={summary.averageTempC}
-          onChange={(boost) => control.sendCommand({ boost })}
+          onChange={(boost) => sendCommand({ boost })}
         />
       )}
       <TodayScheduleCard
@@ -58,14 +60,9 @@ export default function ZoneControls({ zone }) {
         target={target}
         settings={{ lock: zone.lockAll, hotelMode: zone.hotelAll }}
         summary={summary}
-        onChange={control.sendCommand}
+        onChange={sendCommand}
       />
-      {control.hasSentCommand && (
-        <ConfirmationCard
-          scope={{ installationId: zone.installationId, zoneId: zone.id }}
-          control={control}
-        />
-      )}
+      {hasSentCommand && <ConfirmationCard installationId={zone.installationId} zoneId={zone.id} />}
     </View>
   );
 }

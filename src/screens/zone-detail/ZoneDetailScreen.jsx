@@ -1,3 +1,6 @@
+import { useTranslation } from 'react-i18next';
+
+import RowsSkeleton from '../../components/lists/RowsSkeleton.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
@@ -10,6 +13,7 @@ import ZoneSubtitle from './ZoneSubtitle.jsx';
 
 export default function ZoneDetailScreen({ navigation, route }) {
   const { zoneId } = route.params;
+  const { t } = useTranslation();
   const zoneQuery = useZone(zoneId);
   const deviceCountQuery = useDeviceCount();
   // Without the devices, the zone would appear to be empty.
@@ -18,7 +22,7 @@ export default function ZoneDetailScreen({ navigation, route }) {
 
   return (
     <Screen
-      title={zone?.name}
+      title={zone?.name ?? t('zoneDetail.title')}
       subtitle={zone && <ZoneSubtitle zone={zone} />}
       actions={zone && <ZoneMenu zone={zone} />}
       onBack={navigation.goBack}
@@ -35,10 +39,9 @@ function ZoneSkeleton() {
   return (
     <>
       <Skeleton height={160} />
-      <Skeleton height={60} />
+      <RowsSkeleton rowCount={1} />
       <Skeleton height={90} />
-      <Skeleton height={120} />
-      <Skeleton height={120} />
+      <RowsSkeleton rowCount={2} />
     </>
   );
 }

@@ -1,12 +1,12 @@
 import { groupByKey } from '../../helpers/collections.js';
 import { flattenZoneTree } from '../../helpers/zoneTree.js';
 
-function buildSection(headingType, rows) {
+function buildSection(labelKey, rows) {
   if (rows.length === 0) {
     return [];
   }
   return [
-    { type: headingType, key: headingType, count: rows.length },
+    { type: 'heading', key: labelKey, labelKey, count: rows.length },
     ...rows.map((row, index) => ({
       ...row,
       isFirst: index === 0,
@@ -37,7 +37,7 @@ export function buildContentRows(zoneId, zones, devices) {
   ];
 
   return [
-    ...buildSection('zoneHeading', subZoneRows),
-    ...buildSection('deviceHeading', deviceRows),
+    ...buildSection('zoneDetail.subZoneCount', subZoneRows),
+    ...buildSection('common.productCount', deviceRows),
   ];
 }

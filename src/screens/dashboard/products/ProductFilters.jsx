@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Chip from '../../../components/Chip.jsx';
 import { deviceFilters, getListedDevices } from '../../../helpers/deviceSummary.js';
 import { useDevices } from '../../../hooks/useDevices.js';
+import { spacing } from '../../../theme.js';
 
 const FILTERS = ['all', 'heating', 'individual', 'offline'];
 
@@ -29,6 +30,7 @@ export default function ProductFilters({ installationId, value, onChange }) {
       role="radiogroup"
       aria-label={t('products.filter')}
       showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
       {FILTERS.map((filter) => (
@@ -44,5 +46,6 @@ export default function ProductFilters({ installationId, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: 6 },
+  scrollView: { marginHorizontal: -spacing.gutter },
+  chips: { gap: 6, paddingHorizontal: spacing.gutter },
 });

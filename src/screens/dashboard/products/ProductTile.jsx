@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText.jsx';
 import Card from '../../../components/Card.jsx';
 import CancelDeviceBoostButton from '../../../components/devices/CancelDeviceBoostButton.jsx';
-import DeviceIndicators from '../../../components/devices/DeviceIndicators.jsx';
+import DeviceBadge from '../../../components/devices/DeviceBadge.jsx';
+import RestrictionIcons from '../../../components/devices/RestrictionIcons.jsx';
 import ProductIllustration from '../../../components/illustrations/ProductIllustration.jsx';
 import { isHeating } from '../../../helpers/deviceSummary.js';
 import { useDeviceStatusText } from '../../../hooks/useDeviceStatusText.js';
@@ -28,7 +29,10 @@ export default function ProductTile({ device }) {
           <View style={!device.online && styles.offline}>
             <ProductIllustration model={device.model} screenColor={device.screenColor} size={50} />
           </View>
-          <DeviceIndicators device={device} />
+          <View style={styles.indicators}>
+            <DeviceBadge device={device} />
+            <RestrictionIcons isHotelMode={device.hotelMode} isLocked={device.lock} size={17} />
+          </View>
         </View>
         <AppText variant="title" color={textColor} style={styles.temperature}>
           {formatDegrees(device.currentTempC)}
@@ -55,6 +59,7 @@ const styles = StyleSheet.create({
     gap: spacing.tiny,
     marginRight: -spacing.tiny,
   },
+  indicators: { alignItems: 'flex-end', gap: spacing.tiny },
   offline: { opacity: opacities.disabled },
   temperature: { marginTop: 6, fontFamily: fonts.medium },
   // Beside the temperature.

@@ -5,6 +5,7 @@ import NoProducts from '../../../components/devices/NoProducts.jsx';
 import LiveList from '../../../components/lists/LiveList.jsx';
 import QueryBoundary from '../../../components/QueryBoundary.jsx';
 import Skeleton from '../../../components/Skeleton.jsx';
+import { useIsLargeText } from '../../../components/useIsLargeText.js';
 import { deviceFilters, getListedDevices } from '../../../helpers/deviceSummary.js';
 import { useDevices } from '../../../hooks/useDevices.js';
 import { useZones } from '../../../hooks/useZones.js';
@@ -17,11 +18,12 @@ const TILE_SKELETON_HEIGHT = 168;
 
 export default function ProductsView({ installationId, header }) {
   const [filter, setFilter] = useState('all');
+  const columnCount = useIsLargeText() ? 1 : 2;
   const zonesQuery = useZones(installationId);
   const zones = zonesQuery.data;
   const rowsQuery = useDevices(undefined, (devices) => {
     const listedDevices = getListedDevices(devices, installationId).filter(deviceFilters[filter]);
-    return buildProductRows(listedDevices, zones ?? []);
+    return buildProductRows(listedDevices, zones ?? [], columnCount);
   });
 
   return (

@@ -2,25 +2,22 @@ import { useTranslation } from 'react-i18next';
 
 import ConfirmationCard from '../../../components/controls/ConfirmationCard.jsx';
 import SetpointCard from '../../../components/controls/SetpointCard.jsx';
-import { useScheduleStatus } from '../../../hooks/useSchedule.js';
+import SwitchOffDialog from '../SwitchOffDialog.jsx';
+import { useInstallationControl } from '../useInstallationControl.js';
 
-export default function InstallationControls({ installation, control }) {
+export default function InstallationControls({ installationId }) {
   const { t } = useTranslation();
-  const scheduleStatus = useScheduleStatus(control.target);
+  const { hasSentCommand, controlProps, switchOffDialogProps } =
+    useInstallationControl(installationId);
+  if (!controlProps) {
+    return null;
+  }
 
   return (
     <>
-      <SetpointCard
-        label={t('dashboard.wholeInstallation')}
-        settings={control.settings}
-        slotMode={scheduleStatus?.slotMode}
-        isQueued={control.isQueued}
-        onSetpointChange={control.changeSetpoint}
-        onModeChange={control.changeMode}
-      />
-      {control.hasSentCommand && (
-        <ConfirmationCard scope={{ installationId: installation.id }} control={control} />
-      )}
+      <SetpointCard label={t('dashboard.wholeInstallation')} {...controlProps} />
+      {hasSentCommand && <ConfirmationCard installationId={installationId} />}
+      <SwitchOffDialog {...switchOffDialogProps} />
     </>
   );
 }

@@ -6,14 +6,15 @@ import Button from '../../../components/Button.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
 import NewZoneDialog from '../../../components/zones/NewZoneDialog.jsx';
 import ZoneRangeDialog from '../../../components/zones/ZoneRangeDialog.jsx';
+import { useInstallation } from '../../../hooks/useInstallations.js';
 import { spacing } from '../../../theme.js';
 import UnassignedRow from './UnassignedRow.jsx';
 
 /** The unassigned devices, and the actions that add zones. */
-export default function ZoneTreeFooter({ installation, hasZones }) {
+export default function ZoneTreeFooter({ installationId, hasZones }) {
   const { t } = useTranslation();
+  const { data: installation } = useInstallation(installationId);
   const [openDialog, setOpenDialog] = useState(null);
-  const installationId = installation.id;
   const dialogProps = { installationId, onDismiss: () => setOpenDialog(null) };
   const handleNewZone = () => setOpenDialog('newZone');
 
@@ -35,7 +36,7 @@ export default function ZoneTreeFooter({ installation, hasZones }) {
         {hasZones && (
           <Button variant="text" icon="plus" label={t('zoneForm.new')} onPress={handleNewZone} />
         )}
-        {installation.type === 'business' && (
+        {installation?.type === 'business' && (
           <Button
             variant="text"
             icon="format-list-numbered"

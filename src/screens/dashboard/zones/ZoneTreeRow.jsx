@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import IconButton from '../../../components/IconButton.jsx';
@@ -8,30 +8,29 @@ import ZoneRow from '../../../components/zones/ZoneRow.jsx';
 import { durations, sizes } from '../../../theme.js';
 
 /** The left indent by depth. It grows more slowly at depth, to leave width for the name. */
-const INDENTS = [0, 16, 28, 38, 46];
+const INDENTS = [16, 32, 42, 50, 56];
 
-export default function ZoneTreeRow({ row, scheduleStatus, isFlatList, onToggle }) {
+export default function ZoneTreeRow({ row, listData, isFlatList, onToggle }) {
   const { zone, depth, hasSubZones, isExpanded, isFirst, isLast } = row;
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
-      <View style={{ paddingLeft: INDENTS[depth] }}>
-        <ZoneRow
-          zone={zone}
-          scheduleStatus={scheduleStatus}
-          actionsStyle={!isFlatList && styles.actions}
-        >
-          {hasSubZones && (
-            // The key keeps a recycled row from animating the previous zone's state.
-            <ExpansionButton
-              key={zone.id}
-              zoneName={zone.name}
-              isExpanded={isExpanded}
-              onPress={() => onToggle(zone.id)}
-            />
-          )}
-        </ZoneRow>
-      </View>
+      <ZoneRow
+        zone={zone}
+        listData={listData}
+        style={{ paddingLeft: INDENTS[depth] }}
+        actionsStyle={!isFlatList && styles.actions}
+      >
+        {hasSubZones && (
+          // The key keeps a recycled row from animating the previous zone's state.
+          <ExpansionButton
+            key={zone.id}
+            zoneName={zone.name}
+            isExpanded={isExpanded}
+            onPress={() => onToggle(zone.id)}
+          />
+        )}
+      </ZoneRow>
     </CardSegment>
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import RowsSkeleton from '../../../components/lists/RowsSkeleton.jsx';
 import Skeleton from '../../../components/Skeleton.jsx';
 import { sizes, spacing } from '../../../theme.js';
 
@@ -8,7 +9,8 @@ export default function ZonesSkeleton() {
     <View style={styles.stack}>
       <Skeleton height={160} />
       <Skeleton height={sizes.searchField} />
-      <Skeleton height={3 * sizes.row} />
+      <RowsSkeleton rowCount={3} />
+      <RowsSkeleton rowCount={2} />
     </View>
   );
 }

@@ -8,13 +8,13 @@ import EmptyState from '../../../components/EmptyState.jsx';
 import SearchField from '../../../components/fields/SearchField.jsx';
 import LiveList from '../../../components/lists/LiveList.jsx';
 import QueryBoundary from '../../../components/QueryBoundary.jsx';
+import { useZoneListData } from '../../../components/zones/useZoneListData.js';
 import {
   buildSearchRows,
   buildTreeRows,
   getInitiallyCollapsedIds,
 } from '../../../helpers/zoneRows.js';
 import { useDeviceCount } from '../../../hooks/useDevices.js';
-import { useZoneScheduleStatuses } from '../../../hooks/useSchedule.js';
 import { useZones } from '../../../hooks/useZones.js';
 import { colors, durations, spacing } from '../../../theme.js';
 import AnimatedCell, { CellAnimationContext } from './AnimatedCell.jsx';
@@ -26,26 +26,31 @@ import ZoneTreeRow from './ZoneTreeRow.jsx';
 
 const SEARCH_DEBOUNCE_MS = 150;
 
-/** Without `control`, the installation's setpoint and modes are left out. */
-export default function ZonesView({ installation, control, header }) {
-  const zonesQuery = useZones(installation.id);
-  const deviceCountQuery = useDeviceCount(installation.id);
+/** `hasControls` adds the installation's setpoint and modes above the tree. */
+export default function ZonesView({ installationId, hasControls, header }) {
+  const zonesQuery = useZones(installationId);
+  const deviceCountQuery = useDeviceCount(installationId);
   // Without the devices, every zone would read "0 products".
   const query = deviceCountQuery.data === undefined ? deviceCountQuery : zonesQuery;
 
   return (
     <QueryBoundary query={query} placeholder={<ZonesSkeleton />}>
       {(zones) => (
-        <ZoneTree installation={installation} control={control} zones={zones} header={header} />
+        <ZoneTree
+          installationId={installationId}
+          hasControls={hasControls}
+          zones={zones}
+          header={header}
+        />
       )}
     </QueryBoundary>
   );
 }
 
-function ZoneTree({ installation, control, zones, header }) {
+function ZoneTree({ installationId, hasControls, zones, header }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
-  const scheduleStatuses = useZoneScheduleStatuses(installation.id);
+  const listData = useZoneListData(installationId);
   const [collapsedIds, setCollapsedIds] = useState(() => getInitiallyCollapsedIds(zones));
   const [isAnimating, setIsAnimating] = useState(false);
   const scheduleAnimationEnd = useDebouncedCallback(
@@ -83,7 +88,7 @@ function ZoneTree({ installation, control, zones, header }) {
         renderItem={({ item }) => (
           <ZoneTreeRow
             row={item}
-            scheduleStatus={scheduleStatuses.get(item.zone.id)}
+            listData={listData}
             isFlatList={isFlatList}
             onToggle={handleToggle}
           />
@@ -92,10 +97,10 @@ function ZoneTree({ installation, control, zones, header }) {
         ListHeaderComponent={
           <View style={styles.header}>
             {!isSearching && header}
-            {!isSearching && control && (
-              <InstallationControls installation={installation} control={control} />
+            {!isSearching && hasControls && (
+              <InstallationControls installationId={installationId} />
             )}
-            {!isSearching && hasZones && <FirstProductRow installationId={installation.id} />}
+            {!isSearching && hasZones && <FirstProductRow installationId={installationId} />}
             {hasZones && (
               <SearchField
                 label={t('zones.search')}
@@ -107,7 +112,9 @@ function ZoneTree({ installation, control, zones, header }) {
         }
         ListEmptyComponent={isSearching ? <NoMatches searchText={searchText} /> : null}
         ListFooterComponent={
-          isSearching ? null : <ZoneTreeFooter installation={installation} hasZones={hasZones} />
+          isSearching ? null : (
+            <ZoneTreeFooter installationId={installationId} hasZones={hasZones} />
+          )
         }
       />
     </CellAnimationContext>
