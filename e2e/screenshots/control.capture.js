@@ -32,6 +32,10 @@ function scheduleComfortInOneHour({ account, installation }) {
   return account.saveSchedule({ targetType: 'installation', targetId: installation.id }, slots);
 }
 
+function deleteInstallation({ account, installation }) {
+  return account.http.delete(`/installations/${installation.id}`);
+}
+
 captureScreen('device-detail', {
   path: getDevicePath('Bay window'),
   sizes: [...PHONE_SIZES, 'tablet', 'tablet-portrait'],
@@ -66,11 +70,12 @@ captureDeviceState('floor-limit', {
     ({ heater }) => heater.setRoom({ floorTempC: 27.2 }),
   ),
 });
-captureDeviceState('unassigned', {
-  setUp: setUpDevice({}, ({ account, installation }) =>
-    account.http.delete(`/installations/${installation.id}`),
-  ),
+captureDeviceState('unassigned', { setUp: setUpDevice({}, deleteInstallation) });
+captureDeviceState('no-installations', {
+  setUp: setUpDevice({}, deleteInstallation),
+  prepare: clickByRole('button', 'deviceLocation.chooseInstallation'),
 });
+captureDeviceState('removed', { path: '/products/removed' });
 captureDeviceState('queued', {
   setUp: setUpDevice({}),
   prepare: async (context) => {

@@ -12,6 +12,9 @@ const PHONE_SIZES = ['phone', 'small-de'];
 const getViewPath = (installation, view) => `/installations/${installation.id}?view=${view}`;
 const getZonesPath = ({ home }) => getViewPath(home, 'zones');
 
+const fillField = ({ page, t }, labelKey, text) =>
+  page.getByLabel(t(labelKey), { exact: true }).fill(text);
+
 const createLongNames =
   (view) =>
   async ({ account, addHeater }) => {
@@ -63,6 +66,30 @@ for (const view of ['zones', 'products']) {
   });
 }
 
+Object.entries({ search: 'room', 'search-no-match': 'garage' }).forEach(([name, searchText]) =>
+  captureDialog(`dashboard-${name}`, {
+    path: getZonesPath,
+    sizes: ['phone'],
+    prepare: (context) => fillField(context, 'zones.search', searchText),
+  }),
+);
+captureDialog('dashboard-filter-no-match', {
+  path: ({ hotel }) => getViewPath(hotel, 'products'),
+  sizes: ['phone'],
+  prepare: clickByRole('radio', 'products.filters.offline'),
+});
+captureDialog('dashboard-progress', {
+  setUp: setUpRoom({
+    change: async ({ addHeater, installation, zone, heater }) => {
+      await addHeater({ installation, zone });
+      heater.disconnect();
+    },
+    getPath: ({ installation }) => getViewPath(installation, 'zones'),
+  }),
+  sizes: PHONE_SIZES,
+  prepare: clickByRole('radio', 'modes.eco'),
+});
+
 captureScreen('dashboard-banners', {
   setUp: setUpRoom({
     change: startHoliday,
@@ -86,6 +113,30 @@ Object.entries({
     prepare: clickByRole('button', ...keys),
   }),
 );
+captureDialog('zone-new-duplicate', {
+  path: getZonesPath,
+  sizes: ['phone'],
+  prepare: async (context) => {
+    await clickByRole('button', 'dashboard.add', 'zoneForm.new')(context);
+    await fillField(context, 'common.name', 'kitchen');
+    await clickByRole('button', 'zoneForm.add')(context);
+  },
+});
+captureDialog('zone-new-parent', {
+  path: ({ hotel }) => getViewPath(hotel, 'zones'),
+  sizes: ['phone'],
+  prepare: clickByRole('button', 'dashboard.add', 'zoneForm.new', 'zoneForm.parent'),
+});
+captureDialog('zone-range-invalid', {
+  path: getZonesPath,
+  sizes: ['small-de'],
+  prepare: async (context) => {
+    await clickByRole('button', 'dashboard.add', 'zoneRange.title')(context);
+    await fillField(context, 'zoneRange.firstNumber', '130');
+    await fillField(context, 'zoneRange.lastNumber', '101');
+    await clickByRole('button', 'zoneRange.add')(context);
+  },
+});
 captureDialog('switch-off', {
   path: getZonesPath,
   sizes: PHONE_SIZES,
@@ -96,3 +147,16 @@ captureScreen('product-list', {
   path: '/products?filter=offline',
   empty: async () => '/products?filter=offline',
 });
+Object.entries({
+  unassigned: ({ account, zone }) => account.http.delete(`/zones/${zone.id}`),
+  cold: ({ heater }) => heater.setRoom({ tempC: 3.8 }),
+  unconfirmed: ({ account, zone, heater }) => {
+    heater.disconnect();
+    return account.applySettings({ zoneId: zone.id }, { mode: 'eco' });
+  },
+}).forEach(([filter, change]) =>
+  captureDialog(`product-list-${filter}`, {
+    setUp: setUpRoom({ change, getPath: () => `/products?filter=${filter}` }),
+    sizes: ['phone'],
+  }),
+);

@@ -6,7 +6,10 @@ import {
   startHoliday,
 } from '../support/heatingScenarios.js';
 
+const LONG_NAME = 'Sala da pranzo con vista sul Lago d’Orta';
+
 const getRoomPath = ({ zones }) => `/zones/${zones['Living room'].id}`;
+const getFloorPath = ({ zones }) => `/zones/${zones['Ground floor'].id}`;
 
 captureScreen('zone-detail', {
   path: getRoomPath,
@@ -17,8 +20,22 @@ captureScreen('zone-detail', {
   },
 });
 captureScreen('zone-detail-floor', {
-  path: ({ zones }) => `/zones/${zones['Ground floor'].id}`,
+  path: getFloorPath,
   sizes: ['phone', 'small-de'],
+  states: [],
+});
+captureScreen('zone-detail-long-fahrenheit', {
+  setUp: setUpRoom({
+    heaterOptions: { name: LONG_NAME, settings: { setpointC: 22 } },
+    change: async ({ account, installation, zone }) => {
+      await account.http.patch(`/installations/${installation.id}`, { name: LONG_NAME });
+      await account.http.patch(`/zones/${zone.id}`, { name: LONG_NAME });
+      await account.applySettings({ zoneId: zone.id }, { lock: true, hotelMode: true });
+    },
+    getPath: ({ zone }) => `/zones/${zone.id}`,
+  }),
+  unit: 'F',
+  sizes: ['small-de'],
   states: [],
 });
 Object.entries({ boost: startBoost, holiday: startHoliday }).forEach(([state, change]) =>
@@ -37,6 +54,11 @@ Object.entries({
 }).forEach(([name, prepare]) =>
   captureDialog(`zone-${name}`, { path: getRoomPath, sizes: ['phone'], prepare }),
 );
+captureDialog('zone-delete-parent', {
+  path: getFloorPath,
+  sizes: ['phone'],
+  prepare: clickByRole('button', 'common.moreOptions', 'zoneDetail.delete'),
+});
 
 captureScreen('changes', {
   path: getRoomPath,
