@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects.mysql import MEDIUMTEXT
 
 from tepore.database import TABLE_OPTIONS, UtcDateTime
 
@@ -60,14 +61,10 @@ def upgrade() -> None:
     op.create_table(
         "device_states",
         sa.Column("device_id", UUID, sa.ForeignKey("devices.id", ondelete="CASCADE"), primary_key=True),
-        sa.Column("owner_id", UUID, nullable=False),
-        sa.Column("connection_id", sa.String(64)),
+        sa.Column("state", MEDIUMTEXT, nullable=False),
         sa.Column("online", sa.Boolean, nullable=False),
         sa.Column("last_seen", UtcDateTime),
-        sa.Column("reported_values", sa.JSON, nullable=False),
-        sa.Column("pending_commands", sa.JSON, nullable=False),
-        sa.Column("inherited_values", sa.JSON),
-        sa.Column("version", sa.Integer, nullable=False),
+        sa.Column("temp_c", sa.Double),
         **TABLE_OPTIONS,
     )
     op.create_table(

@@ -21,7 +21,8 @@ _SHARED_LOCK_QUERY = _EXCLUSIVE_LOCK_QUERY.with_for_update(read=True)
 
 def lock_account(session: Session, owner_id: UUID, *, shared: bool = False) -> None:
     """Block other writers of the account's heating data until the transaction ends. Call it before reading."""
-    if session.scalar(_SHARED_LOCK_QUERY if shared else _EXCLUSIVE_LOCK_QUERY, {"owner_id": owner_id}) is None:
+    query = _SHARED_LOCK_QUERY if shared else _EXCLUSIVE_LOCK_QUERY
+    if session.connection().scalar(query, {"owner_id": owner_id}) is None:
         raise UnauthorizedError
 
 

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import ColumnElement
 
 from tepore.alerts.models import AlertKind
-from tepore.devices.models import DeviceState
+from tepore.devices.models import DeviceStateRow
 
 OFFLINE_DURATION = timedelta(minutes=10)
 # Heaters behind one failed router sent their last reports at different times.
@@ -31,20 +31,20 @@ class AlertRule:
 
 
 def build_alert_rules(now: datetime) -> list[AlertRule]:
-    is_online = DeviceState.online.is_(True)
-    is_cold = is_online & (DeviceState.temp_c < LOW_TEMPERATURE_C)
+    is_online = DeviceStateRow.online.is_(True)
+    is_cold = is_online & (DeviceStateRow.temp_c < LOW_TEMPERATURE_C)
     return [
         AlertRule(
             AlertKind.DEVICE_OFFLINE,
-            triggers_alert=~is_online & (DeviceState.last_seen <= now - OFFLINE_DURATION),
-            joins_alert=~is_online & (DeviceState.last_seen <= now - OFFLINE_DURATION + OFFLINE_GROUPING_WINDOW),
+            triggers_alert=~is_online & (DeviceStateRow.last_seen <= now - OFFLINE_DURATION),
+            joins_alert=~is_online & (DeviceStateRow.last_seen <= now - OFFLINE_DURATION + OFFLINE_GROUPING_WINDOW),
             has_recovered=is_online,
         ),
         AlertRule(
             AlertKind.LOW_TEMPERATURE,
             triggers_alert=is_cold,
             joins_alert=is_cold,
-            has_recovered=DeviceState.temp_c >= RECOVERED_TEMPERATURE_C,
+            has_recovered=DeviceStateRow.temp_c >= RECOVERED_TEMPERATURE_C,
             min_interval=LOW_TEMPERATURE_ALERT_INTERVAL,
         ),
     ]

@@ -11,7 +11,7 @@ from tepore.accounts.models import User
 from tepore.alerts.delivery import deliver_alert
 from tepore.alerts.models import AlertKind, Incident
 from tepore.alerts.rules import AlertRule, build_alert_rules
-from tepore.devices.models import Device, DeviceState
+from tepore.devices.models import Device, DeviceStateRow
 
 
 class TriggeredAlert(NamedTuple):
@@ -33,7 +33,7 @@ def check_alerts(session: Session, now: datetime) -> None:
 
 def _select_devices_without_incident(kind: AlertKind) -> Select[Device]:
     has_incident = exists().where(Incident.device_id == Device.id, Incident.kind == kind)
-    return select(Device).join(DeviceState).join(User).where(User.notifications_enabled, ~has_incident)
+    return select(Device).join(DeviceStateRow).join(User).where(User.notifications_enabled, ~has_incident)
 
 
 def _list_triggered_alerts(session: Session, rule: AlertRule) -> list[TriggeredAlert]:
@@ -64,7 +64,7 @@ def _close_incidents(session: Session, rule: AlertRule) -> None:
     # A DELETE with a subquery would lock the device states that it reads.
     device_ids = session.scalars(
         select(Incident.device_id)
-        .join(DeviceState, DeviceState.device_id == Incident.device_id)
+        .join(DeviceStateRow, DeviceStateRow.device_id == Incident.device_id)
         .where(Incident.kind == rule.kind, rule.has_recovered)
     ).all()
     session.execute(delete(Incident).where(Incident.kind == rule.kind, Incident.device_id.in_(device_ids)))

@@ -1,61 +1,62 @@
 """Pure operations on the ordered list of commands that one heater has not acknowledged."""
 
-from datetime import datetime
-from typing import TypedDict
+from dataclasses import dataclass, replace
+from datetime import datetime, timedelta
 
 from tepore.commands.heating_settings import SettingValues
 
-RESEND_INTERVAL_SECONDS = 15
+RESEND_INTERVAL = timedelta(seconds=15)
 
 
-class PendingCommand(TypedDict):
-    """A device command, or with a null `expires_at` a durable one. Instants are POSIX timestamps."""
+@dataclass(slots=True)
+class PendingCommand:
+    """A device command, or without `expires_at` a durable one."""
 
     id: str
     values: SettingValues
-    sent_at: float
-    expires_at: float | None
+    sent_at: datetime
+    expires_at: datetime | None
 
 
 def merge_values(commands: list[PendingCommand]) -> SettingValues:
-    return {field: value for command in commands for field, value in command["values"].items()}
+    return {field: value for command in commands for field, value in command.values.items()}
 
 
 def append_command(commands: list[PendingCommand], command: PendingCommand) -> list[PendingCommand]:
     """Append `command`. A durable one supersedes the same fields of earlier durable ones, which bounds the list."""
-    if command["expires_at"] is not None:
+    if command.expires_at is not None:
         return [*commands, command]
-    values = command["values"]
+    values = command.values
     if "hotelMode" in values:
         # A pending setpoint may be valid only after the hotelMode that this command supersedes, so it moves with it.
-        durable_values = merge_values([earlier for earlier in commands if earlier["expires_at"] is None])
+        durable_values = merge_values([earlier for earlier in commands if earlier.expires_at is None])
         if "hotelMode" in durable_values:
             values = {field: durable_values[field] for field in durable_values.keys() & {"setpointC", "boost"}} | values
-    return [*_remove_durable_fields(commands, values), {**command, "values": values}]
+    return [*_remove_durable_fields(commands, values), replace(command, values=values)]
 
 
 def remove_command(commands: list[PendingCommand], command_id: str, *, was_applied: bool) -> list[PendingCommand]:
     """Remove the command `command_id`. If the heater applied it, its fields supersede those of earlier commands."""
     for index, command in enumerate(commands):
-        if command["id"] == command_id:
-            applied_values = command["values"] if was_applied else {}
+        if command.id == command_id:
+            applied_values = command.values if was_applied else {}
             return _remove_durable_fields(commands[:index], applied_values) + commands[index + 1 :]
     return commands
 
 
 def is_expired(command: PendingCommand, now: datetime) -> bool:
-    return command["expires_at"] is not None and command["expires_at"] <= now.timestamp()
+    return command.expires_at is not None and command.expires_at <= now
 
 
 def is_resend_due(commands: list[PendingCommand], now: datetime) -> bool:
-    return any(now.timestamp() - command["sent_at"] >= RESEND_INTERVAL_SECONDS for command in commands)
+    return any(now - command.sent_at >= RESEND_INTERVAL for command in commands)
 
 
 def _remove_durable_fields(commands: list[PendingCommand], values: SettingValues) -> list[PendingCommand]:
     remaining_commands: list[PendingCommand] = []
     for command in commands:
-        if command["expires_at"] is not None:
+        if command.expires_at is not None:
             remaining_commands.append(command)
-        elif remaining_values := {field: value for field, value in command["values"].items() if field not in values}:
-            remaining_commands.append({**command, "values": remaining_values})
+        elif remaining_values := {field: value for field, value in command.values.items() if field not in values}:
+            remaining_commands.append(replace(command, values=remaining_values))
     return remaining_commands

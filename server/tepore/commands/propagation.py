@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tepore.bulk_update import save_in_bulk
+from tepore.bulk_update import update_rows
 from tepore.commands.dispatch import dispatch_command
 from tepore.commands.heating_settings import SettingValues
 from tepore.commands.schemas import generate_command_id
@@ -44,10 +44,18 @@ def propagate_values(session: Session, installation: Installation, targets: Valu
             values_by_group_id[zone.id] = values
             zone.apply_values(values)
             changed_zones.append(zone)
-    save_in_bulk(session, changed_zones)
+    _save_zone_settings(session, changed_zones)
     publish_resource_changed(session, installation.owner_id, Resource.ZONES, installation.id)
 
     _dispatch_to_devices(session, installation, changed_zones, values_by_group_id, command_id)
+
+
+def _save_zone_settings(session: Session, zones: list[Zone]) -> None:
+    column_names = ("id", "mode", "setpoint_c", "lock_all", "hotel_all", "boost")
+    update_rows(session, Zone, [{name: getattr(zone, name) for name in column_names} for zone in zones])
+    # A flush would write each zone again.
+    for zone in zones:
+        session.expunge(zone)
 
 
 def _dispatch_to_devices(

@@ -27,6 +27,7 @@ class AppCommand(SocketPayload):
     """`command`, from a phone."""
 
     command_id: CommandId = Field(default_factory=generate_command_id)
+    previous_command_id: CommandId | None = None
     device_id: UUID | None = None
     zone_id: UUID | None = None
     installation_id: UUID | None = None
@@ -44,6 +45,12 @@ class AppCommand(SocketPayload):
         if "follow_zone" in fields and (self.device_id is None or fields & {"mode", "setpoint_c"}):
             raise ValueError("set.followZone requires deviceId and excludes set.mode and set.setpointC")
         return self
+
+
+class AckRequest(SocketPayload):
+    """`ack_request`, from a phone."""
+
+    command_id: CommandId
 
 
 class CommandAck(SocketPayload):

@@ -11,8 +11,9 @@ from sqlalchemy.orm import Session
 from tepore.commands.dispatch import resend_pending_commands
 from tepore.commands.pending import is_resend_due, remove_command
 from tepore.commands.schemas import HeaterAck
-from tepore.commands.settlement import CommandKey, settle_acknowledged_commands
-from tepore.devices.models import Device, DeviceState
+from tepore.commands.settlement import settle_acknowledged_command
+from tepore.devices.device_state import DeviceState
+from tepore.devices.models import Device
 from tepore.devices.schemas import HeaterState
 from tepore.devices.states import disconnect_heater, save_device_states, try_lock_device_states
 from tepore.realtime.events import close_heater_socket
@@ -60,7 +61,7 @@ def _apply_events(session: Session, events: list[HeaterEvent], states: dict[UUID
     valid_token_hashes = _find_valid_token_hashes(session, events)
     changed_states: dict[UUID, DeviceState] = {}
     connected_device_ids: list[UUID] = []
-    device_command_acks: dict[CommandKey, HeaterAck] = {}
+    awaited_acks: list[tuple[UUID, HeaterAck]] = []
 
     for event in events:
         state = states.get(event.device_id)
@@ -82,12 +83,13 @@ def _apply_events(session: Session, events: list[HeaterEvent], states: dict[UUID
                     resend_pending_commands(session, state, event.connection_id, now)
             case HeaterAck() as ack:
                 if _is_awaited_by_phone(state, ack.command_id):
-                    device_command_acks[state.owner_id, ack.command_id] = ack
+                    awaited_acks.append((state.owner_id, ack))
                 state.pending_commands = remove_command(state.pending_commands, ack.command_id, was_applied=ack.ok)
 
     # States are published first, so a phone has the result of a command when its ack arrives.
     save_device_states(session, list(changed_states.values()))
-    settle_acknowledged_commands(session, device_command_acks)
+    for owner_id, ack in awaited_acks:
+        settle_acknowledged_command(session, owner_id, ack)
     if connected_device_ids:
         deliver_schedules(session, connected_device_ids)
 
@@ -128,4 +130,4 @@ def _record_report(state: DeviceState, report: HeaterState, now: datetime) -> No
 
 
 def _is_awaited_by_phone(state: DeviceState, command_id: str) -> bool:
-    return any(command["id"] == command_id and command["expires_at"] for command in state.pending_commands)
+    return any(command.id == command_id and command.expires_at for command in state.pending_commands)

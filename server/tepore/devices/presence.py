@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tepore.devices.models import DeviceState
+from tepore.devices.models import DeviceStateRow
 from tepore.devices.states import lock_device_states, save_device_states
 
 # A heater reports at least every 60 s.
@@ -17,7 +17,7 @@ def expire_presence(session: Session, now: datetime) -> None:
 
 def mark_offline_unless_seen_since(session: Session, cutoff: datetime) -> None:
     device_ids = session.scalars(
-        select(DeviceState.device_id).where(DeviceState.online, DeviceState.last_seen < cutoff)
+        select(DeviceStateRow.device_id).where(DeviceStateRow.online, DeviceStateRow.last_seen < cutoff)
     )
     # A report may arrive between the query and the lock, so the condition is checked again.
     silent_states = [

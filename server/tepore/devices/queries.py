@@ -6,8 +6,8 @@ from sqlalchemy.orm import Session
 
 from tepore.auth.tokens import hash_secret
 from tepore.devices import schemas
-from tepore.devices.models import Device, DeviceState
-from tepore.devices.states import build_status
+from tepore.devices.device_state import DeviceState
+from tepore.devices.models import Device, DeviceStateRow
 from tepore.errors import NotFoundError
 from tepore.names import get_natural_sort_key
 
@@ -34,12 +34,12 @@ def authenticate_device_tokens(session: Session, device_tokens: list[str]) -> li
 
 
 def get_device_response(session: Session, device: Device) -> schemas.Device:
-    return _build_response(device, session.get_one(DeviceState, device.id))
+    return _build_response(device, session.get_one(DeviceStateRow, device.id).state)
 
 
 def list_device_responses(session: Session, owner_id: UUID, installation_id: UUID | None) -> list[schemas.Device]:
     """Return the devices of `installation_id`, or of the whole account, in natural order."""
-    query = select(Device, DeviceState).join(DeviceState).where(Device.owner_id == owner_id)
+    query = select(Device, DeviceStateRow.state).join(DeviceStateRow).where(Device.owner_id == owner_id)
     if installation_id:
         query = query.where(Device.installation_id == installation_id)
     devices = [_build_response(device, state) for device, state in session.execute(query)]
@@ -58,5 +58,5 @@ def _build_response(device: Device, state: DeviceState) -> schemas.Device:
         rated_power_w=device.rated_power_w,
         current_temp_c=state.temp_c,
         last_seen=state.last_seen,
-        **build_status(state),
+        **state.build_status(),
     )

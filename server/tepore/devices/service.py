@@ -8,8 +8,9 @@ from tepore.commands.dispatch import dispatch_command
 from tepore.commands.heating_settings import SettingValues
 from tepore.commands.rules import clear_ended_periods
 from tepore.commands.schemas import generate_command_id
+from tepore.devices.device_state import DeviceState
 from tepore.devices.errors import DeviceLimitReachedError
-from tepore.devices.models import Device, DeviceState
+from tepore.devices.models import Device
 from tepore.devices.schemas import DeviceUpdate
 from tepore.devices.states import disconnect_heater, lock_device_states, save_device_states
 from tepore.errors import NotFoundError

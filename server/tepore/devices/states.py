@@ -4,23 +4,22 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, insert, select
 from sqlalchemy.orm import Session
 
-from tepore.bulk_update import save_in_bulk
-from tepore.commands.rules import is_individual
-from tepore.devices.models import DeviceState
+from tepore.bulk_update import update_rows
+from tepore.devices.device_state import DeviceState
+from tepore.devices.models import DeviceStateRow
 from tepore.errors import NotFoundError
 from tepore.realtime.events import Payload, close_heater_socket, publish_to_account, publish_to_heaters
 
 # Without the hint, MySQL scans the table for a long list of ids and waits for the locks of unrelated rows.
 _LOCK_STATES_QUERY = (
-    select(DeviceState)
-    .with_hint(DeviceState, "FORCE INDEX (PRIMARY)")
-    .where(DeviceState.device_id.in_(bindparam("device_ids")))
-    .order_by(DeviceState.device_id)
+    select(DeviceStateRow.state)
+    .with_hint(DeviceStateRow, "FORCE INDEX (PRIMARY)")
+    .where(DeviceStateRow.device_id.in_(bindparam("device_ids")))
+    .order_by(DeviceStateRow.device_id)
     .with_for_update()
-    .execution_options(populate_existing=True)
 )
 _LOCK_AVAILABLE_STATES_QUERY = _LOCK_STATES_QUERY.with_for_update(skip_locked=True)
 
@@ -28,17 +27,17 @@ _LOCK_AVAILABLE_STATES_QUERY = _LOCK_STATES_QUERY.with_for_update(skip_locked=Tr
 def lock_device_states(session: Session, device_ids: Collection[UUID]) -> Sequence[DeviceState]:
     if not device_ids:
         return []
-    return session.scalars(_LOCK_STATES_QUERY, {"device_ids": list(device_ids)}).all()
+    return session.connection().scalars(_LOCK_STATES_QUERY, {"device_ids": list(device_ids)}).all()
 
 
 def try_lock_device_states(session: Session, device_ids: set[UUID]) -> tuple[dict[UUID, DeviceState], set[UUID]]:
     """Lock without waiting. Return the locked states by id, and the ids that another transaction has locked."""
-    states = session.scalars(_LOCK_AVAILABLE_STATES_QUERY, {"device_ids": list(device_ids)})
+    states = session.connection().scalars(_LOCK_AVAILABLE_STATES_QUERY, {"device_ids": list(device_ids)}).all()
     states_by_device_id = {state.device_id: state for state in states}
-    missing_ids = device_ids - states_by_device_id.keys()
-    if not missing_ids:
+    if len(states) == len(device_ids):
         return states_by_device_id, set()
-    contended_ids = session.scalars(select(DeviceState.device_id).where(DeviceState.device_id.in_(missing_ids)))
+    missing_ids = device_ids - states_by_device_id.keys()
+    contended_ids = session.scalars(select(DeviceStateRow.device_id).where(DeviceStateRow.device_id.in_(missing_ids)))
     return states_by_device_id, set(contended_ids)
 
 
@@ -49,25 +48,27 @@ def lock_owned_device_state(session: Session, owner_id: UUID, device_id: UUID) -
     return states[0]
 
 
+def insert_device_states(session: Session, states: Sequence[DeviceState]) -> None:
+    session.execute(insert(DeviceStateRow), [_build_row(state) for state in states])
+
+
 def save_device_states(session: Session, states: Sequence[DeviceState]) -> None:
     """Raise the version of locked `states`, write them, and publish a `state` event for each."""
     for state in states:
         state.version += 1
         last_seen = state.last_seen.isoformat() if state.last_seen else None
-        event = {"deviceId": str(state.device_id), "tempC": state.temp_c, "ts": last_seen, **build_status(state)}
+        event = {"deviceId": str(state.device_id), "tempC": state.temp_c, "ts": last_seen, **state.build_status()}
         publish_to_account(session, state.owner_id, "state", event)
-    save_in_bulk(session, states)
+    update_rows(session, DeviceStateRow, [_build_row(state) for state in states])
 
 
-def build_status(state: DeviceState) -> dict[str, Any]:
-    """Return the fields of `schemas.DeviceStatus`, in wire format."""
-    values = state.get_current_values()
-    del values["tempC"]
-    return values | {
+def _build_row(state: DeviceState) -> dict[str, Any]:
+    return {
+        "device_id": state.device_id,
+        "state": state,
         "online": state.online,
-        "individual": state.inherited_values is not None and is_individual(values, state.inherited_values),
-        "hasPendingFields": bool(state.pending_commands),
-        "version": state.version,
+        "last_seen": state.last_seen,
+        "temp_c": state.temp_c,
     }
 
 

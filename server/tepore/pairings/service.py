@@ -8,10 +8,11 @@ from tepore.accounts.locking import lock_account
 from tepore.accounts.models import User
 from tepore.auth.tokens import generate_secret, hash_secret
 from tepore.clock import get_utc_now
-from tepore.devices.models import Device, DeviceState
+from tepore.devices.device_state import DeviceState
+from tepore.devices.models import Device
 from tepore.devices.queries import get_owned_device
 from tepore.devices.service import move_device, publish_device_list_changed, validate_device_capacity
-from tepore.devices.states import disconnect_heater, lock_device_states, save_device_states
+from tepore.devices.states import disconnect_heater, insert_device_states, lock_device_states, save_device_states
 from tepore.errors import NotFoundError
 from tepore.installations.models import Installation
 from tepore.installations.queries import get_owned_installation
@@ -91,7 +92,7 @@ def _create_device(session: Session, owner_id: UUID, registration: DeviceRegistr
     )
     session.add(device)
     session.flush()
-    session.add(DeviceState(device_id=device.id, owner_id=owner_id, reported_values=build_default_values(device.model)))
+    insert_device_states(session, [DeviceState(device.id, owner_id, build_default_values(device.model))])
     return device
 
 

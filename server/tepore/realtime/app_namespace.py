@@ -1,9 +1,13 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from sqlalchemy.orm import Session
 
 from tepore.auth.service import Authentication, authenticate_access_token, filter_active_login_session_ids
 from tepore.clock import get_utc_now
-from tepore.commands.schemas import AppCommand, generate_command_id
+from tepore.commands.schemas import AckRequest, AppCommand, generate_command_id
 from tepore.commands.service import process_command
+from tepore.commands.settlement import republish_ack
 from tepore.database import run_in_transaction
 from tepore.errors import UnauthorizedError, convert_exception
 from tepore.realtime.events import get_account_room
@@ -24,9 +28,19 @@ class AppNamespace(AuthenticatedNamespace[Authentication]):
         self.remove_connection(sid)
 
     async def on_command(self, sid: str, payload: object) -> None:
-        owner_id = self.identities[sid].user.id
+        async with self._refuse_on_error(sid, payload):
+            command = AppCommand.model_validate(payload)
+            await run_in_transaction(process_command, self.identities[sid].user.id, command, get_utc_now())
+
+    async def on_ack_request(self, sid: str, payload: object) -> None:
+        async with self._refuse_on_error(sid, payload):
+            request = AckRequest.model_validate(payload)
+            await run_in_transaction(republish_ack, self.identities[sid].user.id, request.command_id)
+
+    @asynccontextmanager
+    async def _refuse_on_error(self, sid: str, payload: object) -> AsyncIterator[None]:
         try:
-            await run_in_transaction(process_command, owner_id, AppCommand.model_validate(payload), get_utc_now())
+            yield
         except Exception as exception:
             # This outcome is not stored, so the same commandId can be retried after a database outage.
             error = convert_exception(exception).to_response().model_dump()
@@ -57,4 +71,4 @@ def _find_authentication(session: Session, access_token: str) -> Authentication 
 
 def _extract_command_id(payload: object) -> str:
     command_id = payload.get("commandId") if isinstance(payload, dict) else None
-    return command_id if isinstance(command_id, str) else generate_command_id()
+    return command_id if isinstance(command_id, str) and command_id.isprintable() else generate_command_id()

@@ -11,7 +11,7 @@ logger = logging.getLogger(__name__)
 
 
 class Publisher:
-    """Sends the socket output of committed transactions, in commit order."""
+    """Sends the socket output of committed transactions, one transaction at a time."""
 
     def __init__(self, app_namespace: AppNamespace, device_namespace: DeviceNamespace) -> None:
         self._app_namespace = app_namespace

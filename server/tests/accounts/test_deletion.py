@@ -8,7 +8,7 @@ from tepore.alerts.service import check_alerts
 from tepore.auth.authorization_codes import AuthorizationRequest, create_authorization_code
 from tepore.clock import get_utc_now
 from tepore.database import begin_transaction
-from tepore.devices.models import DeviceState
+from tepore.devices.models import DeviceStateRow
 from tepore.models import metadata
 from tepore.statistics.tasks import purge_orphaned_series
 from tepore.worker import celery_app
@@ -36,7 +36,7 @@ def fill_every_table(client, populate_account, connect_app):
         client.post("/auth/forgot-password", json={"email": owner.email})
         with begin_transaction() as session:
             create_authorization_code(session, UUID(owner.id), AUTHORIZATION)
-            session.execute(update(DeviceState).filter_by(owner_id=UUID(owner.id)).values(last_seen=get_utc_now()))
+            session.execute(update(DeviceStateRow).filter_by(last_seen=None).values(last_seen=get_utc_now()))
             check_alerts(session, get_utc_now() + timedelta(minutes=10))
         return ids
 

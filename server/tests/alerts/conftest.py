@@ -5,7 +5,7 @@ import pytest
 
 from tepore.alerts.service import check_alerts
 from tepore.database import begin_transaction
-from tepore.devices.models import DeviceState
+from tepore.devices.states import lock_device_states, save_device_states
 
 START = datetime(2027, 1, 11, 10, 0, tzinfo=UTC)
 
@@ -16,10 +16,11 @@ def set_state():
 
     def update_state(device, *, online, temp_c=20, minute=0):
         with begin_transaction() as session:
-            state = session.get_one(DeviceState, UUID(device["id"]))
+            [state] = lock_device_states(session, [UUID(device["id"])])
             state.online = online
             state.last_seen = START + timedelta(minutes=minute)
-            state.reported_values = state.reported_values | {"tempC": temp_c}
+            state.reported_values["tempC"] = temp_c
+            save_device_states(session, [state])
 
     return update_state
 

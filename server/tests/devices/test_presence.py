@@ -19,7 +19,8 @@ def test_clean_disconnect_is_published_with_last_reading(heater, app_socket):
     assert app_socket.wait_for_event("state", online=False)["tempC"] == 19.5
 
 
-@pytest.mark.parametrize(("silent_seconds", "expected_online"), [(65, True), (80, False)])
+@pytest.mark.parametrize(("silent_seconds", "expected_online"), [(80, True), (81, False)])
+@pytest.mark.usefixtures("advance_clock")
 def test_silent_heater_goes_offline(heater, get_device, silent_seconds, expected_online):
     expire_presence_after(silent_seconds)
 

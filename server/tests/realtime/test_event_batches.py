@@ -8,7 +8,7 @@ from tepore.commands.schemas import HeaterAck
 from tepore.database import begin_transaction
 from tepore.devices.heater_events import HeaterEvent
 from tepore.devices.schemas import HeaterState
-from tepore.devices.states import lock_device_states
+from tepore.devices.states import lock_device_states, save_device_states
 from tepore.realtime.heater_event_queue import HeaterEventQueue
 from tests.support.waiting import wait_until
 
@@ -18,6 +18,7 @@ def lock_heaters(*heaters):
     with begin_transaction() as session:
         states = lock_device_states(session, [UUID(heater.id) for heater in heaters])
         yield {str(state.device_id): state for state in states}
+        save_device_states(session, states)
 
 
 def test_locked_device_delays_only_its_own_events(app_socket, heater, add_heater):
@@ -41,7 +42,7 @@ def test_failing_event_does_not_drop_events_of_other_heaters(app_socket, heater,
         for sender in (heater, *other_heaters):
             sender.call("state", report)
         # Applying a report to this corrupt record raises KeyError.
-        states[heater.id].reported_values = {}
+        del states[heater.id].reported_values["floorProbe"]
 
     for other_heater in other_heaters:
         assert app_socket.wait_for_event("state", deviceId=other_heater.id, tempC=18)
