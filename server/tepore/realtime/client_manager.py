@@ -1,7 +1,17 @@
+from types import SimpleNamespace
+
 import socketio
+from pydantic_core import to_json
 from socketio.packet import EVENT, Packet
 
 from tepore.realtime.events import Payload
+
+
+class _JsonPacket(Packet):  # type: ignore[misc]
+    """Encodes with Pydantic, which is several times faster than the standard library."""
+
+    uses_binary_events = False
+    json = SimpleNamespace(dumps=lambda data, **options: to_json(data).decode())
 
 
 class SingleProcessManager(socketio.AsyncManager):  # type: ignore[misc]
@@ -12,6 +22,6 @@ class SingleProcessManager(socketio.AsyncManager):  # type: ignore[misc]
     """
 
     async def emit(self, event: str, data: Payload, namespace: str, room: str | list[str], **options: object) -> None:
-        message = Packet(EVENT, [event, data], namespace, binary=False).encode()
+        message = _JsonPacket(EVENT, [event, data], namespace).encode()
         for _, engineio_sid in self.get_participants(namespace, room):
             await self.server.eio.send(engineio_sid, message)
