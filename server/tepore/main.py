@@ -5,16 +5,18 @@ import logging
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.staticfiles import StaticFiles
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from tepore.accounts.router import router as accounts_router
 from tepore.alerts.router import router as alerts_router
 from tepore.auth.router import router as auth_router
 from tepore.devices.router import router as devices_router
 from tepore.environments.router import router as environments_router
-from tepore.error_handlers import BodyLimitMiddleware, add_error_handlers
+from tepore.error_handlers import add_error_handlers
 from tepore.errors import ErrorResponse
 from tepore.health import router as health_router
 from tepore.installations.router import router as installations_router
+from tepore.middleware import ErrorBodyMiddleware, NoStoreMiddleware
 from tepore.pages.router import router as pages_router
 from tepore.pairings.router import router as pairings_router
 from tepore.realtime.server import run_realtime, serve_sockets
@@ -39,7 +41,7 @@ app = FastAPI(
 )
 
 add_error_handlers(app)
-app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_PAYLOAD_BYTES)
+app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_PAYLOAD_BYTES)
 app.add_middleware(
     CORSMiddleware,
     allow_origin_regex=settings.cors_origin_regex,
@@ -47,6 +49,8 @@ app.add_middleware(
     allow_headers=["*"],
     expose_headers=["Content-Disposition"],
 )
+app.add_middleware(ErrorBodyMiddleware)
+app.add_middleware(NoStoreMiddleware, exempt_prefix="/static/")
 
 app.include_router(health_router)
 app.include_router(auth_router)

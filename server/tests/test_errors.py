@@ -36,6 +36,23 @@ def test_unsupported_method_has_error_body(client):
     assert (response.status_code, response.json()["code"]) == (405, "method_not_allowed")
 
 
+@pytest.mark.parametrize(("byte_range", "expected_status"), [("bytes=8-", 416), ("bytes=x", 400)])
+def test_invalid_range_has_error_body(account, submit_warranty, byte_range, expected_status):
+    invoice_uri = submit_warranty(b"%PDF-1.7").json()["invoiceUri"]
+
+    response = account.client.get(invoice_uri, headers={"Range": byte_range})
+
+    assert (response.status_code, response.json()["code"]) == (expected_status, "validation_failed")
+
+
+def test_refused_preflight_has_error_body(client):
+    response = client.options(
+        "/zones", headers={"Origin": "https://example.com", "Access-Control-Request-Method": "GET"}
+    )
+
+    assert response.json()["params"] == {"field": "request", "reason": "Disallowed CORS origin"}
+
+
 def test_validation_error_names_field(account):
     response = account.client.patch("/account", json={"colour": "red"})
 

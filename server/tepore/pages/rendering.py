@@ -8,7 +8,6 @@ from tepore.accounts.models import Locale
 from tepore.translations import load_translations
 
 SECURITY_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'self'; base-uri 'none'; frame-ancestors 'none'",
     "Referrer-Policy": "no-referrer",
 }

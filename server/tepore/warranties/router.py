@@ -51,5 +51,5 @@ def download_invoice(warranty_id: UUID, user: CurrentUser, session: DatabaseSess
         path,
         media_type=warranty.invoice_content_type,
         filename=f"invoice-{warranty.serial}{path.suffix}",
-        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
+        headers={"X-Content-Type-Options": "nosniff"},
     )
