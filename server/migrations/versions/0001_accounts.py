@@ -27,14 +27,14 @@ def upgrade() -> None:
         "login_sessions",
         sa.Column("id", UUID, primary_key=True),
         sa.Column("user_id", UUID, sa.ForeignKey("users.id", ondelete="CASCADE"), nullable=False),
-        sa.Column("expires_at", UtcDateTime, nullable=False),
+        sa.Column("expires_at", UtcDateTime, nullable=False, index=True),
         **TABLE_OPTIONS,
     )
     op.create_table(
         "refresh_tokens",
         sa.Column("token_hash", sa.String(64), primary_key=True),
         sa.Column("login_session_id", UUID, sa.ForeignKey("login_sessions.id", ondelete="CASCADE"), nullable=False),
-        sa.Column("expires_at", UtcDateTime, nullable=False),
+        sa.Column("expires_at", UtcDateTime, nullable=False, index=True),
         **TABLE_OPTIONS,
     )
     op.create_table(

@@ -20,7 +20,7 @@ class LoginSession(Base):
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UserForeignKey]
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
 class RefreshToken(Base):
@@ -28,7 +28,7 @@ class RefreshToken(Base):
 
     token_hash: Mapped[HashPrimaryKey]
     login_session_id: Mapped[UUID] = mapped_column(ForeignKey("login_sessions.id", ondelete="CASCADE"))
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
 class AuthorizationCode(Base):

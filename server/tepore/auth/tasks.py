@@ -8,6 +8,7 @@ from tepore.worker import celery_app
 
 @celery_app.task
 def purge_expired_tokens() -> None:
-    with begin_transaction() as session:
-        for model in (AuthorizationCode, PasswordResetToken, RefreshToken, LoginSession):
+    for model in (AuthorizationCode, PasswordResetToken, RefreshToken, LoginSession):
+        # Separate transactions, because a logout locks a login session before its refresh tokens.
+        with begin_transaction() as session:
             session.execute(delete(model).where(model.expires_at <= get_utc_now()))
