@@ -43,10 +43,16 @@ export default function OptionDialog({ visible, title, onSelect, onDismiss, ...l
   );
 }
 
-function OptionList({ options, value, searchLabel, onSelect }) {
+function OptionList({
+  options,
+  value,
+  searchLabel,
+  minSearchableCount = MIN_SEARCHABLE_COUNT,
+  onSelect,
+}) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const isSearchable = Boolean(searchLabel) && options.length >= MIN_SEARCHABLE_COUNT;
+  const isSearchable = Boolean(searchLabel) && options.length >= minSearchableCount;
 
   return (
     <>

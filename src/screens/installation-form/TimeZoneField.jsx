@@ -46,6 +46,8 @@ export default function TimeZoneField({ control }) {
         visible={isOpen && !error}
         title={t('installationForm.timeZone')}
         searchLabel={t('installationForm.timeZoneSearch')}
+        // The search field must not appear under the finger when the list has loaded.
+        minSearchableCount={0}
         options={[...new Set([selectedOption, ...options])]}
         value={field.value}
         onSelect={field.onChange}
