@@ -1,25 +1,19 @@
 """What both namespaces share: token authentication and a per-connection throttle."""
 
-import time
 from collections.abc import Callable
 from typing import Any, Generic, TypeVar
 
 import socketio
-from aiolimiter import AsyncLimiter
 from pydantic import ValidationError
 from sqlalchemy.orm import Session
 
 from tepore.errors import UnauthorizedError, convert_exception
+from tepore.realtime.throttle import Throttle
 from tepore.realtime.transaction_batcher import TransactionBatcher
 from tepore.schemas import SocketPayload
 
 Identity = TypeVar("Identity")
 
-# A connection may use 5 s of handler time in a burst, and 5 % of wall time after that.
-THROTTLE_BUDGET_SECONDS = 5
-THROTTLE_PERIOD_SECONDS = 100
-MIN_EVENT_COST_SECONDS = 0.001
-MAX_EVENT_COST_SECONDS = 0.05
 MAX_AUTHENTICATION_BATCH_SIZE = 500
 
 
@@ -34,7 +28,7 @@ class AuthenticatedNamespace(socketio.AsyncNamespace, Generic[Identity]):  # typ
         """`authenticate_tokens` returns the identity behind each token, or None for an invalid one."""
         super().__init__(path)
         self.identities: dict[str, Identity] = {}
-        self._limiters: dict[str, AsyncLimiter] = {}
+        self._throttle = Throttle()
         self._authentication_batcher = TransactionBatcher(authenticate_tokens, MAX_AUTHENTICATION_BATCH_SIZE)
 
     async def add_connection(self, sid: str, auth: object) -> Identity:
@@ -48,22 +42,21 @@ class AuthenticatedNamespace(socketio.AsyncNamespace, Generic[Identity]):  # typ
             error = UnauthorizedError() if isinstance(exception, ValidationError) else convert_exception(exception)
             raise socketio.exceptions.ConnectionRefusedError(error.code, error.to_response().model_dump()) from None
         self.identities[sid] = identity
-        self._limiters[sid] = AsyncLimiter(THROTTLE_BUDGET_SECONDS, THROTTLE_PERIOD_SECONDS)
+        self._throttle.add_connection(sid)
         return identity
 
     def remove_connection(self, sid: str) -> Identity:
-        del self._limiters[sid]
+        self._throttle.remove_connection(sid)
         return self.identities.pop(sid)
 
     async def trigger_event(self, event: str, sid: str, *args: object) -> Any:
         """Run a handler. A connection over its budget is not read meanwhile, so it is delayed and loses nothing."""
         if not self.server.manager.is_connected(sid, self.namespace):
             return await super().trigger_event(event, sid, *args)
+        return await self._throttle.run_handler(sid, self._dispatch_event(event, sid, args[0] if args else None))
 
-        limiter = self._limiters[sid]
-        started_at = time.monotonic()
+    async def _dispatch_event(self, event: object, sid: str, payload: object) -> object:
         # A client may emit any name, including the two that socket.io reserves for the connection's lifecycle.
-        is_dispatchable = isinstance(event, str) and event not in ("connect", "disconnect")
-        result = await super().trigger_event(event, sid, args[0] if args else None) if is_dispatchable else None
-        await limiter.acquire(min(max(time.monotonic() - started_at, MIN_EVENT_COST_SECONDS), MAX_EVENT_COST_SECONDS))
-        return result
+        if isinstance(event, str) and event not in ("connect", "disconnect"):
+            return await super().trigger_event(event, sid, payload)
+        return None

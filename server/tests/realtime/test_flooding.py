@@ -1,16 +1,19 @@
 import pytest
 
+from tepore.realtime import throttle
+
 FLOOD_EVENT_COUNT = 200
 
 
 @pytest.fixture(autouse=True)
 def reduce_throttle_budget(monkeypatch, create_socket_client):
-    """Keep the sustained rate and shorten the burst, so that a small flood exceeds it."""
-    monkeypatch.setattr("tepore.realtime.namespace.THROTTLE_BUDGET_SECONDS", 0.05)
-    monkeypatch.setattr("tepore.realtime.namespace.THROTTLE_PERIOD_SECONDS", 1)
+    """Allow a burst of 10 events, and 2 a second after that."""
+    monkeypatch.setattr(throttle, "MIN_EVENT_COST_SECONDS", 0.5)
+    monkeypatch.setattr(throttle, "MAX_EVENT_COST_SECONDS", 0.5)
+    monkeypatch.setattr(throttle, "BUDGET_PERIOD_SECONDS", 5)
     yield
     # The clients' disconnects wait behind the rest of the flood.
-    monkeypatch.setattr("tepore.realtime.namespace.MAX_EVENT_COST_SECONDS", 0)
+    monkeypatch.setattr(throttle, "MAX_EVENT_COST_SECONDS", 0)
 
 
 @pytest.fixture
