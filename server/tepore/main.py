@@ -19,7 +19,8 @@ from tepore.installations.router import router as installations_router
 from tepore.middleware import ErrorBodyMiddleware, NoStoreMiddleware
 from tepore.pages.router import router as pages_router
 from tepore.pairings.router import router as pairings_router
-from tepore.realtime.server import run_realtime, serve_sockets
+from tepore.realtime.middleware import SocketMiddleware
+from tepore.realtime.server import run_realtime
 from tepore.schedules.router import router as schedules_router
 from tepore.schemas import MAX_PAYLOAD_BYTES
 from tepore.settings import settings
@@ -51,6 +52,8 @@ app.add_middleware(
 )
 app.add_middleware(ErrorBodyMiddleware)
 app.add_middleware(NoStoreMiddleware, exempt_prefix="/static/")
+# The last is the outermost, so socket messages pass through none of the others.
+app.add_middleware(SocketMiddleware)
 
 app.include_router(health_router)
 app.include_router(auth_router)
@@ -66,4 +69,3 @@ app.include_router(warranties_router)
 app.include_router(alerts_router)
 app.include_router(pages_router)
 app.mount("/static", StaticFiles(packages=[("tepore.pages", "static")]))
-app.mount("/socket.io", serve_sockets)

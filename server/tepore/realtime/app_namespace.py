@@ -44,7 +44,7 @@ class AppNamespace(AuthenticatedNamespace[Authentication]):
         except Exception as exception:
             # This outcome is not stored, so the same commandId can be retried after a database outage.
             error = convert_exception(exception).to_response().model_dump()
-            await self.emit("ack", {"commandId": _extract_command_id(payload), "ok": False, "error": error}, to=sid)
+            await self.emit("ack", [{"commandId": _extract_command_id(payload), "ok": False, "error": error}], to=sid)
 
     async def close_unauthorized_sockets(self) -> None:
         """Disconnect the phones whose access token has expired or whose login session has ended."""

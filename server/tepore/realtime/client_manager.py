@@ -1,3 +1,5 @@
+"""socket.io client managers whose `emit` takes a list of JSON payloads, and sends one event for each."""
+
 from types import SimpleNamespace
 
 import socketio
@@ -14,14 +16,17 @@ class _JsonPacket(Packet):  # type: ignore[misc]
     json = SimpleNamespace(dumps=lambda data, **options: to_json(data).decode())
 
 
-class SingleProcessManager(socketio.AsyncManager):  # type: ignore[misc]
-    """The in-memory client manager, for JSON events without a callback.
+class LocalManager(socketio.AsyncManager):  # type: ignore[misc]
+    """Sends to the sockets of this process. Unlike the default manager, it creates no task for each recipient."""
 
-    The default `emit` creates and awaits a task for each recipient, so every event takes several iterations of the
-    event loop. Sending only appends to the socket's queue, which needs no task.
-    """
-
-    async def emit(self, event: str, data: Payload, namespace: str, room: str | list[str], **options: object) -> None:
-        message = _JsonPacket(EVENT, [event, data], namespace).encode()
+    async def emit(
+        self, event: str, data: list[Payload], namespace: str, room: str | list[str], **options: object
+    ) -> None:
+        messages = [_JsonPacket(EVENT, [event, payload], namespace).encode() for payload in data]
         for _, engineio_sid in self.get_participants(namespace, room):
-            await self.server.eio.send(engineio_sid, message)
+            for message in messages:
+                await self.server.eio.send(engineio_sid, message)
+
+
+class RedisManager(socketio.AsyncRedisManager, LocalManager):  # type: ignore[misc]
+    """Publishes each list as one Redis message, which `LocalManager` sends in every process."""

@@ -1,11 +1,12 @@
 import asyncio
 import logging
+from itertools import groupby
 
 from sqlalchemy.orm import Session
 
 from tepore.realtime.app_namespace import AppNamespace
 from tepore.realtime.device_namespace import DeviceNamespace
-from tepore.realtime.events import Outbox, pop_outbox
+from tepore.realtime.events import Outbox, OutgoingEvent, pop_outbox
 
 logger = logging.getLogger(__name__)
 
@@ -34,11 +35,14 @@ class Publisher:
 
     async def _send_outbox(self, outbox: Outbox) -> None:
         # Heaters come first: an ack must not reach a phone before its command has left this process.
-        for event in outbox.heater_events:
-            await self._device_namespace.emit(event.name, event.payload, to=event.rooms)
+        await _emit_events(self._device_namespace, outbox.heater_events)
         for connection_id in outbox.closed_heater_connection_ids:
             await self._device_namespace.disconnect(connection_id)
-        for event in outbox.app_events:
-            await self._app_namespace.emit(event.name, event.payload, to=event.rooms)
+        await _emit_events(self._app_namespace, outbox.app_events)
         if outbox.has_revoked_logins:
             await self._app_namespace.close_unauthorized_sockets()
+
+
+async def _emit_events(namespace: AppNamespace | DeviceNamespace, events: list[OutgoingEvent]) -> None:
+    for (name, rooms), group in groupby(events, key=lambda event: (event.name, event.rooms)):
+        await namespace.emit(name, [event.payload for event in group], to=rooms)

@@ -9,7 +9,7 @@ from contextlib import asynccontextmanager, suppress
 import socketio
 from fastapi import FastAPI
 from sqlalchemy import event
-from starlette.types import ASGIApp, Receive, Scope, Send
+from starlette.types import ASGIApp
 
 from tepore.alerts.service import check_alerts
 from tepore.clock import get_utc_now
@@ -18,7 +18,7 @@ from tepore.database import run_in_transaction, session_factory
 from tepore.devices.presence import expire_presence, mark_offline_unless_seen_since
 from tepore.errors import DATABASE_OUTAGE_ERRORS
 from tepore.realtime.app_namespace import AppNamespace
-from tepore.realtime.client_manager import SingleProcessManager
+from tepore.realtime.client_manager import LocalManager, RedisManager
 from tepore.realtime.device_namespace import DeviceNamespace
 from tepore.realtime.heater_event_queue import HeaterEventQueue
 from tepore.realtime.publisher import Publisher
@@ -39,11 +39,6 @@ SHUTDOWN_TIMEOUT_SECONDS = 5
 GARBAGE_COLLECTION_THRESHOLD = 50_000
 
 Job = Callable[[], Awaitable[None]]
-
-
-async def serve_sockets(scope: Scope, receive: Receive, send: Send) -> None:
-    """The ASGI application of both namespaces."""
-    await scope["state"]["socket_app"](scope, receive, send)
 
 
 @asynccontextmanager
@@ -75,7 +70,7 @@ async def run_realtime(app: FastAPI) -> AsyncIterator[dict[str, ASGIApp]]:
         ),
     )
 
-    yield {"socket_app": socketio.ASGIApp(server)}
+    yield {"socket_app": socketio.ASGIApp(server, socketio_path=None)}
 
     with suppress(TimeoutError):
         await asyncio.wait_for(heater_event_queue.join(), SHUTDOWN_TIMEOUT_SECONDS)
@@ -95,7 +90,7 @@ def _configure_garbage_collector() -> None:
 def _create_socket_server(*namespaces: socketio.AsyncNamespace) -> socketio.AsyncServer:
     server = socketio.AsyncServer(
         async_mode="asgi",
-        client_manager=socketio.AsyncRedisManager(settings.redis_url) if settings.redis_url else SingleProcessManager(),
+        client_manager=RedisManager(settings.redis_url) if settings.redis_url else LocalManager(),
         transports=["websocket"],
         # Handle the events of one connection one at a time, in order.
         async_handlers=False,

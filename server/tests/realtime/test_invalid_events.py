@@ -2,10 +2,13 @@
 
 from uuid import uuid4
 
+import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
+from websockets import ConnectionClosed
+from websockets.sync.client import connect
 
-from tests.support.waiting import wait_until
+from tests.support.waiting import TIMEOUT_SECONDS
 
 property_settings = settings(
     max_examples=40,
@@ -100,7 +103,20 @@ def test_unknown_and_reserved_event_names_are_ignored(app_socket, heater):
     assert app_socket.send_command({"mode": "eco"}, deviceId=heater.id)["ok"] is True
 
 
-def test_message_over_one_megabyte_closes_socket(app_socket):
-    app_socket.emit("command", {"padding": "x" * 1024 * 1024})
+@pytest.mark.parametrize(
+    "message", ["x" * (2**20 + 1), "é" * (2**19 + 1), bytes(2**20 + 1)], ids=["ASCII", "UTF-8", "binary"]
+)
+def test_message_over_one_megabyte_closes_socket_with_error_code(live_server_url, message):
+    with connect(
+        f"{live_server_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket", proxy=None
+    ) as websocket:
+        websocket.recv(TIMEOUT_SECONDS)
+        websocket.send(message)
+        with pytest.raises(ConnectionClosed):
+            websocket.recv(TIMEOUT_SECONDS)
 
-    assert wait_until(lambda: not app_socket.is_connected)
+    assert (websocket.close_code, websocket.close_reason) == (1009, "payload_too_large")
+
+
+def test_polling_transport_gets_error_response(client):
+    assert client.get("/socket.io/?EIO=4&transport=polling").json()["code"] == "not_found"
