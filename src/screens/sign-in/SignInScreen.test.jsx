@@ -46,7 +46,7 @@ test('the password is masked until the user reveals it', async () => {
   await renderSignIn();
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show characters' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });

@@ -45,7 +45,7 @@ export default function StatisticsReport({ report }) {
 
   return (
     <>
-      <ConnectionBanner updatedAt={query.dataUpdatedAt} />
+      <ConnectionBanner updatedAt={query.dataUpdatedAt} hint={t('statistics.offlineHint')} />
       <SegmentedControl
         label={t('statistics.period')}
         options={PERIODS.map((value) => ({ value, label: t(`statistics.periods.${value}`) }))}
