@@ -15,7 +15,8 @@ logger = logging.getLogger(__name__)
 
 MAX_QUEUE_SIZE = 20_000
 MAX_BATCH_SIZE = 1000
-REPORT_BATCH_DELAY_SECONDS = 0.02
+REPORT_DELAY_STEP_COUNT = 4
+REPORT_DELAY_STEP_SECONDS = 0.005
 
 
 class HeaterEventQueue:
@@ -50,16 +51,26 @@ class HeaterEventQueue:
 
     async def _collect_batch(self, *, may_be_empty: bool) -> list[HeaterEvent]:
         first_id = None if may_be_empty else await self._device_ids.get()
-        # Nobody waits for a routine report, so reports accumulate briefly; an ack ends the delay.
-        with suppress(TimeoutError):
-            async with asyncio.timeout(REPORT_BATCH_DELAY_SECONDS):
-                await self._has_urgent_event.wait()
+        await self._wait_for_urgent_event()
         batch = self._pop_events(first_id) if first_id else []
         while len(batch) < MAX_BATCH_SIZE and not self._device_ids.empty():
             batch += self._pop_events(self._device_ids.get_nowait())
         if self._device_ids.empty():
             self._has_urgent_event.clear()
         return batch
+
+    async def _wait_for_urgent_event(self) -> None:
+        """Let routine reports accumulate, because nobody waits for them.
+
+        Each step takes at least one iteration of the event loop. However busy the loop is, it thus reads the ack that
+        is buffered behind a report before the delay ends.
+        """
+        for _ in range(REPORT_DELAY_STEP_COUNT):
+            if self._has_urgent_event.is_set():
+                return
+            with suppress(TimeoutError):
+                async with asyncio.timeout(REPORT_DELAY_STEP_SECONDS):
+                    await self._has_urgent_event.wait()
 
     def _pop_events(self, device_id: UUID) -> list[HeaterEvent]:
         events = self._events_by_device_id.pop(device_id)
