@@ -81,5 +81,7 @@ def pop_outbox(session: Session) -> Outbox | None:
 
 
 def _get_outbox(session: Session) -> Outbox:
-    outbox: Outbox = session.info.setdefault("outbox", Outbox())
+    if "outbox" not in session.info:
+        session.info["outbox"] = Outbox()
+    outbox: Outbox = session.info["outbox"]
     return outbox

@@ -36,7 +36,7 @@ ALERT_CHECK_INTERVAL_SECONDS = 30
 # Heaters reconnect during this delay, so a server outage raises no "offline" alert.
 ALERT_CHECK_START_DELAY_SECONDS = 90
 SHUTDOWN_TIMEOUT_SECONDS = 5
-GARBAGE_COLLECTION_THRESHOLD = 50_000
+GARBAGE_COLLECTION_THRESHOLD = 250_000
 
 Job = Callable[[], Awaitable[None]]
 
@@ -82,7 +82,7 @@ async def run_realtime(app: FastAPI) -> AsyncIterator[dict[str, ASGIApp]]:
 
 
 def _configure_garbage_collector() -> None:
-    # With the defaults, a change to 500 heaters triggers full collections that take a fifth of its time.
+    # A change to 5,000 heaters holds about 150,000 new objects at once, and a collection would free none of them.
     gc.freeze()
     gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
 
