@@ -25,6 +25,15 @@ const TICK_RADIUS = 107;
 const MINOR_TICK_LENGTH = 5;
 const MAJOR_TICK_LENGTH = 9;
 const MAJOR_TICK_INTERVAL_C = 5;
+const TICK_TEMPERATURES_C = range(
+  SETPOINT_RANGE.minC,
+  SETPOINT_RANGE.maxC + SETPOINT_STEP_C,
+  SETPOINT_STEP_C,
+);
+const TICK_PATHS = TICK_TEMPERATURES_C.map((temperatureC) => {
+  const length = temperatureC % MAJOR_TICK_INTERVAL_C === 0 ? MAJOR_TICK_LENGTH : MINOR_TICK_LENGTH;
+  return buildTickPath(getAngle(temperatureC), TICK_RADIUS - length, TICK_RADIUS);
+});
 const RING_LENGTH = getRingLength(END_ANGLE);
 const RING_PROPS = {
   d: buildArcPath(START_ANGLE, END_ANGLE, RING_RADIUS),
@@ -76,17 +85,11 @@ function Arc({ targetC, thumbAngle, color }) {
 }
 
 function Ticks({ maxC, color }) {
-  const tickPaths = range(SETPOINT_RANGE.minC, maxC + SETPOINT_STEP_C, SETPOINT_STEP_C).map(
-    (temperatureC) => {
-      const length =
-        temperatureC % MAJOR_TICK_INTERVAL_C === 0 ? MAJOR_TICK_LENGTH : MINOR_TICK_LENGTH;
-      return buildTickPath(getAngle(temperatureC), TICK_RADIUS - length, TICK_RADIUS);
-    },
-  );
+  const tickCount = (maxC - SETPOINT_RANGE.minC) / SETPOINT_STEP_C + 1;
 
   return (
     <Path
-      d={tickPaths.join('')}
+      d={TICK_PATHS.slice(0, tickCount).join('')}
       stroke={color}
       strokeOpacity={0.6}
       strokeWidth={1.5}

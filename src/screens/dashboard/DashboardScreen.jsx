@@ -13,8 +13,7 @@ import ZonesSkeleton from './zones/ZonesSkeleton.jsx';
 export default function DashboardScreen({ navigation, route }) {
   const { installationId, view } = route.params;
   const { t } = useTranslation();
-  const installationQuery = useInstallation(installationId);
-  const name = installationQuery.data?.name;
+  const name = useInstallation(installationId).data?.name;
 
   return (
     <Screen
@@ -25,16 +24,18 @@ export default function DashboardScreen({ navigation, route }) {
       scroll={false}
       wide
     >
-      <QueryBoundary query={installationQuery} placeholder={<DashboardSkeleton />}>
-        {() => (
-          <DashboardContent
-            key={installationId}
-            installationId={installationId}
-            requestedView={view}
-          />
-        )}
-      </QueryBoundary>
+      <DashboardBody key={installationId} installationId={installationId} view={view} />
     </Screen>
+  );
+}
+
+function DashboardBody({ installationId, view }) {
+  const installationQuery = useInstallation(installationId);
+
+  return (
+    <QueryBoundary query={installationQuery} placeholder={<DashboardSkeleton />}>
+      {() => <DashboardContent installationId={installationId} requestedView={view} />}
+    </QueryBoundary>
   );
 }
 

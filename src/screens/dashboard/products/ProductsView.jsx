@@ -29,19 +29,35 @@ export default function ProductsView({ installationId, header }) {
   return (
     <QueryBoundary query={zones ? rowsQuery : zonesQuery} placeholder={<ProductsSkeleton />}>
       {(rows) => (
-        <LiveList
-          data={rows}
-          renderItem={({ item }) => <ProductGridRow row={item} />}
-          ListHeaderComponent={
-            <View style={styles.stack}>
-              {header}
-              <ProductFilters installationId={installationId} value={filter} onChange={setFilter} />
-            </View>
-          }
-          ListEmptyComponent={<NoProducts filter={filter} scope={{ installationId }} />}
+        <ProductGrid
+          installationId={installationId}
+          rows={rows}
+          filter={filter}
+          header={header}
+          onFilterChange={setFilter}
         />
       )}
     </QueryBoundary>
+  );
+}
+
+function ProductGrid({ installationId, rows, filter, header, onFilterChange }) {
+  return (
+    <LiveList
+      data={rows}
+      renderItem={({ item }) => <ProductGridRow row={item} />}
+      ListHeaderComponent={
+        <View style={styles.stack}>
+          {header}
+          <ProductFilters
+            installationId={installationId}
+            value={filter}
+            onChange={onFilterChange}
+          />
+        </View>
+      }
+      ListEmptyComponent={<NoProducts filter={filter} scope={{ installationId }} />}
+    />
   );
 }
 
