@@ -44,6 +44,14 @@ Object.entries({ boost: startBoost, holiday: startHoliday }).forEach(([state, ch
     sizes: ['phone'],
   }),
 );
+captureDialog('zone-detail-queued', {
+  setUp: setUpRoom({ getPath: ({ zone }) => `/zones/${zone.id}` }),
+  sizes: ['small-de'],
+  prepare: async (context) => {
+    await disconnectPhone(context);
+    await clickByRole('radio', 'modes.eco')(context);
+  },
+});
 
 Object.entries({
   menu: clickByRole('button', 'common.moreOptions'),

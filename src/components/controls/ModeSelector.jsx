@@ -15,6 +15,7 @@ import {
 import AppText from '../AppText.jsx';
 import Icon from '../Icon.jsx';
 import Touchable from '../Touchable.jsx';
+import { useIsLargeText } from '../useIsLargeText.js';
 
 const ALL_MODES = ['comfort', 'eco', 'antifrost', 'off', 'auto'];
 
@@ -58,6 +59,7 @@ export default function ModeSelector({
 }
 
 function ModeOption({ mode, label, isSelected, disabled, inset, onPress }) {
+  const isLargeText = useIsLargeText();
   const color = disabled ? colors.textSecondary : modeColors[mode];
 
   return (
@@ -76,7 +78,7 @@ function ModeOption({ mode, label, isSelected, disabled, inset, onPress }) {
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={fontScales.compact}
-        style={[styles.label, isSelected && styles.selectedLabel]}
+        style={[styles.label, isLargeText && styles.largeLabel, isSelected && styles.selectedLabel]}
       >
         {label}
       </AppText>
@@ -100,5 +102,6 @@ const styles = StyleSheet.create({
   },
   insetOption: { backgroundColor: colors.background },
   label: { letterSpacing: -0.25 },
+  largeLabel: { marginHorizontal: spacing.tiny },
   selectedLabel: { fontFamily: fonts.bold },
 });

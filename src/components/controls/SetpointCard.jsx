@@ -8,6 +8,7 @@ import { useNow } from '../../hooks/useNow.js';
 import { colors, spacing } from '../../theme.js';
 import AppText from '../AppText.jsx';
 import Card from '../Card.jsx';
+import { useIsLargeText } from '../useIsLargeText.js';
 import ModeSelector from './ModeSelector.jsx';
 import QueuedBadge from './QueuedBadge.jsx';
 import SetpointCaption from './SetpointCaption.jsx';
@@ -28,25 +29,30 @@ export default function SetpointCard({
 }) {
   const { t } = useTranslation();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const { mode, setpointC } = settings;
   const { targetC, reason } = resolveTarget({ settings, slotMode, now });
   const override = TARGET_OVERRIDES[reason];
+  const labelRow = (
+    <View style={styles.labelRow}>
+      <AppText
+        variant="caption"
+        color={override?.color ?? colors.textSecondary}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {override ? t(override.labelKey) : label}
+      </AppText>
+      {isQueued && <QueuedBadge />}
+    </View>
+  );
 
   return (
     <Card role="group" aria-label={label} style={styles.card}>
+      {isLargeText && labelRow}
       <View style={styles.header}>
         <View style={styles.readout}>
-          <View style={styles.labelRow}>
-            <AppText
-              variant="caption"
-              color={override?.color ?? colors.textSecondary}
-              numberOfLines={1}
-              style={styles.label}
-            >
-              {override ? t(override.labelKey) : label}
-            </AppText>
-            {isQueued && <QueuedBadge />}
-          </View>
+          {!isLargeText && labelRow}
           <TargetFigure targetC={targetC} />
         </View>
         <SetpointStepper

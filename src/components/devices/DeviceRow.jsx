@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useDeviceStatusText } from '../../hooks/useDeviceStatusText.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { colors, opacities, spacing } from '../../theme.js';
-import AppText from '../AppText.jsx';
+import { colors, opacities } from '../../theme.js';
 import ProductIllustration from '../illustrations/ProductIllustration.jsx';
 import ListRowWithActions from '../lists/ListRowWithActions.jsx';
-import { useIsLargeText } from '../useIsLargeText.js';
+import RowReading from '../lists/RowReading.jsx';
+import TwoPartSubtitle from '../lists/TwoPartSubtitle.jsx';
 import CancelDeviceBoostButton from './CancelDeviceBoostButton.jsx';
 import DeviceBadge from './DeviceBadge.jsx';
 import RestrictionIcons from './RestrictionIcons.jsx';
@@ -30,8 +29,20 @@ export default function DeviceRow({ device, locationName, illustrationSize = 42,
         </View>
       }
       title={device.name}
-      subtitle={locationName ? `${locationName} · ${statusText}` : statusText}
-      value={<DeviceReading device={device} />}
+      subtitle={
+        locationName ? <TwoPartSubtitle prefix={locationName} text={statusText} /> : statusText
+      }
+      value={
+        <RowReading
+          icons={
+            <RestrictionIcons isHotelMode={device.hotelMode} isLocked={device.lock} size={16} />
+          }
+          temperatureC={device.currentTempC}
+          color={device.online ? colors.text : colors.textSecondary}
+        >
+          <DeviceBadge device={device} />
+        </RowReading>
+      }
       onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
       style={style}
     >
@@ -40,31 +51,6 @@ export default function DeviceRow({ device, locationName, illustrationSize = 42,
   );
 }
 
-function DeviceReading({ device }) {
-  const { formatDegrees } = useFormatters();
-  const isLargeText = useIsLargeText();
-
-  return (
-    <View style={isLargeText ? styles.readingRow : styles.readingColumn}>
-      <View style={styles.temperature}>
-        <RestrictionIcons isHotelMode={device.hotelMode} isLocked={device.lock} size={16} />
-        <AppText variant="reading" color={device.online ? colors.text : colors.textSecondary}>
-          {formatDegrees(device.currentTempC)}
-        </AppText>
-      </View>
-      <DeviceBadge device={device} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   offline: { opacity: opacities.disabled },
-  readingColumn: { alignItems: 'flex-end', gap: 2 },
-  readingRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.small,
-  },
-  temperature: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
 });

@@ -1,3 +1,4 @@
+import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, opacities, sizes, spacing } from '../../theme.js';
@@ -8,8 +9,8 @@ import Touchable from '../Touchable.jsx';
 import { useIsLargeText } from '../useIsLargeText.js';
 
 /**
- * A pressable row ends in a chevron unless `trailing` is given; `null` shows nothing. `value` is a
- * string or an element. With large text it is below the title, and `icon` is omitted.
+ * A pressable row ends in a chevron unless `trailing` is given; `null` shows nothing. `subtitle` and
+ * `value` are strings or elements. With large text `value` is below the title, and `icon` is omitted.
  */
 export default function ListRow({
   icon,
@@ -29,14 +30,6 @@ export default function ListRow({
   const Container = onPress ? Touchable : View;
   const containerProps = onPress ? { onPress, disabled } : { 'aria-disabled': disabled };
   const hasChevron = Boolean(onPress) && trailing === undefined;
-  const valueElement =
-    typeof value === 'string' ? (
-      <AppText color={colors.textSecondary} style={!isLargeText && styles.inlineValue}>
-        {value}
-      </AppText>
-    ) : (
-      value
-    );
 
   return (
     <Container
@@ -50,19 +43,29 @@ export default function ListRow({
         <AppText variant="row" color={danger ? colors.danger : colors.text}>
           {title}
         </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color={colors.textSecondary}>
-            {subtitle}
-          </AppText>
-        )}
-        {isLargeText && valueElement}
+        <RowDetail variant="caption" content={subtitle} />
+        {isLargeText && <RowDetail content={value} />}
       </View>
-      {!isLargeText && valueElement}
+      {!isLargeText && <RowDetail content={value} style={styles.inlineValue} />}
       {trailing}
       {hasChevron && (
         <Icon name="chevron-right" color={colors.textSecondary} style={styles.chevron} />
       )}
     </Container>
+  );
+}
+
+function RowDetail({ content, ...textProps }) {
+  if (!content) {
+    return null;
+  }
+  if (isValidElement(content)) {
+    return content;
+  }
+  return (
+    <AppText color={colors.textSecondary} {...textProps}>
+      {content}
+    </AppText>
   );
 }
 

@@ -15,6 +15,7 @@ import { colors, spacing } from '../../theme.js';
 import AppText from '../AppText.jsx';
 import ConfirmDialog from '../dialogs/ConfirmDialog.jsx';
 import FormTextField from '../fields/FormTextField.jsx';
+import { useIsLargeText } from '../useIsLargeText.js';
 import ParentZoneField from './ParentZoneField.jsx';
 import { useZoneForm } from './useZoneForm.js';
 
@@ -44,6 +45,7 @@ export default function ZoneRangeDialog({ installationId, parentZoneId = null, o
 
 function RangeFields({ control }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   const validatePrefix = (_prefix, values) =>
     buildZoneNames(values).every((name) => name.length <= MAX_NAME_LENGTH) ||
@@ -68,7 +70,7 @@ function RangeFields({ control }) {
         rules={{ validate: validatePrefix }}
         label={t('common.name')}
       />
-      <View style={styles.numbers}>
+      <View style={isLargeText ? styles.numberColumn : styles.numberRow}>
         <FormTextField
           control={control}
           name="firstNumber"
@@ -76,7 +78,7 @@ function RangeFields({ control }) {
           label={t('zoneRange.firstNumber')}
           inputMode="numeric"
           autoFocus
-          style={styles.number}
+          style={!isLargeText && styles.number}
         />
         <FormTextField
           control={control}
@@ -84,7 +86,7 @@ function RangeFields({ control }) {
           rules={{ validate: validateLastNumber }}
           label={t('zoneRange.lastNumber')}
           inputMode="numeric"
-          style={styles.number}
+          style={!isLargeText && styles.number}
         />
       </View>
     </>
@@ -110,7 +112,8 @@ function RangePreview({ control }) {
 }
 
 const styles = StyleSheet.create({
-  numbers: { flexDirection: 'row', gap: spacing.small },
+  numberColumn: { gap: spacing.gap },
+  numberRow: { flexDirection: 'row', gap: spacing.small },
   number: { flex: 1 },
   preview: { paddingHorizontal: spacing.tiny },
 });

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useFormatters } from '../../hooks/useFormatters.js';
 import { modeColors, modeIcons } from '../../theme.js';
-import AppText from '../AppText.jsx';
 import CancelBoostButton from '../controls/CancelBoostButton.jsx';
 import { TARGET_OVERRIDES } from '../controls/targetOverrides.js';
 import RestrictionIcons from '../devices/RestrictionIcons.jsx';
 import StateIcon from '../devices/StateIcon.jsx';
 import IconTile from '../IconTile.jsx';
 import ListRowWithActions from '../lists/ListRowWithActions.jsx';
+import RowReading from '../lists/RowReading.jsx';
+import TwoPartSubtitle from '../lists/TwoPartSubtitle.jsx';
 import { useZoneStatus } from './useZoneStatus.js';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 /**
  * A row that opens `zone`, with the live readings of its devices and those of its sub-zones.
@@ -32,8 +30,21 @@ export default function ZoneRow({ zone, listData, style, actionsStyle, children 
         />
       }
       title={zone.name}
-      subtitle={alert ? <StatusWithAlert statusText={statusText} {...alert} /> : statusText}
-      value={<ZoneReading zone={zone} summary={summary} />}
+      subtitle={
+        alert ? (
+          <TwoPartSubtitle prefix={statusText} text={alert.label} textColor={alert.color} />
+        ) : (
+          statusText
+        )
+      }
+      value={
+        <RowReading
+          icons={summary.heatingCount > 0 && <StateIcon state="heating" size={17} />}
+          temperatureC={summary.averageTempC}
+        >
+          <RestrictionIcons isHotelMode={zone.hotelAll} isLocked={zone.lockAll} size={14} />
+        </RowReading>
+      }
       onPress={() => navigation.push('ZoneDetail', { zoneId: zone.id })}
       style={[styles.row, style]}
       actionsStyle={actionsStyle}
@@ -46,33 +57,6 @@ export default function ZoneRow({ zone, listData, style, actionsStyle, children 
   );
 }
 
-function StatusWithAlert({ statusText, label, color }) {
-  return (
-    <>
-      {`${statusText} · `}
-      <AppText variant="caption" color={color}>
-        {label.replaceAll(' ', NO_BREAK_SPACE)}
-      </AppText>
-    </>
-  );
-}
-
-function ZoneReading({ zone, summary }) {
-  const { formatDegrees } = useFormatters();
-
-  return (
-    <View style={styles.reading}>
-      <View style={styles.temperature}>
-        {summary.heatingCount > 0 && <StateIcon state="heating" size={17} />}
-        <AppText variant="reading">{formatDegrees(summary.averageTempC)}</AppText>
-      </View>
-      <RestrictionIcons isHotelMode={zone.hotelAll} isLocked={zone.lockAll} size={14} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { gap: 10 },
-  reading: { alignItems: 'flex-end' },
-  temperature: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

@@ -160,3 +160,40 @@ test('a zone does not show a boost that none of its products still has', async (
 
   expect(await screen.findByText('Comfort 20.0°')).toBeOnTheScreen();
 });
+
+test('a zone row shows offline products in preference to individual ones', async () => {
+  await openDashboard('zones');
+
+  const row = await screen.findByRole('button', { name: 'Living room' });
+
+  expect(row).toHaveTextContent(/1 offline/);
+  expect(row).not.toHaveTextContent(/individual/);
+});
+
+test('a zone with sub-zones counts their products', async () => {
+  await openDashboard('zones', { devices: [buildDevice()] });
+
+  expect(await screen.findByText('20.0° · 1 product')).toBeOnTheScreen();
+});
+
+test('the screen has a title when its installation does not load', async () => {
+  const backend = createFakeBackend();
+  backend.refuseRoute('GET /installations', 429, 'rate_limited');
+
+  await renderApp({ path: '/installations/installation-1', backend });
+
+  expect(await screen.findByRole('heading', { name: 'Installation' })).toBeOnTheScreen();
+});
+
+test.each(['zones', 'thermostat'])(
+  'the %s view says that another phone has deleted the installation',
+  async (view) => {
+    const backend = await openDashboard(view);
+    await screen.findByLabelText('Raise temperature');
+
+    backend.installations = [];
+    act(() => backend.emitToApp('resource_changed', { resource: 'installations' }));
+
+    expect(await screen.findByText('This no longer exists')).toBeOnTheScreen();
+  },
+);

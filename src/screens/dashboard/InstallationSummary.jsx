@@ -4,7 +4,7 @@ import AppText from '../../components/AppText.jsx';
 import { summarizeDevices } from '../../helpers/deviceSummary.js';
 import { useDevices } from '../../hooks/useDevices.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { colors } from '../../theme.js';
+import { colors, fontScales } from '../../theme.js';
 
 /** Always one line: the counts are live, and a second line would move the controls below. */
 export default function InstallationSummary({ installationId }) {
@@ -27,7 +27,13 @@ export default function InstallationSummary({ installationId }) {
   }
 
   return (
-    <AppText variant="caption" color={colors.textSecondary} numberOfLines={1} adjustsFontSizeToFit>
+    <AppText
+      variant="caption"
+      color={colors.textSecondary}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={fontScales.compact}
+    >
       {formatSummary()}
     </AppText>
   );

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../dev/fakes/backend.js';
 import { buildDevice, buildInstallation, buildZone } from '../../../dev/fakes/records.js';
@@ -64,7 +64,8 @@ test("an open window is named in its sub-zone's row", async () => {
 
   act(() => backend.reportState('device-1', { windowOpen: true }));
 
-  expect(await screen.findByText('Window open')).toBeOnTheScreen();
+  const row = await screen.findByRole('button', { name: 'Living room' });
+  expect(await within(row).findByText('Window open')).toBeOnTheScreen();
 });
 
 test("Follow zone sends the zone's mode and setpoint again", async () => {

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText.jsx';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useInstallation } from '../../hooks/useInstallations.js';
 import { useZone, useZoneSummary } from '../../hooks/useZones.js';
-import { colors } from '../../theme.js';
+import { colors, fontScales } from '../../theme.js';
 
 export default function ZoneSubtitle({ zone }) {
   const { t } = useTranslation();
@@ -15,7 +15,12 @@ export default function ZoneSubtitle({ zone }) {
   const parentName = (parentZone ?? installation)?.name;
 
   return (
-    <AppText variant="caption" color={colors.textSecondary} numberOfLines={2}>
+    <AppText
+      variant="caption"
+      color={colors.textSecondary}
+      numberOfLines={2}
+      maxFontSizeMultiplier={fontScales.compact}
+    >
       {averageTempC === null
         ? parentName
         : t('zoneDetail.subtitle', { parentName, temperature: formatDegrees(averageTempC) })}
