@@ -25,9 +25,8 @@ export default function InstallationsScreen({ navigation }) {
   const { height: windowHeight } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const sceneHeight = isLargeText ? LARGE_TEXT_SCENE_HEIGHT : windowHeight * SCENE_HEIGHT_RATIO;
-  const installationsQuery = useInstallations();
   const refresh = useRefresh();
-  const isEmpty = installationsQuery.data?.length === 0;
+  const isEmpty = useInstallations().data?.length === 0;
   const handleCreate = () => navigation.navigate('InstallationForm');
 
   return (
@@ -51,7 +50,6 @@ export default function InstallationsScreen({ navigation }) {
         <NoInstallations sceneHeight={sceneHeight} onCreate={handleCreate} />
       ) : (
         <InstallationList
-          query={installationsQuery}
           onOpen={(installationId) => navigation.navigate('Dashboard', { installationId })}
         />
       )}
@@ -82,7 +80,8 @@ function NoInstallations({ sceneHeight, onCreate }) {
   );
 }
 
-function InstallationList({ query, onOpen }) {
+function InstallationList({ onOpen }) {
+  const query = useInstallations();
   const placeholder = (
     <>
       <InstallationCardSkeleton />
