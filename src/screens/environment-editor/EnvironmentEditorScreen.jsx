@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import RowsSkeleton from '../../components/lists/RowsSkeleton.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
@@ -57,8 +58,8 @@ function FormSkeleton() {
     <>
       <Skeleton height={sizes.field} />
       <IconPickerSkeleton />
-      <Skeleton height={sizes.row} />
-      <Skeleton height={3 * sizes.row} />
+      <RowsSkeleton rowCount={1} />
+      <RowsSkeleton rowCount={3} />
     </>
   );
 }

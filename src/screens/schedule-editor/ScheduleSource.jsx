@@ -39,7 +39,7 @@ export default function ScheduleSource({ schedule, isInherited, hasChanges }) {
 const styles = StyleSheet.create({
   row: {
     flexShrink: 1,
-    maxWidth: '100%',
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -68,7 +68,7 @@ function DayRow({ dayIndex, daySlots, selected, onPress }) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.small, paddingTop: 0 },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  stackedHeader: { alignItems: 'flex-start', paddingTop: spacing.small },
+  stackedHeader: { alignItems: 'flex-end', paddingTop: spacing.small },
   days: { flexGrow: 1, justifyContent: 'space-evenly' },
   row: {
     flexGrow: 1,

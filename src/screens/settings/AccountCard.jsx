@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import FormError from '../../components/fields/FormError.jsx';
 import ListRow from '../../components/lists/ListRow.jsx';
 import RowGroup from '../../components/lists/RowGroup.jsx';
-import Skeleton from '../../components/Skeleton.jsx';
+import RowsSkeleton from '../../components/lists/RowsSkeleton.jsx';
 import { useAccount } from '../../hooks/useAccount.js';
-import { sizes } from '../../theme.js';
 
 /** Shows a failure within the card's area, so that the other settings and Sign out stay usable. */
 export default function AccountCard({ onPress }) {
@@ -27,5 +26,5 @@ export default function AccountCard({ onPress }) {
   if (isError) {
     return <FormError message={t('settings.accountFailed')} onRetry={() => refetch()} />;
   }
-  return <Skeleton height={sizes.row} />;
+  return <RowsSkeleton rowCount={1} />;
 }

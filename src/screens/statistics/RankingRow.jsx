@@ -32,7 +32,7 @@ export default function RankingRow({ entry, fullBarKWh, currency, onPress }) {
         <View style={styles.figures}>
           <AppText
             color={onPress ? colors.text : colors.textSecondary}
-            style={isLargeText ? styles.fullWidthName : styles.name}
+            style={isLargeText && cost ? styles.fullWidthName : styles.name}
           >
             {name}
           </AppText>

@@ -6,9 +6,8 @@ import IconButton from '../../components/IconButton.jsx';
 import LiveList from '../../components/lists/LiveList.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
-import Skeleton from '../../components/Skeleton.jsx';
 import { useWarranties } from '../../hooks/useWarranties.js';
-import WarrantyCard from './WarrantyCard.jsx';
+import WarrantyCard, { WarrantyCardSkeleton } from './WarrantyCard.jsx';
 
 export default function WarrantiesScreen({ navigation }) {
   const { t } = useTranslation();
@@ -63,5 +62,5 @@ export default function WarrantiesScreen({ navigation }) {
 }
 
 function WarrantiesSkeleton() {
-  return [0, 1, 2].map((index) => <Skeleton key={index} height={104} />);
+  return [0, 1, 2].map((index) => <WarrantyCardSkeleton key={index} />);
 }

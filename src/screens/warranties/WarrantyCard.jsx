@@ -4,6 +4,7 @@ import AppText from '../../components/AppText.jsx';
 import Card from '../../components/Card.jsx';
 import Icon from '../../components/Icon.jsx';
 import ProductIllustration from '../../components/illustrations/ProductIllustration.jsx';
+import Skeleton from '../../components/Skeleton.jsx';
 import { useIsLargeText } from '../../components/useIsLargeText.js';
 import WarrantyStatusBadge from '../../components/WarrantyStatusBadge.jsx';
 import { SHORT_DATE_OPTIONS } from '../../helpers/formatters.js';
@@ -46,6 +47,19 @@ export default function WarrantyCard({ warranty, onPress }) {
   );
 }
 
+export function WarrantyCardSkeleton() {
+  return (
+    <Card style={styles.skeletonCard}>
+      <Skeleton style={styles.thumbnail} />
+      <View style={styles.skeletonLines}>
+        <Skeleton width="55%" height={16} style={styles.skeletonLine} />
+        <Skeleton width="75%" height={12} style={styles.skeletonLine} />
+        <Skeleton width="35%" height={22} style={styles.skeletonLine} />
+      </View>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
@@ -63,4 +77,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   badge: { marginTop: spacing.small },
+  skeletonCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.card },
+  skeletonLines: { flex: 1, gap: spacing.small },
+  skeletonLine: { backgroundColor: colors.raised },
 });

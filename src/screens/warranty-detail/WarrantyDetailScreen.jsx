@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.jsx';
 import ConnectionBanner from '../../components/ConnectionBanner.jsx';
+import RowsSkeleton from '../../components/lists/RowsSkeleton.jsx';
 import QueryBoundary from '../../components/QueryBoundary.jsx';
 import Screen from '../../components/Screen.jsx';
 import Skeleton from '../../components/Skeleton.jsx';
@@ -48,7 +49,7 @@ function WarrantySkeleton() {
   return (
     <>
       <Skeleton height={250} />
-      <Skeleton height={240} />
+      <RowsSkeleton rowCount={4} />
     </>
   );
 }

@@ -59,13 +59,13 @@ main {
 
 h1 {
   padding: 0 8px 4px;
-  font-size: 1.875rem;
+  font-size: min(1.875rem, 42px);
   line-height: 1.25;
   letter-spacing: -0.5px;
 }
 
 .brand {
-  font-size: 2.375rem;
+  font-size: min(2.375rem, 50px);
 }
 
 p {

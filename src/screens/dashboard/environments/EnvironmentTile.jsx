@@ -71,7 +71,7 @@ export default function EnvironmentTile({ environment, zones, onEdit }) {
 const styles = StyleSheet.create({
   tile: { flex: 1 },
   card: { flexGrow: 1, minHeight: TILE_HEIGHT },
-  status: { flexGrow: 1, justifyContent: 'flex-end', minHeight: 40, paddingBottom: 6 },
+  status: { flexGrow: 1, justifyContent: 'flex-end', minHeight: 40, paddingVertical: 6 },
   outline: { borderWidth: 2, borderRadius: radii.card, pointerEvents: 'none' },
   menu: { position: 'absolute', top: 10, right: spacing.tiny },
 });
