@@ -90,3 +90,9 @@ captureDialog('toast', {
     await page.getByText(t('changePassword.success')).waitFor();
   },
 });
+
+captureDialog('change-password-invalid', {
+  sizes: ['phone'],
+  setUp: () => '/change-password',
+  prepare: clickByRole('button', 'changePassword.submit'),
+});

@@ -73,3 +73,18 @@ captureDialog('environment-editor-hotel', {
   prepare: ({ page, t }) =>
     page.getByRole('button', { name: t('environments.editor.allZones') }).click(),
 });
+
+captureDialog('environment-editor-long-fahrenheit', {
+  sizes: ['small-de'],
+  unit: 'F',
+  setUp: async ({ account }) => {
+    const installation = await account.createInstallation();
+    let parent;
+    for (const level of [1, 2, 3, 4, 5]) {
+      const name = `Camera da letto con terrazza al piano ${level}°`;
+      parent = await account.createZone({ installation, parent, name });
+    }
+    return `/installations/${installation.id}/environment`;
+  },
+  prepare: ({ page }) => page.getByRole('button', { name: 'piano 4°' }).click(),
+});

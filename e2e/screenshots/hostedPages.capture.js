@@ -5,6 +5,7 @@ const VARIANTS = [
   { suffix: 'phone', locale: 'en', viewport: { width: 390, height: 844 } },
   { suffix: 'small-de', locale: 'de', viewport: { width: 360, height: 640 } },
   { suffix: 'tablet', locale: 'fr', viewport: { width: 1024, height: 768 } },
+  { suffix: 'large-text', locale: 'de', viewport: { width: 390, height: 844 }, fontSize: 32 },
 ];
 const LOGIN_QUERY = new URLSearchParams({
   redirect_uri: 'tepore://sign-in',
@@ -20,7 +21,7 @@ async function submitForm(page, valuesById) {
   await Promise.all([page.waitForEvent('load'), page.keyboard.press('Enter')]);
 }
 
-for (const { suffix, locale, viewport } of VARIANTS) {
+for (const { suffix, locale, viewport, fontSize = 16 } of VARIANTS) {
   test(`hosted-pages.${suffix}`, async ({ page, backend, account, mailbox }) => {
     async function capturePage(name) {
       await saveScreenshot(page, `hosted-${name}.${suffix}`);
@@ -28,6 +29,8 @@ for (const { suffix, locale, viewport } of VARIANTS) {
     }
 
     await page.setViewportSize(viewport);
+    const browserSession = await page.context().newCDPSession(page);
+    await browserSession.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
     await account.http.patch('/account', { locale });
     await page.goto(`${backend.url}/auth/authorize?${LOGIN_QUERY}&locale=${locale}`);
     await capturePage('login');

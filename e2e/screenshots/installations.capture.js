@@ -1,4 +1,7 @@
 import { captureDialog, captureScreen, clickByRole } from '../support/capture.js';
+import { setUpRoom, startHoliday } from '../support/heatingScenarios.js';
+
+const LONG_NAME = 'Ferienwohnung am Vierwaldstättersee Nr 2';
 
 const getEditPath = ({ home }) => `/installation-form?installationId=${home.id}`;
 
@@ -10,7 +13,18 @@ captureDialog('installations-unassigned', {
     const installation = await account.createInstallation();
     await addHeater({ installation });
     await account.http.delete(`/installations/${installation.id}`);
-    await account.createInstallation({ name: 'Ferienwohnung am Vierwaldstättersee Nr 2' });
+    await account.createInstallation({ name: LONG_NAME });
+    return '/';
+  },
+});
+
+captureDialog('installations-holiday-fahrenheit', {
+  sizes: ['small-de'],
+  unit: 'F',
+  setUp: async ({ account, addHeater }) => {
+    const installation = await account.createInstallation({ name: LONG_NAME });
+    await addHeater({ installation });
+    await startHoliday({ account, installation });
     return '/';
   },
 });
@@ -21,7 +35,7 @@ captureScreen('installation-create', {
   states: [],
 });
 
-captureScreen('installation-edit', { path: getEditPath, states: ['loading', 'failed'] });
+captureScreen('installation-edit', { path: getEditPath });
 
 captureDialog('installation-invalid', {
   sizes: ['phone', 'small-de'],
@@ -48,4 +62,22 @@ captureDialog('installation-delete', {
   sizes: ['small-de'],
   path: getEditPath,
   prepare: clickByRole('button', 'installationForm.delete'),
+});
+
+captureDialog('unsaved-changes', {
+  sizes: ['small-de'],
+  setUp: () => '/installation-form',
+  prepare: async (context) => {
+    await clickByRole('radio', 'installations.types.business')(context);
+    await clickByRole('button', 'common.close')(context);
+  },
+});
+
+captureDialog('holiday-running', {
+  sizes: ['small-de'],
+  unit: 'F',
+  setUp: setUpRoom({
+    change: startHoliday,
+    getPath: ({ installation }) => `/installations/${installation.id}/holiday`,
+  }),
 });

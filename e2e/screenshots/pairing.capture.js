@@ -46,6 +46,11 @@ captureWizard(
   WITH_TABLET,
 );
 
+captureWizard('no-networks', 'network.messages.empty', async (wizard, { page }) => {
+  await page.route('**/networks', (route) => route.fulfill({ json: [] }));
+  await wizard.getButton('common.continue').click();
+});
+
 captureWizard('password', 'network.password', (wizard) => wizard.selectNetwork('Aurora'));
 
 captureWizard('hidden-network', 'network.nameRequired', (wizard) => wizard.submitHiddenNetwork(''));
@@ -81,6 +86,11 @@ captureWizard(
   (wizard) => wizard.submitHiddenNetwork('Aurora Guests'),
   WITH_TABLET,
 );
+
+captureWizard('zone-picker', 'finish.title', async (wizard, { page }) => {
+  await wizard.submitHiddenNetwork('Aurora Guests');
+  await page.getByRole('button', { name: 'Living room' }).click();
+});
 
 captureWizard('wrong-password', 'failures.wrong_password.title', (wizard) =>
   wizard.submitHiddenNetwork('Aurora'),

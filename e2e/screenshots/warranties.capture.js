@@ -58,6 +58,20 @@ captureDialog('warranty-resubmission', {
   },
 });
 
+captureDialog('warranty-missing', { setUp: () => '/warranties/deleted', sizes: ['phone'] });
+
+captureDialog('error-boundary', {
+  setUp: () => '/',
+  sizes: ['phone'],
+  async prepare({ page, t }) {
+    // An invalid date makes the list throw while it renders.
+    const json = [buildWarranty({ purchaseDate: 'invalid' })];
+    await page.route('**/warranties', (route) => route.fulfill({ json }));
+    await clickByRole('tab', 'tabs.Warranties')({ page, t });
+    await page.getByText(t('errorBoundary.message')).waitFor();
+  },
+});
+
 captureScreen('warranty-form', {
   path: getFormPath,
   states: ['loading', 'offline'],
@@ -71,6 +85,13 @@ captureDialog('warranty-form-errors', {
     await attachInvoice(page, PDF_INVOICE, t);
     await clickByRole('button', 'warranties.register')({ page, t });
   },
+});
+
+captureDialog('warranty-invoice-too-large', {
+  setUp: () => '/warranty-form',
+  sizes: ['phone'],
+  prepare: ({ page, t }) =>
+    attachInvoice(page, { ...PDF_INVOICE, buffer: Buffer.alloc(11_000_000) }, t),
 });
 
 captureDialog('warranty-product', {

@@ -39,12 +39,17 @@ const FAILED_RESPONSE = {
   json: { code: 'internal_error', message: 'Something went wrong.', params: {} },
 };
 
-function interceptRequests({ page, apiUrl, state, requests = /./ }) {
-  return page.route(
-    (url) => url.origin === apiUrl && requests.test(url.pathname),
-    // In the loading state the request is never answered.
-    (route) => state === 'failed' && route.fulfill(FAILED_RESPONSE),
-  );
+/** Stalls or fails `requests` as `state` needs. Resolves with a function that waits for the rest. */
+async function setUpNetwork({ page, apiUrl, state, requests = /./ }) {
+  const isIntercepted = (url) => url.origin === apiUrl && requests.test(url.pathname);
+  const isStalled = (url) => state === 'loading' && isIntercepted(url);
+  if (state === 'loading' || state === 'failed') {
+    await page.route(
+      isIntercepted,
+      (route) => state === 'failed' && route.fulfill(FAILED_RESPONSE),
+    );
+  }
+  return trackRequests(page, (url) => url.origin === apiUrl && !isStalled(url));
 }
 
 async function reachState({ state, prepare, waitForNetworkIdle, ...context }) {
@@ -52,6 +57,7 @@ async function reachState({ state, prepare, waitForNetworkIdle, ...context }) {
   const skeletons = page.getByRole('progressbar', { name: t('queryState.loading'), exact: true });
   if (state === 'loading') {
     await expect(skeletons.first()).toBeVisible();
+    await waitForNetworkIdle();
     return;
   }
 
@@ -93,10 +99,7 @@ function registerVariant(name, capture, variant) {
     const deepLink = setUp ? await setUp({ account, addHeater, simulator }) : getDemoPath(demo);
     const activeAccount = demo?.account ?? account;
 
-    const waitForNetworkIdle = trackRequests(page, backend.url);
-    if (state === 'loading' || state === 'failed') {
-      await interceptRequests({ page, apiUrl: backend.url, state, requests });
-    }
+    const waitForNetworkIdle = await setUpNetwork({ page, apiUrl: backend.url, state, requests });
     await openApp(deepLink, { account: activeAccount, signedIn, locale, unit });
     const context = { page, t: createTranslator(locale), demo, account: activeAccount, simulator };
     await reachState({ state, prepare, waitForNetworkIdle, ...context });

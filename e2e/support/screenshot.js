@@ -10,8 +10,8 @@ const SERIOUS_IMPACTS = ['serious', 'critical'];
 const NETWORK_IDLE_MS = 600;
 const MIN_OVERFLOW_PX = 40;
 
-/** Returns a function that resolves once `page` has had no request to `apiUrl` for 600 ms. */
-export function trackRequests(page, apiUrl) {
+/** Returns a function that resolves once no request whose URL `isTracked` has run for 600 ms. */
+export function trackRequests(page, isTracked) {
   const pendingRequests = new Set();
   let lastActivityMs = 0;
 
@@ -20,7 +20,10 @@ export function trackRequests(page, apiUrl) {
       lastActivityMs = Date.now();
     }
   }
-  page.on('request', (request) => request.url().startsWith(apiUrl) && pendingRequests.add(request));
+  page.on(
+    'request',
+    (request) => isTracked(new URL(request.url())) && pendingRequests.add(request),
+  );
   page.on('requestfinished', handleRequestEnd);
   page.on('requestfailed', handleRequestEnd);
 
@@ -36,9 +39,11 @@ export async function saveScreenshot(page, fileName) {
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`) });
 }
 
-/** @returns {Promise<boolean>} Whether any visible element had content to scroll to. */
-export function scrollToEnd(page) {
-  return page.locator('div').evaluateAll((elements, minOverflowPx) => {
+/** @returns {Promise<boolean>} Whether the open dialog, or else the screen, had content to scroll to. */
+export async function scrollToEnd(page) {
+  const dialog = page.getByRole('dialog').last();
+  const root = (await dialog.isVisible()) ? dialog : page;
+  return root.locator('div').evaluateAll((elements, minOverflowPx) => {
     const scrollViews = elements.filter(
       (element) =>
         element.scrollHeight > element.clientHeight + minOverflowPx &&
