@@ -17,7 +17,12 @@ const SCAN_TIMEOUT_MS = 12_000;
  * @param {string} accessPointUrl
  */
 export function createProvisioningClient(accessPointUrl) {
-  const httpClient = createHttpClient({ baseURL: accessPointUrl, timeout: REQUEST_TIMEOUT_MS });
+  const httpClient = createHttpClient({
+    baseURL: accessPointUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    // Every heater has this address, and iOS may reuse a response that has no cache header.
+    headers: { 'Cache-Control': 'no-cache, no-store' },
+  });
 
   httpClient.interceptors.response.use(
     (response) => response.data,

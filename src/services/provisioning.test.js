@@ -25,6 +25,14 @@ test.each([
   expect(axios.getUri(adapter.mock.lastCall[0])).toBe(`http://127.0.0.1:8100/access-point${path}`);
 });
 
+test("bypasses the phone's HTTP cache", async () => {
+  const adapter = jest.fn().mockResolvedValue({ status: 200, data: {} });
+
+  await createClient(adapter).getInfo();
+
+  expect(adapter.mock.lastCall[0].headers['Cache-Control']).toBe('no-cache, no-store');
+});
+
 test('posts the credentials unchanged as JSON', async () => {
   const adapter = jest.fn().mockResolvedValue({ status: 204 });
 
