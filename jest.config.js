@@ -9,7 +9,7 @@ const sharedOptions = {
 
 const appOptions = {
   ...sharedOptions,
-  fakeTimers: { enableGlobally: true },
+  fakeTimers: { enableGlobally: true, now: Date.parse('2027-01-11T17:40:00Z') },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', './dev/testing/mockNativeModules.js'],
   setupFilesAfterEnv: ['./dev/testing/resetAppState.js'],
