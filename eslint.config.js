@@ -69,8 +69,8 @@ export default defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    // Playwright names a fixture's callback `use`, like React's hook.
+    // Playwright requires an object pattern as the first parameter of a fixture.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
 ]);

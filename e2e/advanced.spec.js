@@ -1,3 +1,4 @@
+import { createManualClock } from '../dev/simulator/clock.js';
 import { expect, recordCommands, test } from './support/deviceFixtures.js';
 import { expectDialTarget } from './support/dial.js';
 
@@ -69,7 +70,7 @@ test('a negative temperature correction makes the heater start', async ({
   addZoneHeater,
   openApp,
 }) => {
-  const heater = await addZoneHeater({ tempC: 20.5 });
+  const heater = await addZoneHeater({ tempC: 20.5, clock: createManualClock(Date.now()) });
   await openApp(`/products/${heater.id}/advanced`);
 
   await page.getByRole('button', { name: 'Temperature correction' }).click();

@@ -1,3 +1,4 @@
+import { recordAlerts } from './support/alerts.js';
 import { expect, test } from './support/fixtures.js';
 
 test('an environment created from a suggestion is applied with one tap', async ({
@@ -12,6 +13,7 @@ test('an environment created from a suggestion is applied with one tap', async (
   const floorHeater = await addHeater({ installation, zone: floor });
   const nurseryHeater = await addHeater({ installation, zone: nursery });
   await openApp(`/installations/${installation.id}?view=environments`);
+  const getAlertText = await recordAlerts(page);
 
   await page.getByRole('button', { name: 'New environment' }).click();
   await page.getByRole('button', { name: 'Night' }).click();
@@ -21,7 +23,7 @@ test('an environment created from a suggestion is applied with one tap', async (
   await page.getByRole('button', { name: 'Save environment' }).click();
   await page.getByRole('button', { name: /^Night/ }).click();
 
-  await expect(page.getByText('Night applied to 2 zones')).toBeVisible();
+  await expect.poll(getAlertText).toContain('Night applied to 2 zones');
   await expect(page.getByRole('button', { name: 'Active Night' })).toBeVisible();
   await expect.poll(() => floorHeater.getState()).toMatchObject({ mode: 'eco', setpointC: 20 });
   await expect

@@ -1,3 +1,4 @@
+import { recordAlerts } from './support/alerts.js';
 import { test as baseTest, expect } from './support/fixtures.js';
 import { createWizardPage } from './support/pairingWizard.js';
 
@@ -10,7 +11,7 @@ const test = baseTest.extend({
 });
 
 test.use({
-  accessPointDelays: { stepMs: 50, lateRegistrationMs: 5_000 },
+  accessPointDelayMs: 50,
   // Keeps the video paused: Chromium reports an error when one is removed while it is starting.
   contextOptions: { reducedMotion: 'reduce' },
 });
@@ -33,6 +34,7 @@ test('acceptance 4: a paired heater appears online in the chosen zone', async ({
   wizard,
 }) => {
   const zone = await account.createZone({ installation, name: 'Bedroom' });
+  const getAlertText = await recordAlerts(page);
 
   await wizard.selectNetwork('Aurora');
   await wizard.submitPassword('correct horse');
@@ -40,7 +42,7 @@ test('acceptance 4: a paired heater appears online in the chosen zone', async ({
   await page.getByRole('button', { name: 'Zone, Unassigned' }).click();
   await page.getByRole('radio', { name: 'Bedroom' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
-  await expect(page.getByText('Bedside radiator added')).toBeVisible();
+  await expect.poll(getAlertText).toContain('Bedside radiator added');
 
   await openApp(`/zones/${zone.id}`);
   await page.getByText('Bedside radiator').click();
@@ -88,11 +90,15 @@ test('the last step creates a zone for the heater', async ({
 test('a heater that registers after the wizard is closed appears under Unassigned', async ({
   page,
   installation,
+  simulator,
   wizard,
 }) => {
-  await wizard.submitHiddenNetwork('Slow');
+  const credentialsRequest = page.waitForRequest('**/credentials');
+  await wizard.submitHiddenNetwork('No internet');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: installation.name }).click();
+
+  await simulator.completePairing((await credentialsRequest).postDataJSON());
 
   await expect(page.getByText('Unassigned')).toBeVisible();
 });
@@ -122,13 +128,24 @@ test('Change Wi-Fi keeps the product, its name and its zone', async ({
     .toMatchObject([expectedDevice]);
 });
 
+/** Waits until `video` has started to play, then holds it at `timeSeconds`. */
+async function pauseVideoAt(video, timeSeconds) {
+  await expect(video).not.toHaveJSProperty('currentTime', 0);
+  await video.evaluate((element, currentTime) => {
+    element.pause();
+    element.currentTime = currentTime;
+  }, timeSeconds);
+}
+
 test('both videos play with their captions', async ({ page, installation, openApp }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   await openApp(`/pairing?installationId=${installation.id}`);
+  await pauseVideoAt(page.locator('video'), 6);
   await expect(page.getByText('Press − and + together')).toBeVisible();
 
   await createWizardPage(page).selectNetwork('Aurora Fast');
   await page.getByRole('button', { name: 'Watch the help video' }).click();
+  await pauseVideoAt(page.getByRole('dialog').locator('video'), 6);
 
   await expect(page.getByText('Copy the password exactly')).toBeVisible();
 });

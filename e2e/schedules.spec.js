@@ -45,7 +45,9 @@ test('acceptance 8: Auto on the general thermostat puts every device in Auto', a
   await expect(page.getByRole('button', { name: 'Bay window' })).toContainText('Auto · 16.5°');
   await expect(page.getByRole('button', { name: 'Bookcase' })).toContainText('Auto · 16.5°');
   await expect(page.getByRole('button', { name: 'Spare' })).toContainText('Auto');
-  expect(heaters.map((heater) => heater.getState().mode)).toEqual(['auto', 'auto', 'auto']);
+  await expect
+    .poll(() => heaters.map((heater) => heater.getState().mode))
+    .toEqual(['auto', 'auto', 'auto']);
 });
 
 test('a heater follows the slots that a drag paints', async ({

@@ -1,4 +1,5 @@
 import { signIn } from '../dev/client/account.js';
+import { recordAlerts } from './support/alerts.js';
 import { expect, test } from './support/fixtures.js';
 import { sendOfflineNotification } from './support/notifications.js';
 
@@ -88,12 +89,13 @@ test('signing out leaves nothing of the account in storage', async ({ page, acco
 
 test('deleting the data signs out and removes the account', async ({ page, account, openApp }) => {
   await openApp('/settings');
+  const getAlertText = await recordAlerts(page);
 
   await page.getByRole('button', { name: 'Delete my data' }).click();
   await page.getByRole('textbox', { name: 'Password' }).fill(account.password);
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
-  await expect(page.getByText('Your data has been deleted')).toBeVisible();
+  await expect.poll(getAlertText).toContain('Your data has been deleted');
   await expect(page.getByRole('heading', { name: 'Tepore' })).toBeVisible();
   await expect(signIn(account.serverUrl, account)).rejects.toThrow('invalid_credentials');
 });

@@ -1,3 +1,4 @@
+import { recordAlerts } from './support/alerts.js';
 import { expect, test } from './support/fixtures.js';
 
 async function openAddDialog(page, itemName) {
@@ -61,10 +62,11 @@ test('a hotel adds Room 101 to Room 130 in one step', async ({ page, account, op
   await openAddDialog(page, 'Numbered rooms');
   await page.getByRole('textbox', { name: 'First number' }).fill('101');
   await page.getByRole('textbox', { name: 'Last number' }).fill('130');
+  const getAlertText = await recordAlerts(page);
 
   await page.getByRole('button', { name: 'Add rooms' }).click();
 
-  await expect(page.getByText('30 zones added')).toBeVisible();
+  await expect.poll(getAlertText).toContain('30 zones added');
   await page.getByRole('searchbox').fill('130');
   await expect(getZoneRows(page)).toHaveText([/Room 130/]);
 });

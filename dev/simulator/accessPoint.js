@@ -5,7 +5,7 @@ import { Router } from 'express';
 import { isSupportedFrequency } from '../../src/helpers/wifi.js';
 import { isPasswordAccepted, WIFI_NETWORKS } from './wifiNetworks.js';
 
-const DEFAULT_DELAYS = { stepMs: 900, lateRegistrationMs: 135_000 };
+const LATE_REGISTRATION_DELAY_MS = 135_000;
 
 /**
  * Creates the provisioning routes of the heater that is in pairing mode.
@@ -14,14 +14,14 @@ const DEFAULT_DELAYS = { stepMs: 900, lateRegistrationMs: 135_000 };
  * @param {() => {serial: string, model: string, firmware: string}} options.getIdentity
  * @param {(claim: {serverUrl: string, claimToken: string}) => Promise<unknown>} options.register
  *   Registers that heater with the server and connects it.
- * @param {typeof DEFAULT_DELAYS} [options.delays]
+ * @param {number} [options.stepDelayMs] The duration of each step of joining a network.
  */
-export function createAccessPointRouter({ getIdentity, register, delays = DEFAULT_DELAYS }) {
+export function createAccessPointRouter({ getIdentity, register, stepDelayMs = 900 }) {
   const router = Router();
   let attempt = { status: 'idle', isAccessPointUp: true };
 
   async function joinNetwork(joinAttempt, network, { password, serverUrl, claimToken }) {
-    await sleep(delays.stepMs);
+    await sleep(stepDelayMs);
     if (!network) {
       joinAttempt.status = 'network_not_found';
       return;
@@ -31,10 +31,10 @@ export function createAccessPointRouter({ getIdentity, register, delays = DEFAUL
       return;
     }
     joinAttempt.status = 'connected';
-    await sleep(2 * delays.stepMs);
+    await sleep(2 * stepDelayMs);
     joinAttempt.isAccessPointUp = false;
     if (network.fault === 'late_registration') {
-      await sleep(delays.lateRegistrationMs, undefined, { ref: false });
+      await sleep(LATE_REGISTRATION_DELAY_MS, undefined, { ref: false });
     }
     if (network.fault !== 'no_internet' && joinAttempt === attempt) {
       await register({ serverUrl, claimToken });
@@ -54,7 +54,7 @@ export function createAccessPointRouter({ getIdentity, register, delays = DEFAUL
     const network = WIFI_NETWORKS.find(
       ({ ssid, frequencyMhz }) => ssid === request.body.ssid && isSupportedFrequency(frequencyMhz),
     );
-    await sleep(delays.stepMs);
+    await sleep(stepDelayMs);
     if (network?.fault === 'unreachable') {
       request.socket.destroy();
       return;

@@ -8,13 +8,13 @@ import { createControlRouter } from './controlRouter.js';
  * Creates the simulator's HTTP side: the control page, and the access point of the pairing heater.
  *
  * @param {ReturnType<import('./simulator.js').createSimulator>} simulator
- * @param {{accessPointDelays?: object}} [options]
+ * @param {{accessPointDelayMs?: number}} [options]
  */
-export function createSimulatorApplication(simulator, { accessPointDelays } = {}) {
+export function createSimulatorApplication(simulator, { accessPointDelayMs } = {}) {
   const accessPointRouter = createAccessPointRouter({
     getIdentity: simulator.getPairingIdentity,
     register: simulator.completePairing,
-    delays: accessPointDelays,
+    stepDelayMs: accessPointDelayMs,
   });
 
   return express()

@@ -1,6 +1,6 @@
 import { expectServerToMatchHeaters } from '../support/convergence.js';
+import { expect, recordCommands, test } from '../support/deviceFixtures.js';
 import { expectDialTarget } from '../support/dial.js';
-import { expect, test } from '../support/fixtures.js';
 
 async function expectDialsToShow(pages, setpointC) {
   for (const page of pages) {
@@ -19,17 +19,15 @@ test("two phones that change one heater at once both end on the heater's value",
   const firstPhone = await openApp(`/products/${heater.id}`);
   const secondPhone = await openSecondApp(`/products/${heater.id}`);
   await expectDialsToShow([firstPhone, secondPhone], 20);
-  const initialCommandCount = heater.receivedCommands.length;
+  const getCommands = recordCommands(heater);
   heater.setFaults({ commandDelayMs: 1000 });
 
   await Promise.all([
-    firstPhone.getByRole('button', { name: 'Raise temperature' }).dblclick(),
+    firstPhone.getByRole('button', { name: 'Raise temperature' }).click(),
     secondPhone.getByRole('button', { name: 'Lower temperature' }).click(),
   ]);
 
-  await expect
-    .poll(() => heater.receivedCommands.length)
-    .toBeGreaterThanOrEqual(initialCommandCount + 2);
+  await expect.poll(getCommands).toHaveLength(2);
   await expectServerToMatchHeaters(account, [heater]);
   await expectDialsToShow([firstPhone, secondPhone], heater.getState().setpointC);
 });

@@ -12,17 +12,14 @@ import { openPreview } from './preview.js';
 export { expect };
 
 export const test = baseTest.extend({
-  /** Option: settings that override the server's development settings. */
-  serverEnvironment: [{}, { scope: 'worker', option: true }],
-  /** Option: the `delays` of the simulated access point. */
-  accessPointDelays: [undefined, { option: true }],
+  /** Option: the `stepDelayMs` of the simulated access point. */
+  accessPointDelayMs: [undefined, { option: true }],
 
   /** The real server on its own database, shared by the tests of one Playwright worker. */
   backend: [
-    async ({ serverEnvironment }, provide) => {
+    async ({}, provide) => {
       const outputLines = [];
       const backend = await startTemporaryBackend({
-        environment: serverEnvironment,
         onOutput: (line) => outputLines.push(line),
       });
       await provide({ ...backend, outputLines });
@@ -55,10 +52,10 @@ export const test = baseTest.extend({
     await provide(await account.createInstallation());
   },
 
-  simulator: async ({ accessPointDelays }, provide) => {
+  simulator: async ({ accessPointDelayMs }, provide) => {
     const simulator = createSimulator();
     const server = await startHttpServer(
-      createSimulatorApplication(simulator, { accessPointDelays }),
+      createSimulatorApplication(simulator, { accessPointDelayMs }),
     );
     await provide({ ...simulator, url: server.url, accessPointUrl: `${server.url}/access-point` });
     server.stop();
