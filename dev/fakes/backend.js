@@ -28,13 +28,26 @@ const TARGET_TYPES = ['device', 'zone', 'installation'];
  * - `isReachable`: false fails every request and connection attempt.
  */
 export function createFakeBackend(records = {}) {
+  const acksByCommandId = new Map();
   const { socket, emitToApp } = createFakeSocket({
     isReachable: () => backend.isReachable,
-    onCommand: (command) => {
-      backend.commands.push(command);
-      backend.onCommand(command);
+    handlers: {
+      command(command) {
+        backend.commands.push(command);
+        backend.onCommand(command);
+      },
+      ack_request({ commandId }) {
+        if (acksByCommandId.has(commandId)) {
+          emitToApp('ack', acksByCommandId.get(commandId));
+        }
+      },
     },
   });
+
+  function emitAck(ack) {
+    acksByCommandId.set(ack.commandId, ack);
+    emitToApp('ack', ack);
+  }
 
   /** Stores `changes` on a device, under the next version, and emits its `state`. */
   function reportState(deviceId, changes) {
@@ -51,11 +64,11 @@ export function createFakeBackend(records = {}) {
     if (targetType === 'device') {
       reportState(record.id, {});
     }
-    emitToApp('ack', { commandId: command.commandId, ok: true });
+    emitAck({ commandId: command.commandId, ok: true });
   }
 
   function refuseCommand({ commandId }, code, params = {}) {
-    emitToApp('ack', { commandId, ok: false, error: { code, message: code, params } });
+    emitAck({ commandId, ok: false, error: { code, message: code, params } });
   }
 
   function refuseRoute(routeKey, status, code, params) {

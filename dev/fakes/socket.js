@@ -2,16 +2,16 @@ import { EventEmitter } from 'node:events';
 
 /**
  * Creates both ends of an in-memory socket: `socket` has the client's interface, and
- * `emitToApp(eventName, payload)` is the server's side.
+ * `emitToApp(eventName, payload)` is the server's side, with `handlers` by event name.
  */
-export function createFakeSocket({ isReachable, onCommand }) {
+export function createFakeSocket({ isReachable, handlers }) {
   const emitter = new EventEmitter();
 
   const socket = {
     connected: false,
     on: (eventName, handler) => emitter.on(eventName, handler),
     off: (eventName, handler) => emitter.off(eventName, handler),
-    emit: (_eventName, command) => Promise.resolve(command).then(onCommand),
+    emit: (eventName, payload) => Promise.resolve(payload).then(handlers[eventName]),
     connect() {
       Promise.resolve().then(() => {
         socket.connected = isReachable();

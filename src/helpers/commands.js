@@ -69,7 +69,16 @@ export function overlayCommands(record, targetType, commands) {
   return getActiveCommands(commands, target).reduce(applyCommand, record);
 }
 
-/** @returns The payload of the socket's `command` event for `command`. */
-export function buildCommandEvent({ id, target, payload }) {
-  return { commandId: id, [`${target.targetType}Id`]: target.targetId, set: payload };
+/**
+ * @param {PendingCommand} command
+ * @param {string} [previousCommandId] The server applies `command` only after this one.
+ * @returns {import('../api/schema').AppCommand}
+ */
+export function buildCommandEvent({ id, target, payload }, previousCommandId) {
+  return {
+    commandId: id,
+    previousCommandId,
+    [`${target.targetType}Id`]: target.targetId,
+    set: payload,
+  };
 }

@@ -1,6 +1,6 @@
 import { queryClient, refetchResources, updateCachedList } from '../api/queryClient.js';
 import { findById } from '../helpers/collections.js';
-import { applyCommand, buildCommandEvent } from '../helpers/commands.js';
+import { applyCommand, buildCommandEvent, isUnconfirmed } from '../helpers/commands.js';
 import { readConnectionStatus } from '../stores/connection.js';
 import {
   failExpiredCommands,
@@ -22,8 +22,16 @@ export function sendQueuedCommands(socket) {
     return;
   }
   for (let command = findNextCommand(); command; command = findNextCommand()) {
-    socket.emit('command', buildCommandEvent(command));
+    const unacknowledgedCommand = getCommands().findLast(({ status }) => status === 'sent');
+    socket.emit('command', buildCommandEvent(command, unacknowledgedCommand?.id));
     markCommandSent(command.id);
+  }
+}
+
+/** Asks for the stored ack of each command that expired after it was emitted. */
+export function requestLostAcks(socket) {
+  for (const { id } of getCommands().filter(isUnconfirmed)) {
+    socket.emit('ack_request', { commandId: id });
   }
 }
 
@@ -58,6 +66,13 @@ export function settleCommand({ commandId, ok, error }) {
   // Acks go to every phone of the account, so `commandId` can belong to another one.
   const command = findById(getCommands(), commandId);
   if (!command) {
+    return;
+  }
+  if (command.status === 'failed') {
+    // Its result is too old to cache, and after a refusal it stays available for a retry.
+    if (ok) {
+      removeCommand(commandId);
+    }
     return;
   }
   flushStateEvents();

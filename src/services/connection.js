@@ -4,11 +4,15 @@ import { isServerQuery, queryClient, refetchResources } from '../api/queryClient
 import { readConnectionStatus, setConnectionStatus } from '../stores/connection.js';
 import {
   releaseHeldCommand,
-  renewIdsAfterCommand,
   requeueSentCommands,
   usePendingCommandsStore,
 } from '../stores/pendingCommands.js';
-import { hasOverdueAck, sendQueuedCommands, settleCommand } from './commandSender.js';
+import {
+  hasOverdueAck,
+  requestLostAcks,
+  sendQueuedCommands,
+  settleCommand,
+} from './commandSender.js';
 import { clearLiveUpdates, handleResourceChangedEvent, handleStateEvent } from './liveUpdates.js';
 import { subscribeToNetwork, subscribeToPause, subscribeToResume } from './phoneEvents.js';
 import { startServerProbe, stopServerProbe } from './serverProbe.js';
@@ -40,6 +44,7 @@ export function createConnection(socket) {
     stopServerProbe();
     setConnectionStatus('connected');
     sendQueuedCommands(socket);
+    requestLostAcks(socket);
     refetchResources();
   }
 
@@ -81,7 +86,6 @@ export function createConnection(socket) {
 
   function handleAck(ack) {
     if (!ack.ok && isOutageError(ack.error)) {
-      renewIdsAfterCommand(ack.commandId);
       handleOutage();
     } else {
       settleCommand(ack);

@@ -84,20 +84,6 @@ export function requeueSentCommands() {
   updateCommands((command) => command.status === 'sent', { status: 'queued' });
 }
 
-/**
- * Gives new ids to the commands that were sent after `commandId`, which is about to be resent. The
- * server can have applied them already, and must apply them again after it to keep the order.
- */
-export function renewIdsAfterCommand(commandId) {
-  const commandIndex = getCommands().findIndex((command) => command.id === commandId);
-  if (commandIndex !== -1) {
-    const commands = getCommands().map((command, index) =>
-      index > commandIndex && command.sentAt !== null ? { ...command, id: randomUUID() } : command,
-    );
-    usePendingCommandsStore.setState({ commands });
-  }
-}
-
 export function failExpiredCommands() {
   const isExpired = (command) =>
     command.status === 'queued' && Date.now() - command.createdAt >= COMMAND_LIFETIME_MS;
