@@ -116,9 +116,9 @@ test.describe('on a phone in a decimal-comma region', () => {
     const lines = (await readFile(await (await download).path(), 'utf8')).split('\r\n');
     expect(lines[0]).toBe('\uFEFFZone or product;Period;Energy (kWh);Average temperature (°C)');
     expect(lines.slice(-3)).toEqual([
-      'Caffè;2025-01-12;13,2;20,5',
-      'Caffè;Total;92,4;20,5',
-      'Caffè › =1+1;Total;92,4;20,5',
+      'Caffè;2025-01-12;"13,2";"20,5"',
+      'Caffè;Total;"92,4";"20,5"',
+      'Caffè › =1+1;Total;"92,4";"20,5"',
     ]);
   });
 });

@@ -69,8 +69,8 @@ export function createStatisticsCsv(statistics, { path, unit, decimalSeparator, 
   const csv = Papa.unparse([header, ...rows], {
     delimiter: hasDecimalComma ? ';' : ',',
     escapeFormulae: FORMULA_PATTERN,
-    // A name stays one cell even where the file is opened with the other delimiter.
-    quotes: (cell, columnIndex) => columnIndex === 0 && /[,;]/.test(cell),
+    // A cell stays whole even where the file is opened with the other delimiter.
+    quotes: (cell) => /[,;]/.test(cell),
   });
   return BYTE_ORDER_MARK + csv;
 }

@@ -34,7 +34,7 @@ test('writes a byte order mark, the buckets with blank gaps, and the total', () 
 });
 
 test('separates columns with semicolons in a decimal-comma region', () => {
-  expect(createLines({}, { decimalSeparator: ',' })[1]).toBe('Caffè;2027-01-11;1234,5;-1,5');
+  expect(createLines({}, { decimalSeparator: ',' })[1]).toBe('Caffè;2027-01-11;"1234,5";"-1,5"');
 });
 
 test('writes temperatures in °F', () => {
