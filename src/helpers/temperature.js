@@ -8,7 +8,7 @@ export const FLOOR_LIMIT_C = 27;
 const FAHRENHEIT_PER_CELSIUS = 1.8;
 const FREEZING_POINT_F = 32;
 
-export function convertToFahrenheit(temperatureC) {
+function convertToFahrenheit(temperatureC) {
   return temperatureC * FAHRENHEIT_PER_CELSIUS + FREEZING_POINT_F;
 }
 

@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { buildTemplateSlots } from '../../../src/helpers/scheduleTemplates.js';
 
 /** @returns {import('../../../src/api/schema').Schedule} Comfort from 07:00 to 23:00, otherwise Eco. */
-export function buildSchedule(fields) {
+function buildSchedule(fields) {
   return {
     id: 'schedule-1',
     targetType: 'installation',
