@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-const DELIVERY_TIMEOUT_MS = 2000;
+import { waitForSocket } from './socket.js';
 
 /** Notifies `page` that the devices of the only installation of `account` are offline. */
 export async function sendOfflineNotification(account, page) {
@@ -14,9 +14,7 @@ export async function sendOfflineNotification(account, page) {
     deviceName: devices.length === 1 ? devices[0].name : null,
   };
 
-  // Repeated, because a message sent before the app's socket has connected is not delivered.
-  await expect(async () => {
-    await account.http.post('/notifications', { userId: installation.ownerId, message });
-    await expect(page.getByRole('alert')).toBeVisible({ timeout: DELIVERY_TIMEOUT_MS });
-  }).toPass();
+  await waitForSocket(page);
+  await account.http.post('/notifications', { userId: installation.ownerId, message });
+  await expect(page.getByRole('alert')).toBeVisible();
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { signIn } from '../../dev/client/account.js';
+import { observeSocket } from './socket.js';
 
 /** Runs in the page. `marker` limits the write to one page load, so a reload keeps the app's data. */
 function initializePage({ marker, storageEntries, locale }) {
@@ -48,6 +49,7 @@ export async function openPreview(page, path, options) {
   }
 
   await page.addInitScript(initializePage, { marker: randomUUID(), storageEntries, locale });
+  observeSocket(page);
   await page.goto(path);
   return page;
 }
