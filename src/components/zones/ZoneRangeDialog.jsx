@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '../../helpers/text.js';
 import {
@@ -14,8 +14,8 @@ import { useCreateZoneRange } from '../../hooks/useZones.js';
 import { colors, spacing } from '../../theme.js';
 import AppText from '../AppText.jsx';
 import ConfirmDialog from '../dialogs/ConfirmDialog.jsx';
+import FieldRow from '../fields/FieldRow.jsx';
 import FormTextField from '../fields/FormTextField.jsx';
-import { useIsLargeText } from '../useIsLargeText.js';
 import ParentZoneField from './ParentZoneField.jsx';
 import { useZoneForm } from './useZoneForm.js';
 
@@ -45,7 +45,6 @@ export default function ZoneRangeDialog({ installationId, parentZoneId = null, o
 
 function RangeFields({ control }) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
 
   const validatePrefix = (_prefix, values) =>
     buildZoneNames(values).every((name) => name.length <= MAX_NAME_LENGTH) ||
@@ -70,7 +69,7 @@ function RangeFields({ control }) {
         rules={{ validate: validatePrefix }}
         label={t('common.name')}
       />
-      <View style={isLargeText ? styles.numberColumn : styles.numberRow}>
+      <FieldRow>
         <FormTextField
           control={control}
           name="firstNumber"
@@ -78,7 +77,6 @@ function RangeFields({ control }) {
           label={t('zoneRange.firstNumber')}
           inputMode="numeric"
           autoFocus
-          style={!isLargeText && styles.number}
         />
         <FormTextField
           control={control}
@@ -86,9 +84,8 @@ function RangeFields({ control }) {
           rules={{ validate: validateLastNumber }}
           label={t('zoneRange.lastNumber')}
           inputMode="numeric"
-          style={!isLargeText && styles.number}
         />
-      </View>
+      </FieldRow>
     </>
   );
 }
@@ -112,8 +109,5 @@ function RangePreview({ control }) {
 }
 
 const styles = StyleSheet.create({
-  numberColumn: { gap: spacing.gap },
-  numberRow: { flexDirection: 'row', gap: spacing.small },
-  number: { flex: 1 },
   preview: { paddingHorizontal: spacing.tiny },
 });
