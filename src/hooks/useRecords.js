@@ -32,7 +32,8 @@ export function buildInstallationFilter(installationId) {
 }
 
 /**
- * Queries the installations, zones or devices, each overlaid with its pending commands.
+ * Queries the installations, zones or devices, each overlaid with its pending commands. A command
+ * that is still being debounced is omitted, so that a series of taps updates each list only once.
  * @param {'device' | 'zone' | 'installation'} targetType
  * @param {(record: object) => boolean} [filter] Receives each record without its pending commands.
  * @param {(records: object[]) => unknown} [select] Derives `data`; the caller re-renders only
@@ -40,7 +41,11 @@ export function buildInstallationFilter(installationId) {
  */
 export function useRecords(targetType, filter, select) {
   const commands = usePendingCommandsStore(
-    useShallow((state) => state.commands.filter(({ target }) => target.targetType === targetType)),
+    useShallow((state) =>
+      state.commands.filter(
+        ({ id, target }) => target.targetType === targetType && id !== state.heldCommandId,
+      ),
+    ),
   );
   return useQuery({
     ...recordQueries[targetType],
@@ -68,7 +73,11 @@ export function useRecord(targetType, targetId) {
   });
 }
 
+function handleRefresh() {
+  return refetchResources();
+}
+
 /** Returns the pull-to-refresh handler: it refetches all server data in use. */
 export function useRefresh() {
-  return () => refetchResources();
+  return handleRefresh;
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { summarizeConfirmations } from '../../helpers/deviceSummary.js';
@@ -50,10 +51,13 @@ export default function ConfirmationCard({ installationId, zoneId }) {
   const navigation = useNavigation();
   const scope = { installationId, zoneId };
   const { data: progress } = useScopedDevices(scope, summarizeConfirmations);
-  const control = useControl({
+  const target = {
     targetType: zoneId ? 'zone' : 'installation',
     targetId: zoneId ?? installationId,
-  });
+  };
+  const { isPending, isQueued } = useControl(target);
+  // Deferred, so that the frame after a tap renders only the new temperature.
+  const control = { isPending: useDeferredValue(isPending), isQueued: useDeferredValue(isQueued) };
 
   if (!progress || progress.deviceCount === 0) {
     return null;
