@@ -42,7 +42,7 @@ def dispatch_command(
 def resend_pending_commands(session: Session, state: DeviceState, connection_id: str, now: datetime) -> None:
     """Send the pending commands of `state` again, in order and under their original ids."""
     for command in state.pending_commands:
-        if not is_expired(command, now):
+        if command.values and not is_expired(command, now):
             payload = {"commandId": command.id, "set": clear_ended_periods(command.values, now)}
             publish_to_heaters(session, [connection_id], "command", payload)
         command.sent_at = now

@@ -32,7 +32,8 @@ def append_command(commands: list[PendingCommand], command: PendingCommand) -> l
         durable_values = merge_values([earlier for earlier in commands if earlier.expires_at is None])
         if "hotelMode" in durable_values:
             values = {field: durable_values[field] for field in durable_values.keys() & {"setpointC", "boost"}} | values
-    return [*_remove_durable_fields(commands, values), replace(command, values=values)]
+    earlier_commands = [earlier if earlier.expires_at else _remove_fields(earlier, values) for earlier in commands]
+    return [*_drop_empty_durable_commands(earlier_commands), replace(command, values=values)]
 
 
 def remove_command(commands: list[PendingCommand], command_id: str, *, was_applied: bool) -> list[PendingCommand]:
@@ -40,7 +41,8 @@ def remove_command(commands: list[PendingCommand], command_id: str, *, was_appli
     for index, command in enumerate(commands):
         if command.id == command_id:
             applied_values = command.values if was_applied else {}
-            return _remove_durable_fields(commands[:index], applied_values) + commands[index + 1 :]
+            earlier_commands = [_remove_fields(earlier, applied_values) for earlier in commands[:index]]
+            return _drop_empty_durable_commands(earlier_commands) + commands[index + 1 :]
     return commands
 
 
@@ -52,11 +54,10 @@ def is_resend_due(commands: list[PendingCommand], now: datetime) -> bool:
     return any(now - command.sent_at >= RESEND_INTERVAL for command in commands)
 
 
-def _remove_durable_fields(commands: list[PendingCommand], values: SettingValues) -> list[PendingCommand]:
-    remaining_commands: list[PendingCommand] = []
-    for command in commands:
-        if command.expires_at is not None:
-            remaining_commands.append(command)
-        elif remaining_values := {field: value for field, value in command.values.items() if field not in values}:
-            remaining_commands.append(replace(command, values=remaining_values))
-    return remaining_commands
+def _remove_fields(command: PendingCommand, values: SettingValues) -> PendingCommand:
+    return replace(command, values={field: value for field, value in command.values.items() if field not in values})
+
+
+def _drop_empty_durable_commands(commands: list[PendingCommand]) -> list[PendingCommand]:
+    """A device command stays even without fields, because a phone waits for its ack."""
+    return [command for command in commands if command.values or command.expires_at]

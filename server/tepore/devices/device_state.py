@@ -41,6 +41,6 @@ class DeviceState:
         return values | {
             "online": self.online,
             "individual": self.inherited_values is not None and is_individual(values, self.inherited_values),
-            "hasPendingFields": bool(self.pending_commands),
+            "hasPendingFields": any(command.values for command in self.pending_commands),
             "version": self.version,
         }

@@ -11,6 +11,15 @@ def reconnect_and_list_commands(heater):
     return heater.list_payloads("command")
 
 
+def emit_lost_command(app_socket, heater, values):
+    """Emit a device command that `heater` neither applies nor acknowledges, and return its id."""
+    heater.ignores_commands = True
+    command_id = app_socket.emit_command(values, deviceId=heater.id)
+    heater.wait_for_event("command", commandId=command_id)
+    heater.ignores_commands = False
+    return command_id
+
+
 def test_zone_command_stays_pending_for_offline_device(app_socket, zone, heater, get_device):
     heater.disconnect()
 
@@ -94,3 +103,30 @@ def test_lost_zone_command_is_resent_after_next_report(app_socket, zone, heater)
         heater.report_state()
 
         assert wait_until(lambda: heater.values["setpointC"] == 22)
+
+
+def test_confirmed_command_supersedes_lost_device_command(app_socket, heater, get_device):
+    emit_lost_command(app_socket, heater, {"setpointC": 21})
+
+    app_socket.apply_settings({"setpointC": 23}, deviceId=heater.id)
+
+    device = get_device(heater.id)
+    assert (device["setpointC"], device["hasPendingFields"]) == (23, False)
+
+
+def test_superseded_fields_of_lost_device_commands_are_not_resent(app_socket, heater):
+    emit_lost_command(app_socket, heater, {"setpointC": 21})
+    command_id = emit_lost_command(app_socket, heater, {"setpointC": 22, "lock": True})
+    app_socket.apply_settings({"setpointC": 23}, deviceId=heater.id)
+    heater.disconnect()
+
+    assert reconnect_and_list_commands(heater) == [{"commandId": command_id, "set": {"lock": True}}]
+
+
+def test_superseded_device_command_is_settled_by_its_late_ack(app_socket, heater):
+    command_id = emit_lost_command(app_socket, heater, {"setpointC": 21})
+    app_socket.apply_settings({"setpointC": 23}, deviceId=heater.id)
+
+    heater.emit("ack", {"commandId": command_id, "ok": True})
+
+    assert app_socket.wait_for_event("ack", commandId=command_id)["ok"] is True
