@@ -1,4 +1,4 @@
-"""Updates any number of rows with one statement, whose only parameter is a JSON array of the rows.
+"""Updates thousands of rows with one statement, whose only parameter is a JSON array of the rows.
 
 A flush sends one UPDATE per row, and a bulk upsert would lock the parent of each row to check its foreign keys.
 """
@@ -12,6 +12,10 @@ from sqlalchemy import TextClause, text
 from sqlalchemy.orm import Session
 
 from tepore.database import TABLE_OPTIONS, Base, engine
+from tepore.schemas import BYTES_PER_MEGABYTE
+
+# The driver sends each byte as two hex digits, and MariaDB's default max_allowed_packet is 16 MB.
+MAX_JSON_BYTES = 7 * BYTES_PER_MEGABYTE
 
 _STRING_OPTIONS = "CHARACTER SET {mysql_charset} COLLATE {mysql_collate}".format_map(TABLE_OPTIONS)
 
@@ -21,8 +25,16 @@ def update_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str,
     if not rows:
         return
     values_by_column = [_list_database_values(model, name, rows) for name in rows[0]]
-    rows_json = to_json(list(zip(*values_by_column, strict=True)))
-    session.connection().execute(_build_update(model, *rows[0]), {"rows_json": rows_json})
+    for rows_json in _encode_in_chunks(list(zip(*values_by_column, strict=True))):
+        session.connection().execute(_build_update(model, *rows[0]), {"rows_json": rows_json})
+
+
+def _encode_in_chunks(rows: list[tuple[Any, ...]]) -> list[bytes]:
+    rows_json = to_json(rows)
+    if len(rows_json) <= MAX_JSON_BYTES or len(rows) == 1:
+        return [rows_json]
+    middle_index = len(rows) // 2
+    return _encode_in_chunks(rows[:middle_index]) + _encode_in_chunks(rows[middle_index:])
 
 
 def _list_database_values(model: type[Base], column_name: str, rows: Sequence[Mapping[str, Any]]) -> list[Any]:

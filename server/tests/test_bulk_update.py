@@ -48,3 +48,16 @@ def test_only_the_given_rows_change(create_zone, session):
     update_rows(session, Zone, [{"id": zone_ids[0], "setpoint_c": 17}, {"id": zone_ids[1], "setpoint_c": 23}])
 
     assert [session.get_one(Zone, zone_id).setpoint_c for zone_id in zone_ids] == [17, 23, 20]
+
+
+@pytest.mark.parametrize(("max_json_bytes", "expected_statement_count"), [(200, 1), (100, 2), (10, 3)])
+def test_rows_over_the_size_limit_are_split_between_statements(
+    create_zone, session, count_statements, monkeypatch, max_json_bytes, expected_statement_count
+):
+    monkeypatch.setattr("tepore.bulk_update.MAX_JSON_BYTES", max_json_bytes)
+    rows = [{"id": UUID(create_zone(name)["id"]), "setpoint_c": 17} for name in ("Hall", "Study", "Attic")]
+    # A new connection sends statements of its own.
+    session.connection()
+
+    assert count_statements(lambda: update_rows(session, Zone, rows)) == expected_statement_count
+    assert [session.get_one(Zone, row["id"]).setpoint_c for row in rows] == [17, 17, 17]

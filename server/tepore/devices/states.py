@@ -1,4 +1,7 @@
-"""Locks, saves and publishes device states, any number of them in one statement."""
+"""Locks, saves and publishes device states, thousands of them in one statement.
+
+The session does not track a state: each lock returns a new copy, and only `save_device_states` stores a change.
+"""
 
 from collections.abc import Collection, Sequence
 from typing import Any
