@@ -13,5 +13,7 @@ COMMAND_RETENTION = timedelta(days=1)
 
 @celery_app.task
 def purge_commands() -> None:
+    """Delete old commands. An unsettled one stays, because `expire_commands` needs it to drop its pending fields."""
+    cutoff = get_utc_now() - COMMAND_RETENTION
     with begin_transaction() as session:
-        session.execute(delete(Command).where(Command.created_at < get_utc_now() - COMMAND_RETENTION))
+        session.execute(delete(Command).where(Command.created_at < cutoff, Command.expires_at.is_(None)))

@@ -17,3 +17,15 @@ def test_command_id_is_stored_for_one_day(account, connect_app, zone, get_zone, 
     connect_app(account).apply_settings({"mode": "off"}, zoneId=zone["id"], commandId="command-1")
 
     assert get_zone(zone["id"])["mode"] == expected_mode
+
+
+def test_unsettled_command_is_not_purged(app_socket, heater, monkeypatch):
+    monkeypatch.setattr("tepore.commands.tasks.COMMAND_RETENTION", timedelta())
+    heater.ignores_commands = True
+    command_id = app_socket.emit_command({"setpointC": 25}, deviceId=heater.id)
+    heater.wait_for_event("command")
+
+    purge_commands()
+    heater.emit("ack", {"commandId": command_id, "ok": True})
+
+    assert app_socket.wait_for_event("ack", commandId=command_id)["ok"] is True
