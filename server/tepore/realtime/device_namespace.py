@@ -66,7 +66,8 @@ class DeviceNamespace(AuthenticatedNamespace[DeviceIdentity]):
     async def _enqueue_message(self, sid: str, schema: type[HeaterState | HeaterAck], payload: object) -> Payload:
         device = self.identities[sid]
         try:
-            message = schema.model_validate(payload)
+            # Unlike the option of the schema, this argument also applies inside `boost` and `holiday`.
+            message = schema.model_validate(payload, extra="ignore")
         except ValidationError as exception:
             return _build_refusal(device, exception)
         await self._event_queue.put(HeaterEvent(device.id, sid, message))

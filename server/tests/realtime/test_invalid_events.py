@@ -95,6 +95,14 @@ def test_any_heater_event_is_accepted_or_refused_without_change(data, app_socket
     assert [record for record in caplog.records if record.levelname == "ERROR"] == []
 
 
+def test_unknown_fields_of_a_report_are_ignored_at_any_depth(app_socket, heater):
+    boost = {"setpointC": 25, "endsAt": "2999-01-01T00:00:00Z"}
+
+    heater.report_state(tempC=18, rssi=-60, boost=boost | {"source": "keys"})
+
+    assert app_socket.wait_for_event("state", tempC=18)["boost"] == boost
+
+
 def test_unknown_and_reserved_event_names_are_ignored(app_socket, heater):
     for socket_client in (app_socket, heater):
         for event in ("unknown", "connect", "disconnect"):
