@@ -50,7 +50,7 @@ class AuthenticatedNamespace(socketio.AsyncNamespace, Generic[Identity]):  # typ
         return self.identities.pop(sid)
 
     async def trigger_event(self, event: str, sid: str, *args: object) -> Any:
-        """Run a handler. A connection over its budget is not read meanwhile, so it is delayed and loses nothing."""
+        """Run a handler. A connection over its budget is not read meanwhile, so its next events are delayed."""
         if not self.server.manager.is_connected(sid, self.namespace):
             return await super().trigger_event(event, sid, *args)
         return await self._throttle.run_handler(sid, self._dispatch_event(event, sid, args[0] if args else None))

@@ -38,6 +38,7 @@ class Throttle:
             self._paused_until = started_at + PRIORITY_PAUSE_SECONDS
         result = await handler
         await limiter.acquire(min(max(time.monotonic() - started_at, MIN_EVENT_COST_SECONDS), MAX_EVENT_COST_SECONDS))
+        # A connection that has just lost its priority does not wait for the pause that it started.
         if not has_priority and sid != self._priority_sid:
             await asyncio.sleep(self._paused_until - time.monotonic())
         return result
