@@ -1,6 +1,7 @@
 """The per-account write lock.
 
 Writers cannot deadlock, because they lock in one order: the account, device states by id, then devices and commands.
+A command is inserted before its device is locked, but no other writer sees that row until the commit.
 """
 
 from typing import Annotated

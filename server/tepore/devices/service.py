@@ -28,6 +28,7 @@ def update_device(session: Session, device: Device, changes: DeviceUpdate) -> No
     previous_installation_id = device.installation_id
     installation, zone = _resolve_destination(session, device, changes)
     if (device.installation_id, device.zone_id) == (installation and installation.id, zone and zone.id):
+        # This raises `version`, so that a phone never replaces the result with an older response.
         save_device_states(session, lock_device_states(session, [device.id]))
     else:
         move_device(session, device, installation, zone)
@@ -64,7 +65,6 @@ def delete_device(session: Session, device: Device) -> None:
     """Delete `device`, which revokes its token."""
     [state] = lock_device_states(session, [device.id])
     disconnect_heater(session, state)
-    session.flush()
     session.delete(device)
     publish_device_list_changed(session, device)
 
