@@ -22,7 +22,12 @@ export default function SelectField({
         {...touchableProps}
       >
         <View style={styles.texts}>
-          <AppText variant={value ? 'fieldLabel' : 'input'} color={colors.textSecondary}>
+          <AppText
+            variant={value ? 'fieldLabel' : 'input'}
+            color={colors.textSecondary}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {label}
           </AppText>
           {Boolean(value) && <AppText variant="input">{value}</AppText>}

@@ -23,7 +23,13 @@ export default function PeriodHeader({ report }) {
           {upperFirst(periodLabel)}
         </AppText>
         <View style={styles.total}>
-          <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit style={styles.number}>
+          <AppText
+            variant="figure"
+            color={totalUnit ? colors.text : colors.textDisabled}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.number}
+          >
             {totalNumber}
           </AppText>
           <AppText variant="input" color={colors.textSecondary}>
