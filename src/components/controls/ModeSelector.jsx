@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
   },
   insetOption: { backgroundColor: colors.background },
   label: { letterSpacing: -0.25 },
-  largeLabel: { marginHorizontal: spacing.tiny },
+  largeLabel: { paddingHorizontal: spacing.tiny },
   selectedLabel: { fontFamily: fonts.bold },
 });

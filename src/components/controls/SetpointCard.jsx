@@ -35,15 +35,17 @@ export default function SetpointCard({
   const override = TARGET_OVERRIDES[reason];
   const labelRow = (
     <View style={styles.labelRow}>
-      <AppText
-        variant="caption"
-        color={override?.color ?? colors.textSecondary}
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {override ? t(override.labelKey) : label}
-      </AppText>
-      {isQueued && <QueuedBadge />}
+      {isQueued ? (
+        <QueuedBadge />
+      ) : (
+        <AppText
+          variant="caption"
+          color={override?.color ?? colors.textSecondary}
+          numberOfLines={1}
+        >
+          {override ? t(override.labelKey) : label}
+        </AppText>
+      )}
     </View>
   );
 
@@ -86,13 +88,6 @@ const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: spacing.gap },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   readout: { flex: 1 },
-  // One line, as tall as the badge, so the buttons do not move when the badge appears.
-  labelRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.small,
-    minHeight: 24,
-    marginBottom: -spacing.tiny,
-  },
-  label: { flexShrink: 1 },
+  // As tall as the Queued badge, so the buttons do not move when it replaces the label.
+  labelRow: { justifyContent: 'center', minHeight: 24, marginBottom: -spacing.tiny },
 });

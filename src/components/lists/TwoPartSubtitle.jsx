@@ -7,7 +7,7 @@ import AppText from '../AppText.jsx';
 export default function TwoPartSubtitle({ prefix, text, textColor = colors.textSecondary }) {
   return (
     <View style={styles.parts}>
-      <AppText variant="caption" color={colors.textSecondary}>{`${prefix}\u00a0·`}</AppText>
+      <AppText variant="caption" color={colors.textSecondary}>{`${prefix}\u00a0·\u00a0`}</AppText>
       <AppText variant="caption" color={textColor}>
         {text}
       </AppText>
@@ -16,5 +16,5 @@ export default function TwoPartSubtitle({ prefix, text, textColor = colors.textS
 }
 
 const styles = StyleSheet.create({
-  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
+  parts: { flexDirection: 'row', flexWrap: 'wrap' },
 });
