@@ -20,6 +20,16 @@ test('a state event updates the device', async () => {
   expect(getRecord().currentTempC).toBe(22.5);
 });
 
+test('a continuous stream of state events still updates the device', async () => {
+  const { backend, getRecord } = await openConnection();
+
+  for (let index = 0; index < 10; index += 1) {
+    await runAndAdvance(50, () => backend.reportState('device-1', { currentTempC: 22.5 }));
+  }
+
+  expect(getRecord().currentTempC).toBe(22.5);
+});
+
 test('a slow response with a lower version does not revert a state event', async () => {
   const { backend, getRecord } = await openConnection();
   await runAndAdvance(200, () => backend.reportState('device-1', { setpointC: 23 }));

@@ -1,10 +1,12 @@
+import debounce from 'lodash/debounce.js';
 import throttle from 'lodash/throttle.js';
 import { refetchResources, updateCachedList } from '../api/queryClient.js';
 
-const BATCH_INTERVAL_MS = 100;
+const BATCH_DELAY_MS = 100;
+const MAX_BATCH_DELAY_MS = 400;
 
-/** The highest-version fields that the socket has delivered, by device id. */
-const liveFieldsByDeviceId = new Map();
+/** The highest-version `state` event of each device. */
+const stateEventsByDeviceId = new Map();
 const changedResources = new Set();
 
 /**
@@ -13,14 +15,18 @@ const changedResources = new Set();
  * @param {import('../api/schema').Device} device
  */
 export function mergeLiveState(device) {
-  const liveFields = liveFieldsByDeviceId.get(device.id);
-  return liveFields?.version > device.version ? { ...device, ...liveFields } : device;
+  const event = stateEventsByDeviceId.get(device.id);
+  if (!event || event.version <= device.version) {
+    return device;
+  }
+  const { deviceId, tempC, ts, ...fields } = event;
+  return { ...device, ...fields, currentTempC: tempC, lastSeen: ts };
 }
 
-const writeStatesToCache = throttle(
+const writeStatesToCache = debounce(
   () => updateCachedList('devices', (devices) => devices.map(mergeLiveState)),
-  BATCH_INTERVAL_MS,
-  { leading: false },
+  BATCH_DELAY_MS,
+  { maxWait: MAX_BATCH_DELAY_MS },
 );
 
 const refetchChangedResources = throttle(
@@ -28,15 +34,15 @@ const refetchChangedResources = throttle(
     refetchResources([...changedResources]);
     changedResources.clear();
   },
-  BATCH_INTERVAL_MS,
+  BATCH_DELAY_MS,
   { leading: false },
 );
 
 /** Records a `state` event. The cache receives events in batches. */
-export function handleStateEvent({ deviceId, tempC, ts, ...fields }) {
-  const isOutdated = liveFieldsByDeviceId.get(deviceId)?.version > fields.version;
+export function handleStateEvent(event) {
+  const isOutdated = stateEventsByDeviceId.get(event.deviceId)?.version > event.version;
   if (!isOutdated) {
-    liveFieldsByDeviceId.set(deviceId, { ...fields, currentTempC: tempC, lastSeen: ts });
+    stateEventsByDeviceId.set(event.deviceId, event);
     writeStatesToCache();
   }
 }
@@ -54,6 +60,6 @@ export function flushStateEvents() {
 export function clearLiveUpdates() {
   writeStatesToCache.cancel();
   refetchChangedResources.cancel();
-  liveFieldsByDeviceId.clear();
+  stateEventsByDeviceId.clear();
   changedResources.clear();
 }
