@@ -18,7 +18,7 @@ import { useZoneStatus } from './useZoneStatus.js';
  */
 export default function ZoneRow({ zone, listData, style, actionsStyle, children }) {
   const navigation = useNavigation();
-  const { summary, reason, alert, statusText } = useZoneStatus(zone, listData);
+  const { summary, reason, alert, modeName, statusText } = useZoneStatus(zone, listData);
   const override = TARGET_OVERRIDES[reason];
 
   return (
@@ -45,6 +45,7 @@ export default function ZoneRow({ zone, listData, style, actionsStyle, children 
           <RestrictionIcons isHotelMode={zone.hotelAll} isLocked={zone.lockAll} size={14} />
         </RowReading>
       }
+      accessibilityValue={statusText.includes(modeName) ? undefined : { text: modeName }}
       onPress={() => navigation.push('ZoneDetail', { zoneId: zone.id })}
       style={[styles.row, style]}
       actionsStyle={actionsStyle}

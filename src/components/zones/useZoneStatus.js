@@ -28,7 +28,7 @@ function findAlert(t, { windowOpenCount, offlineCount, individualCount }, isQueu
 
 /**
  * Returns the `summary` of the devices in and below `zone`, the `reason` for its target, an `alert`
- * or null, and a `statusText` such as "Eco 17.5°" or "Comfort until 22:30".
+ * or null, its `modeName`, and a `statusText` such as "Eco 17.5°" or "Comfort until 22:30".
  * @param {import('../../api/schema').Zone} zone
  * @param {ReturnType<import('./useZoneListData.js').useZoneListData>} listData
  */
@@ -43,9 +43,9 @@ export function useZoneStatus(zone, { zones, holiday, scheduleStatuses, now }) {
   const { slotMode, nextChange, timeZone } = scheduleStatuses.get(zone.id) ?? {};
   const { targetC, reason } = resolveTarget({ settings, slotMode, now });
   const alert = findAlert(t, summary, isQueued);
+  const modeName = reason === 'holiday' ? t('holiday.title') : t(`modes.${zone.mode}`);
 
   function formatStatus() {
-    const modeName = reason === 'holiday' ? t('holiday.title') : t(`modes.${zone.mode}`);
     // The line has no space for both the mode, which the row's icon shows, and a second item.
     const shortText = targetC ? formatSetpoint(targetC) : modeName;
     if (alert) {
@@ -67,5 +67,5 @@ export function useZoneStatus(zone, { zones, holiday, scheduleStatuses, now }) {
     return targetC ? `${modeName} ${shortText}` : modeName;
   }
 
-  return { summary, reason, alert, statusText: formatStatus() };
+  return { summary, reason, alert, modeName, statusText: formatStatus() };
 }

@@ -170,6 +170,14 @@ test('a zone row shows offline products in preference to individual ones', async
   expect(row).not.toHaveTextContent(/individual/);
 });
 
+test('a zone row whose mode is only an icon names it for screen readers', async () => {
+  await openDashboard('zones');
+
+  const row = await screen.findByRole('button', { name: 'Living room' });
+
+  expect(row).toHaveAccessibilityValue({ text: 'Comfort' });
+});
+
 test('a zone with sub-zones counts their products', async () => {
   await openDashboard('zones', { devices: [buildDevice()] });
 
