@@ -20,7 +20,7 @@ export function useInstallationControl(installationId) {
     sendCommand({ mode });
   }
 
-  const handleSetpointChange = (setpointC) => sendDebouncedCommand({ setpointC });
+  const sendSetpoint = (setpointC) => sendDebouncedCommand({ setpointC });
   const handleModeChange = (mode) => (mode === 'off' ? setIsConfirmingOff(true) : sendMode(mode));
 
   return {
@@ -35,7 +35,7 @@ export function useInstallationControl(installationId) {
       },
       slotMode: scheduleStatus?.slotMode,
       isQueued,
-      onSetpointChange: handleSetpointChange,
+      onSetpointChange: sendSetpoint,
       onModeChange: handleModeChange,
     },
     switchOffDialogProps: {
